@@ -27,6 +27,14 @@ export default defineConfig(
     },
   },
   typescript.configs.strict,
+  {
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
   { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['*/src/**/*.{ts,tsx}'],
