@@ -1,0 +1,69 @@
+// Starts every stand-in for an outside service, and gives the settings that lead the server to them.
+import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { resolve } from 'node:path';
+import { getRequestListener } from '@hono/node-server';
+import { Hono } from 'hono';
+import { z } from 'zod';
+import { controlRoutes, type ControlOptions } from './controls';
+import { identityStandIn } from './identity/identity';
+import { Parents, type DemoFamily } from './identity/parents';
+import { startMailStandIn } from './mail/mail';
+import { Outages } from './outages';
+import { assetRoutes } from './pages/page';
+import type { Surroundings } from './stand-in';
+
+type Options = ControlOptions & {
+  host: string;
+  port: number;
+  smtpPort: number;
+  dataDir: string;
+  serverUrl: string;
+  /** The name or address by which a browser or tablet reaches this computer. */
+  publicHost: string;
+  demoFamilies: readonly DemoFamily[];
+};
+
+type StandIns = { settings: Record<string, string>; stop: () => Promise<void> };
+
+export async function startStandIns(options: Options): Promise<StandIns> {
+  const { host, port, smtpPort, dataDir, serverUrl, publicHost, demoFamilies } = options;
+  const surroundings: Surroundings = {
+    dir: resolve(dataDir, 'stand-ins'),
+    url: `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${port}`,
+    publicUrl: `http://${publicHost}:${port}`,
+    serverUrl,
+    outages: new Outages(),
+  };
+  await mkdir(surroundings.dir, { recursive: true });
+
+  const parents = new Parents(surroundings.dir, demoFamilies);
+  const identity = await identityStandIn(surroundings, parents);
+  const mail = await startMailStandIn(surroundings, host, smtpPort);
+
+  const app = new Hono()
+    .route('/', assetRoutes())
+    .route('/', controlRoutes(surroundings, options))
+    .onError((error, c) => {
+      if (error instanceof z.ZodError) return c.json({ error: z.prettifyError(error) }, 400);
+      return c.json({ error: error.message }, error instanceof SyntaxError ? 400 : 500);
+    });
+  const settings: Record<string, string> = {};
+  for (const standIn of [identity, mail]) {
+    app.route('/', standIn.routes);
+    Object.assign(settings, standIn.settings);
+  }
+
+  const answer = getRequestListener(app.fetch, { overrideGlobalObjects: false });
+  const server = createServer((request, response) => void answer(request, response));
+  async function stop(): Promise<void> {
+    server.close().closeAllConnections();
+    await mail.stop();
+  }
+  await once(server.listen(port, host), 'listening').catch(async (error: unknown) => {
+    await stop();
+    throw error;
+  });
+  return { settings, stop };
+}
