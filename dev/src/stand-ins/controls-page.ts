@@ -1,6 +1,7 @@
 // The page from which a person trying the app makes the outside world misbehave.
 import { html } from 'hono/html';
 import { choice, page, type Markup } from './pages/page';
+import type { Subscriber } from './subscribers';
 
 const PAINTER_MODES = {
   ok: 'Paints',
@@ -9,7 +10,16 @@ const PAINTER_MODES = {
   hang: 'Never answers',
 };
 
-type Controls = { painterMode: string; consoleUrl: string };
+const SUBSCRIPTION_STATES = {
+  trial: 'Trial',
+  active: 'Active',
+  cancelled: 'Cancelled',
+  grace: 'Grace',
+  expired: 'Expired',
+  refunded: 'Refunded',
+};
+
+type Controls = { painterMode: string; consoleUrl: string; families: Subscriber[] };
 
 function toggles(name: string, labels: Record<string, string>, chosen?: string): Markup {
   return html`<div class="row">
@@ -22,7 +32,21 @@ function toggles(name: string, labels: Record<string, string>, chosen?: string):
   </div>`;
 }
 
-export function controlsPage({ painterMode, consoleUrl }: Controls): Markup {
+function subscriptionForm({ accountId, name, state }: Subscriber): Markup {
+  return html`<form
+    class="stack ruled"
+    id="${accountId}"
+    method="post"
+    action="/subscription"
+    aria-label="${name}"
+  >
+    <h3>${name} ${!state && html`<span class="chip">Free plan</span>`}</h3>
+    <input type="hidden" name="accountId" value="${accountId}" />
+    ${toggles('state', SUBSCRIPTION_STATES, state)}
+  </form>`;
+}
+
+export function controlsPage({ painterMode, consoleUrl, families }: Controls): Markup {
   return page({
     title: 'Controls',
     banner: 'Stand-ins for Google, Apple, the stores and mail. They run on this computer only.',
@@ -38,6 +62,14 @@ export function controlsPage({ painterMode, consoleUrl }: Controls): Markup {
         <h2>The painter</h2>
         <p class="hint">Choose what happens when a child taps Generate.</p>
         ${toggles('mode', PAINTER_MODES, painterMode)}
-      </form>`,
+      </form>
+      <section class="card">
+        <h2>Subscriptions</h2>
+        <p class="hint">
+          Each family that has signed in is listed here. A button changes its purchase in the store,
+          and the store tells the server.
+        </p>
+        ${families.map(subscriptionForm)}
+      </section>`,
   });
 }

@@ -4,11 +4,15 @@ import { z } from 'zod';
 import { controlsPage } from './controls-page';
 import { outageRequest } from './outages';
 import type { Surroundings } from './stand-in';
+import { purchaseState } from './stores/purchase';
+import type { Subscribers } from './subscribers';
 
 const painterControl = z.object({
   mode: z.enum(['ok', 'fail', 'unsafe', 'hang']),
   delayMs: z.number().min(0).optional(),
 });
+
+const subscriptionControl = z.object({ accountId: z.uuid(), state: purchaseState });
 
 export type ControlOptions = {
   consoleUrl: string;
@@ -17,6 +21,7 @@ export type ControlOptions = {
 
 export function controlRoutes(
   { outages }: Surroundings,
+  subscribers: Subscribers,
   { consoleUrl, controlPainter }: ControlOptions,
 ): Hono {
   let painterMode = 'ok';
@@ -28,7 +33,14 @@ export function controlRoutes(
   }
 
   return new Hono()
-    .get('/', (c) => c.html(controlsPage({ painterMode, consoleUrl })))
+    .get('/', async (c) =>
+      c.html(controlsPage({ painterMode, consoleUrl, families: await subscribers.list() })),
+    )
+    .post('/subscription', async (c) => {
+      const { accountId, state } = subscriptionControl.parse(await c.req.parseBody());
+      await subscribers.purchases.setState(accountId, state);
+      return c.redirect(`/#${accountId}`, 303);
+    })
     .post('/painter', async (c) => {
       await setPainter(await c.req.parseBody());
       return c.redirect('/', 303);

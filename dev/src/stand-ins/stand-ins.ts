@@ -5,6 +5,7 @@ import { createServer } from 'node:http';
 import { resolve } from 'node:path';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
+import { HTTPException } from 'hono/http-exception';
 import { z } from 'zod';
 import { controlRoutes, type ControlOptions } from './controls';
 import { identityStandIn } from './identity/identity';
@@ -12,7 +13,10 @@ import { Parents, type DemoFamily } from './identity/parents';
 import { startMailStandIn } from './mail/mail';
 import { Outages } from './outages';
 import { assetRoutes } from './pages/page';
+import { pushStandIn } from './push';
 import type { Surroundings } from './stand-in';
+import { storesStandIn } from './stores/stores';
+import { Subscribers } from './subscribers';
 
 type Options = ControlOptions & {
   host: string;
@@ -40,17 +44,20 @@ export async function startStandIns(options: Options): Promise<StandIns> {
 
   const parents = new Parents(surroundings.dir, demoFamilies);
   const identity = await identityStandIn(surroundings, parents);
+  const stores = await storesStandIn(surroundings, identity.issuers.google);
+  const subscribers = new Subscribers(surroundings, parents, stores.purchases);
   const mail = await startMailStandIn(surroundings, host, smtpPort);
 
   const app = new Hono()
     .route('/', assetRoutes())
-    .route('/', controlRoutes(surroundings, options))
+    .route('/', controlRoutes(surroundings, subscribers, options))
     .onError((error, c) => {
+      if (error instanceof HTTPException) return error.getResponse();
       if (error instanceof z.ZodError) return c.json({ error: z.prettifyError(error) }, 400);
       return c.json({ error: error.message }, error instanceof SyntaxError ? 400 : 500);
     });
   const settings: Record<string, string> = {};
-  for (const standIn of [identity, mail]) {
+  for (const standIn of [identity, stores, mail, pushStandIn(surroundings)]) {
     app.route('/', standIn.routes);
     Object.assign(settings, standIn.settings);
   }

@@ -3,7 +3,7 @@ import { createPublicKey, randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { Hono } from 'hono';
 import { z } from 'zod';
-import { postJson } from '../post-json';
+import { Caller } from '../../families/caller';
 import { BUNDLE_ID, type StandIn, type Surroundings } from '../stand-in';
 import { newKey, storedKey } from '../stored';
 import { AppleGrants, TEAM_ID } from './apple-grants';
@@ -73,7 +73,7 @@ export async function identityStandIn(
         email_verified: null,
         ...claims,
       });
-      const { status } = await postJson(`${serverUrl}/auth/apple/notifications`, { payload });
+      const { status } = await new Caller(serverUrl).post('/auth/apple/notifications', { payload });
       return c.json({ status });
     })
     .get('/control/apple-tokens', (c) =>
