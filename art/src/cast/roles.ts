@@ -1,0 +1,122 @@
+// Words that say what someone is ("granny", "pirate", "hare"), and the look that each implies.
+import type { Look } from './look';
+
+export type Gender = 'she' | 'he';
+
+export interface Role extends Partial<Look> {
+  /** The role's usual name: the first of its words. */
+  name: string;
+  gender?: Gender;
+}
+
+type Traits = Omit<Role, 'name'>;
+
+const woman: Traits = { kind: 'grown_up', gender: 'she' };
+const man: Traits = { kind: 'grown_up', gender: 'he' };
+const grownUp: Traits = { kind: 'grown_up' };
+
+const ROLES: Record<string, Traits> = {
+  'girl daughter granddaughter niece': { kind: 'child', gender: 'she' },
+  'boy son grandson nephew': { kind: 'child', gender: 'he' },
+  'sister sis didi akka': { kind: 'child', gender: 'she' },
+  'brother bro bhaiya': { kind: 'child', gender: 'he' },
+  'child kid pupil student classmate learner': { kind: 'child' },
+  'friend cousin twin': { kind: 'child' },
+  'player footballer goalkeeper': { kind: 'child', outfit: 'football' },
+  'baby toddler': { kind: 'baby' },
+  'mother mum mom mummy mommy mama mamma mam amma ma maa stepmother': woman,
+  'father dad daddy papa appa baba stepfather': man,
+  'aunt auntie aunty': woman,
+  uncle: man,
+  'woman lady wife mrs madam': woman,
+  'man husband mr gentleman': man,
+  'person adult parent neighbour neighbor villager visitor guest stranger driver': grownUp,
+  'grandma granny grandmother gran nan nana nani dadi ajji gogo': {
+    kind: 'grandparent',
+    gender: 'she',
+    hair: 'bun',
+    extras: ['glasses'],
+  },
+  'grandpa grandad granddad grandfather grampa thatha grandparent elder': {
+    kind: 'grandparent',
+    gender: 'he',
+    extras: ['beard'],
+  },
+  'teacher principal headteacher headmaster librarian': { ...grownUp, extras: ['glasses'] },
+  'doctor dr vet dentist scientist professor': { ...grownUp, outfit: 'doctor' },
+  nurse: { ...grownUp, outfit: 'doctor' },
+  'farmer gardener shepherd': { ...grownUp, outfit: 'dungarees', extras: ['sun_hat'] },
+  'fisherman hunter explorer cowboy ranger': { ...man, outfit: 'tunic', extras: ['sun_hat'] },
+  'builder carpenter mechanic worker woodcutter': {
+    ...grownUp,
+    outfit: 'dungarees',
+    extras: ['cap'],
+  },
+  'chef baker shopkeeper seller waiter barber tailor potter servant': {
+    ...grownUp,
+    outfit: 'apron',
+  },
+  'police policeman policewoman officer guard pilot postman detective soldier': {
+    ...grownUp,
+    outfit: 'shirt',
+    extras: ['cap'],
+  },
+  'firefighter fireman': { ...grownUp, outfit: 'raincoat', extras: ['cap'] },
+  'thief robber burglar': { ...man, outfit: 'stripes', extras: ['cap'] },
+  'king emperor chief raja': { ...man, outfit: 'robe', extras: ['crown', 'beard', 'cape'] },
+  'queen empress': { ...woman, outfit: 'gown', extras: ['crown', 'cape'] },
+  prince: { gender: 'he', outfit: 'star', extras: ['crown', 'cape'] },
+  princess: { gender: 'she', outfit: 'gown', extras: ['crown'] },
+  'knight warrior': { outfit: 'armour', extras: ['cape'] },
+  'wizard magician sorcerer': {
+    kind: 'grandparent',
+    gender: 'he',
+    outfit: 'robe',
+    extras: ['wizard_hat', 'beard'],
+  },
+  witch: { ...woman, hair: 'long', outfit: 'robe', extras: ['wizard_hat'] },
+  'fairy pixie angel': { kind: 'child', gender: 'she', outfit: 'heart', extras: ['wings'] },
+  'elf gnome dwarf': { kind: 'child', outfit: 'spots', extras: ['wizard_hat'] },
+  'pirate sailor captain': { outfit: 'stripes', extras: ['pirate_hat'] },
+  'astronaut spaceman': { outfit: 'spacesuit' },
+  'superhero hero': { outfit: 'bolt', extras: ['cape'] },
+  clown: { ...grownUp, hair: 'curls', hairColor: 'pink', outfit: 'spots', extras: ['bow'] },
+  'fox vixen jackal': { kind: 'fox' },
+  dragon: { kind: 'dragon' },
+  'rabbit bunny': { kind: 'rabbit' },
+  hare: { kind: 'rabbit', skin: 'brown' },
+  bear: { kind: 'bear' },
+  'cat kitten kitty': { kind: 'cat' },
+  'dog puppy pup doggy': { kind: 'dog' },
+  unicorn: { kind: 'unicorn' },
+  'robot bot android': { kind: 'robot' },
+  'lion lioness': { kind: 'lion' },
+  'monkey ape chimp chimpanzee baboon': { kind: 'monkey' },
+  'dinosaur dino': { kind: 'dinosaur' },
+  'mouse rat': { kind: 'mouse' },
+  hamster: { kind: 'mouse', skin: 'golden' },
+  elephant: { kind: 'elephant' },
+  panda: { kind: 'panda' },
+  tiger: { kind: 'tiger' },
+  'frog toad': { kind: 'frog' },
+  'pig piglet piggy': { kind: 'pig' },
+  wolf: { kind: 'wolf' },
+  hyena: { kind: 'wolf', skin: 'honey', extras: ['freckles'] },
+  bird: { kind: 'bird' },
+  'duck duckling chick': { kind: 'bird', skin: 'golden' },
+  'chicken hen': { kind: 'bird', skin: 'white' },
+  owl: { kind: 'owl' },
+  penguin: { kind: 'penguin' },
+  'alien martian': { kind: 'alien' },
+  'monster beast creature': { kind: 'monster' },
+  'troll ogre goblin': { kind: 'monster', skin: 'green' },
+  yeti: { kind: 'monster', skin: 'white' },
+};
+
+export const ROLE_BY_WORD: ReadonlyMap<string, Role> = new Map(
+  Object.entries(ROLES).flatMap(([list, traits]) => {
+    const words = list.split(' ');
+    const role: Role = { ...traits, name: words[0] ?? list };
+    return words.map((word) => [word, role] as const);
+  }),
+);
