@@ -3,6 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
+import { buildAppAssets } from './app-assets';
 import { expo } from './expo';
 
 const encodings = { br: promisify(brotliCompress), gz: promisify(gzip) };
@@ -15,6 +16,7 @@ async function compress(file: string): Promise<void> {
 }
 
 export async function exportWeb(webDir: string): Promise<void> {
+  await buildAppAssets();
   await expo(['export', '--platform', 'web', '--output-dir', webDir]);
   const files = await glob('**/*.{html,js,css,json,svg,ttf}', { cwd: webDir, absolute: true });
   await Promise.all(files.map(compress));

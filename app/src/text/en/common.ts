@@ -1,0 +1,50 @@
+// Words that the shared controls use, and names that several features show.
+import { counted, formatNumber } from '../numbers';
+
+export const common = {
+  appName: 'Children Storytelling',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  done: 'Done',
+  loading: 'Loading…',
+  tryAgain: 'Try again',
+  couldNotLoad: 'Oh no, that didn’t load. Shall we try again?',
+  untitled: 'My story',
+  by: (nickname: string): string => `by ${nickname}`,
+  counter: (used: number, most: number): string => `${formatNumber(used)} / ${formatNumber(most)}`,
+  tabs: { MyStories: 'My Stories', Explore: 'Explore', Friends: 'Friends' },
+  genres: {
+    fairy_tale: 'Fairy tale',
+    adventure: 'Adventure',
+    mystery: 'Mystery',
+    space: 'Space',
+    animals: 'Animals',
+    funny: 'Funny',
+  },
+  themes: {
+    friendship: 'Friendship',
+    courage: 'Courage',
+    magic: 'Magic',
+    nature: 'Nature',
+    family: 'Family',
+    discovery: 'Discovery',
+  },
+  statuses: { draft: 'Draft', pending: 'Waiting', approved: 'Approved', declined: 'Declined note' },
+  invalid: {
+    empty: 'This can’t be empty.',
+    tooShort: (least: number): string => `Use at least ${counted(least, 'character')}.`,
+    tooLong: (most: number): string => `Use ${counted(most, 'character')} or fewer.`,
+    tooSmall: (least: number): string => `Use a number that is ${least} or more.`,
+    tooBig: (most: number): string => `Use a number that is ${most} or less.`,
+    notNumber: 'Use a whole number.',
+    other: 'That doesn’t look right. Please check it.',
+  },
+  ago: {
+    now: 'just now',
+    minutes: (count: number): string => `${count} min ago`,
+    hours: (count: number): string => `${counted(count, 'hour')} ago`,
+    days: (count: number): string => (count === 1 ? 'yesterday' : `${count} days ago`),
+  },
+};

@@ -1,0 +1,6 @@
+// The message catalogue: every sentence that the app shows, one file for each feature.
+import { common } from './en/common';
+
+export const t = {
+  common,
+};

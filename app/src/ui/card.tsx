@@ -1,0 +1,25 @@
+// A panel: raised paper for a child, white with a hairline for a parent.
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useAudience } from './audience';
+import { useIsPhone } from './layout';
+import { color, radius, raised, space } from './tokens';
+
+export function Card({ style, ...rest }: ViewProps): ReactNode {
+  const audience = useAudience();
+  const isPhone = useIsPhone();
+  return <View {...rest} style={[styles[audience], isPhone && styles.phone, style]} />;
+}
+
+const styles = StyleSheet.create({
+  child: { ...raised('paper', 8), borderRadius: radius.card, padding: 28, gap: space.lg },
+  parent: {
+    backgroundColor: color.white,
+    borderWidth: 1,
+    borderColor: color.border,
+    borderRadius: radius.tile,
+    padding: space.xxl,
+    gap: space.lg,
+  },
+  phone: { padding: space.lg, borderRadius: radius.tile },
+});

@@ -1,0 +1,26 @@
+// Shows a whole SVG document, given as a string with an xmlns and a viewBox.
+import type { ReactNode } from 'react';
+import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { SvgDocument } from '../platform/vector';
+
+interface SvgViewProps {
+  svg: string;
+  width?: DimensionValue;
+  height?: DimensionValue;
+  /** What a screen reader says. Without one the drawing is decoration. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SvgView({ svg, width, height, label, style }: SvgViewProps): ReactNode {
+  return (
+    <View
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
+      style={[{ width, height, pointerEvents: 'none' }, style]}
+    >
+      <SvgDocument svg={svg} />
+    </View>
+  );
+}
