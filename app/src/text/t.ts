@@ -1,6 +1,8 @@
 // The message catalogue: every sentence that the app shows, one file for each feature.
 import { common } from './en/common';
+import { voice } from './en/voice';
 
 export const t = {
   common,
+  voice,
 };

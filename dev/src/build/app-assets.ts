@@ -3,10 +3,12 @@
 import path from 'node:path';
 import { appDir } from '../checkout';
 import { buildIcons } from './app-icons';
+import { buildSpellingWords } from './spelling/word-list';
 
 export async function buildAppAssets(): Promise<void> {
   const outDir = path.join(appDir, 'generated');
   await buildIcons(path.join(appDir, 'src'), outDir);
+  await buildSpellingWords(outDir);
 }
 
 if (process.argv[1] === import.meta.filename) await buildAppAssets();
