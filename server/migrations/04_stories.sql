@@ -1,0 +1,114 @@
+-- Stories, their cells, and the one rule of who may read them.
+
+CREATE TABLE stories (
+  -- The key of the story's other tables: it is small, and keeps new stories together on disk.
+  seq INTEGER PRIMARY KEY,
+  id BLOB NOT NULL UNIQUE,
+  child_id BLOB NOT NULL REFERENCES children (id) ON DELETE CASCADE,
+  -- Rises with every change that the author's tablets should fetch.
+  version INTEGER NOT NULL DEFAULT 0,
+  status TEXT NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'pending', 'approved')),
+  visibility TEXT NOT NULL DEFAULT 'friends' CHECK (visibility IN ('family', 'friends', 'everyone')),
+  submission_id BLOB,
+  decline_note TEXT,
+  -- Made past the free plan's one story.
+  over_limit INTEGER NOT NULL DEFAULT 0,
+  -- The approved version has flagged words that no moderator has cleared.
+  held INTEGER NOT NULL DEFAULT 0,
+  -- The approved version has freehand strokes that no moderator has cleared.
+  freehand_unchecked INTEGER NOT NULL DEFAULT 0,
+  -- The submission that those two were last worked out for.
+  screened_submission_id BLOB,
+  -- By reports or by a moderator. Only a moderator undoes it.
+  hidden INTEGER NOT NULL DEFAULT 0,
+  images_used INTEGER NOT NULL DEFAULT 0 CHECK (images_used BETWEEN 0 AND 9),
+  like_count INTEGER NOT NULL DEFAULT 0,
+  -- What lists show, copied from the cells by each sync that changes it.
+  title TEXT NOT NULL DEFAULT '',
+  genre TEXT NOT NULL DEFAULT 'fairy_tale',
+  theme TEXT NOT NULL DEFAULT 'friendship',
+  language TEXT NOT NULL DEFAULT 'en',
+  page_count INTEGER NOT NULL DEFAULT 1,
+  cover_id BLOB,
+  created_at INTEGER NOT NULL,
+  updated_at INTEGER NOT NULL,
+  submitted_at INTEGER,
+  approved_at INTEGER
+) STRICT;
+CREATE INDEX stories_by_child ON stories (child_id, status, approved_at, id);
+CREATE INDEX stories_for_everyone ON stories (approved_at, id)
+  WHERE status = 'approved' AND visibility = 'everyone';
+CREATE INDEX stories_for_everyone_by_genre ON stories (genre, approved_at, id)
+  WHERE status = 'approved' AND visibility = 'everyone';
+
+-- Every cell but the drawings, as one JSON object: a story is read or saved in one step.
+CREATE TABLE story_cells (
+  story_seq INTEGER PRIMARY KEY REFERENCES stories (seq) ON DELETE CASCADE,
+  cells TEXT NOT NULL
+) STRICT;
+
+-- A drawing can be twenty times its story's words, so typing does not rewrite it.
+CREATE TABLE drawings (
+  story_seq INTEGER NOT NULL REFERENCES stories (seq) ON DELETE CASCADE,
+  page_id BLOB NOT NULL,
+  drawing TEXT NOT NULL,
+  PRIMARY KEY (story_seq, page_id)
+) STRICT;
+
+-- The cells that were approved, kept from reopening until the next approval, to show what changed.
+CREATE TABLE approved_cells (
+  story_seq INTEGER PRIMARY KEY REFERENCES stories (seq) ON DELETE CASCADE,
+  cells TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE saved_words (
+  id BLOB NOT NULL,
+  story_seq INTEGER NOT NULL REFERENCES stories (seq) ON DELETE CASCADE,
+  key TEXT NOT NULL,
+  -- SHA-256 of the key and the value, so that the same words are saved once.
+  digest BLOB NOT NULL,
+  saved_at INTEGER NOT NULL,
+  value TEXT NOT NULL,
+  UNIQUE (story_seq, digest)
+) STRICT;
+
+-- Every batch and submit that has taken effect, so that none does twice.
+CREATE TABLE story_requests (
+  story_seq INTEGER NOT NULL REFERENCES stories (seq) ON DELETE CASCADE,
+  request_id BLOB NOT NULL,
+  PRIMARY KEY (story_seq, request_id)
+) STRICT, WITHOUT ROWID;
+
+CREATE TRIGGER story_tombstone AFTER DELETE ON stories BEGIN
+  INSERT OR IGNORE INTO tombstones (id, owner_id) VALUES (old.id, old.child_id);
+END;
+CREATE TRIGGER child_tombstone AFTER DELETE ON children BEGIN
+  INSERT OR IGNORE INTO tombstones (id, owner_id) VALUES (old.id, old.account_id);
+END;
+CREATE TRIGGER account_tombstone AFTER DELETE ON accounts BEGIN
+  INSERT OR IGNORE INTO tombstones (id, owner_id) VALUES (old.id, old.id);
+END;
+
+-- Who may read what. Every route, list and picture asks this view, naming a viewer_id.
+CREATE VIEW readable_stories AS
+SELECT viewer.id AS viewer_id, story.*,
+  author.account_id, author.nickname, author.avatar_color, author.avatar_kind
+FROM children viewer
+CROSS JOIN stories story
+CROSS JOIN children author ON author.id = story.child_id
+WHERE CASE
+  WHEN author.id = viewer.id THEN 1
+  WHEN story.status <> 'approved' OR story.visibility = 'family' OR story.hidden THEN 0
+  WHEN EXISTS (SELECT 1 FROM blocked_pairs WHERE child_id = viewer.id AND other_id = author.id)
+    OR EXISTS (SELECT 1 FROM hidden_from WHERE child_id = viewer.id AND target_id = story.id)
+    OR EXISTS (SELECT 1 FROM hidden_from WHERE child_id = viewer.id AND target_id = author.id)
+    THEN 0
+  WHEN author.account_id <> viewer.account_id AND (
+    story.held
+    OR EXISTS (SELECT 1 FROM hidden_children WHERE child_id = author.id)
+    OR (story.freehand_unchecked
+      AND NOT EXISTS (SELECT 1 FROM parent_yeses WHERE child_id = viewer.id AND other_id = author.id))
+  ) THEN 0
+  WHEN story.visibility = 'everyone' AND viewer.explore_on THEN 1
+  ELSE EXISTS (SELECT 1 FROM friendships WHERE child_id = viewer.id AND friend_id = author.id)
+END;

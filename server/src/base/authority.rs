@@ -1,0 +1,183 @@
+//! Who is calling. A `Device`, `Child` or `Parent` is made only here, so holding one is proof.
+
+use std::time::Instant;
+
+use axum::{
+    extract::FromRequestParts,
+    http::{header::AUTHORIZATION, request::Parts},
+};
+use serde_json::json;
+use uuid::Uuid;
+
+use super::{
+    Base, State,
+    db::Sql,
+    error::{Error, Refusal, Result},
+    http::openapi::{Describe, Operation},
+    limits::Limit,
+    sessions::Bearer,
+    time::{MINUTE, Time},
+};
+
+pub const BAD_TOKEN: Refusal =
+    Refusal::unauthorized("unauthorized", "The token is missing, expired or signed out.");
+pub const ACCOUNT_DELETED: Refusal = Refusal::gone("account_deleted", "This account was deleted.");
+const CHILD_DELETED: Refusal = Refusal::gone("child_deleted", "This child's profile was deleted.");
+const PARENT_REQUIRED: Refusal =
+    Refusal::forbidden("parent_required", "This needs the parent token that the PIN gives.");
+const CHILD_REQUIRED: Refusal =
+    Refusal::forbidden("child_required", "X-Child-Id must name a child of this account.");
+
+/// Room for five tablets that each fetch a large library at once.
+const ACCOUNT_REQUESTS: Limit = Limit::new("account_requests", 6000, MINUTE);
+
+/// A signed-in tablet, which has a child's rights at most.
+#[derive(Clone, Copy)]
+pub struct Device {
+    pub(super) account: Uuid,
+    pub(super) session: Uuid,
+}
+
+impl Device {
+    pub fn from_token(base: &Base, token: &str) -> Result<Self> {
+        Ok(identify(base, token, None)?.device)
+    }
+
+    /// For a caller that stays connected: refuses once it is signed out or its account is deleted.
+    pub fn check_again(self, base: &Base) -> Result<()> {
+        base.read(|db| self.has_child(db, None)).map(drop)
+    }
+
+    pub fn account(self) -> Uuid {
+        self.account
+    }
+
+    pub fn session(self) -> Uuid {
+        self.session
+    }
+
+    /// Checks the session as well, in the same statement, because every request pays for this.
+    fn has_child(self, db: &Sql, child: Option<Uuid>) -> Result<bool> {
+        let has_child = db.maybe(
+            "SELECT EXISTS (SELECT 1 FROM children WHERE id = ? AND account_id = sessions.account_id)
+             FROM sessions WHERE id = ? AND expires_at > ?",
+            (child, self.session, Time::now()),
+            |row| row.get(0),
+        )?;
+        let was_deleted = |id: Option<Uuid>| {
+            db.exists("SELECT 1 FROM tombstones WHERE id = ? AND owner_id = ?", (id, self.account))
+        };
+        match has_child {
+            Some(false) if child.is_some() && was_deleted(child)? => Err(CHILD_DELETED.into()),
+            Some(has_child) => Ok(has_child),
+            None if was_deleted(Some(self.account))? => Err(ACCOUNT_DELETED.into()),
+            None => Err(BAD_TOKEN.into()),
+        }
+    }
+}
+
+#[derive(Clone, Copy)]
+pub struct Child {
+    id: Uuid,
+    account: Uuid,
+}
+
+impl Child {
+    pub fn id(self) -> Uuid {
+        self.id
+    }
+
+    pub fn account(self) -> Uuid {
+        self.account
+    }
+}
+
+/// A device that has proved the PIN.
+#[derive(Clone, Copy)]
+pub struct Parent(Device);
+
+impl Parent {
+    pub fn account(self) -> Uuid {
+        self.0.account
+    }
+
+    pub fn device(self) -> Device {
+        self.0
+    }
+
+    /// Acts for one of their own children. Anyone else's is not found.
+    pub fn child(self, db: &Sql, id: Uuid) -> Result<Child> {
+        let account = self.account();
+        db.one("SELECT 1 FROM children WHERE id = ? AND account_id = ?", (id, account), |_| {
+            Ok(Child { id, account })
+        })
+    }
+}
+
+struct Caller {
+    device: Device,
+    is_parent: bool,
+    child: Option<Uuid>,
+}
+
+fn identify(base: &Base, token: &str, child: Option<Uuid>) -> Result<Caller> {
+    let Bearer { account, session, is_parent } =
+        base.sessions.bearer(token, Instant::now()).ok_or(BAD_TOKEN)?;
+    let device = Device { account, session };
+    let has_child = base.read(|db| device.has_child(db, child))?;
+    base.limit(&ACCOUNT_REQUESTS, account)?;
+    Ok(Caller { device, is_parent, child: child.filter(|_| has_child) })
+}
+
+fn token(parts: &Parts) -> Result<&str> {
+    let header =
+        parts.headers.get(AUTHORIZATION).and_then(|value| value.to_str().ok()?.split_once(' '));
+    let (_, token) =
+        header.filter(|(scheme, _)| scheme.eq_ignore_ascii_case("bearer")).ok_or(BAD_TOKEN)?;
+    Ok(token.trim())
+}
+
+impl<S: State> FromRequestParts<S> for Device {
+    type Rejection = Error;
+    async fn from_request_parts(parts: &mut Parts, state: &S) -> Result<Self> {
+        Self::from_token(state.as_ref(), token(parts)?)
+    }
+}
+
+impl Describe for Device {
+    fn describe(operation: &mut Operation) {
+        operation.caller("device", json!([{ "session": [] }]));
+    }
+}
+
+impl<S: State> FromRequestParts<S> for Child {
+    type Rejection = Error;
+    async fn from_request_parts(parts: &mut Parts, state: &S) -> Result<Self> {
+        let named = parts
+            .headers
+            .get("x-child-id")
+            .and_then(|id| Uuid::try_parse_ascii(id.as_bytes()).ok());
+        let Caller { device, child, .. } = identify(state.as_ref(), token(parts)?, named)?;
+        Ok(Self { id: child.ok_or(CHILD_REQUIRED)?, account: device.account })
+    }
+}
+
+impl Describe for Child {
+    fn describe(operation: &mut Operation) {
+        operation.caller("child", json!([{ "session": [], "child": [] }]));
+    }
+}
+
+impl<S: State> FromRequestParts<S> for Parent {
+    type Rejection = Error;
+    async fn from_request_parts(parts: &mut Parts, state: &S) -> Result<Self> {
+        let Caller { device, is_parent, .. } = identify(state.as_ref(), token(parts)?, None)?;
+        Ok(is_parent.then_some(Self(device)).ok_or(PARENT_REQUIRED)?)
+    }
+}
+
+impl Describe for Parent {
+    fn describe(operation: &mut Operation) {
+        operation.caller("parent", json!([{ "parent": [] }]));
+    }
+}

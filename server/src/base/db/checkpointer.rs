@@ -1,0 +1,86 @@
+//! Moves the write-ahead log into the database file, off the writer's thread, and empties the log
+//! soon after each change, because deleted words linger in it.
+
+use std::{
+    sync::Arc,
+    thread,
+    time::{Duration, Instant},
+};
+
+use parking_lot::Mutex;
+
+use super::Sql;
+use crate::base::error::Result;
+
+const TICK: Duration = Duration::from_millis(250);
+/// The writer is paused while the log is reset, so a long reader is not waited for.
+const READER_PATIENCE: Duration = Duration::from_millis(5);
+/// About 32 MB.
+const LONG_LOG_PAGES: i64 = 8000;
+const EMPTY_WHEN_QUIET_FOR: Duration = Duration::from_secs(1);
+const EMPTY_AT_LEAST_EVERY: Duration = Duration::from_secs(30);
+
+/// When the log was first and last written to since it was empty.
+#[derive(Clone, Copy)]
+struct Written {
+    first: Instant,
+    last: Instant,
+}
+
+pub struct Checkpointer {
+    sql: Mutex<Sql>,
+    /// Held by the writer during a group, and by the checkpointer while it resets the log.
+    log: Mutex<Option<Written>>,
+}
+
+impl Checkpointer {
+    pub fn start(sql: Sql) -> Result<Arc<Self>> {
+        sql.connection().busy_timeout(READER_PATIENCE)?;
+        let checkpointer = Arc::new(Self { sql: Mutex::new(sql), log: Mutex::default() });
+        let while_open = Arc::downgrade(&checkpointer);
+        thread::Builder::new().name("checkpointer".into()).spawn(move || {
+            while let Some(outcome) = while_open.upgrade().map(|it| it.tick()) {
+                if let Err(error) = &outcome {
+                    tracing::error!(%error, "a checkpoint failed");
+                }
+                thread::sleep(if outcome.is_ok() { TICK } else { 20 * TICK });
+            }
+        })?;
+        Ok(checkpointer)
+    }
+
+    pub fn while_writing<T>(&self, write: impl FnOnce() -> T) -> T {
+        let mut log = self.log.lock();
+        let last = Instant::now();
+        *log = Some(Written { first: log.map_or(last, |written| written.first), last });
+        write()
+    }
+
+    /// Says whether it could: a reader may still need the log.
+    pub fn empty_log(&self) -> Result<bool> {
+        let mut log = self.log.lock();
+        let emptied = self.checkpoint("PRAGMA wal_checkpoint(TRUNCATE)")?.is_some();
+        log.take_if(|_| emptied);
+        Ok(emptied)
+    }
+
+    fn tick(&self) -> Result<()> {
+        let Some(Written { first, last }) = *self.log.lock() else { return Ok(()) };
+        // This does nearly all of the copying beside the writer, so the pauses below are short.
+        let pages = self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)")?;
+        if last.elapsed() > EMPTY_WHEN_QUIET_FOR || first.elapsed() > EMPTY_AT_LEAST_EVERY {
+            self.empty_log()?;
+        } else if pages > Some(LONG_LOG_PAGES) {
+            // A writer that never rests never finds the log fully copied, and so never rewinds it.
+            let _writer_paused = self.log.lock();
+            self.checkpoint("PRAGMA wal_checkpoint(RESTART)")?;
+        }
+        Ok(())
+    }
+
+    /// The log's length in pages, or nothing if another connection was in the way.
+    fn checkpoint(&self, pragma: &'static str) -> Result<Option<i64>> {
+        let (busy, pages): (bool, i64) = self.sql.lock().one(pragma, [], |row| row.try_into())?;
+        Ok((!busy).then_some(pages))
+    }
+}

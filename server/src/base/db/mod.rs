@@ -1,0 +1,75 @@
+//! SQLite: one writer that commits in groups, a pool of readers, and a checkpointer.
+
+mod checkpointer;
+pub mod migrations;
+mod sql;
+mod store;
+mod tx;
+mod writer;
+
+use std::sync::Arc;
+
+use parking_lot::Mutex;
+use tokio::sync::watch;
+
+use self::{checkpointer::Checkpointer, writer::Writer};
+pub use self::{
+    sql::Sql,
+    store::{DiskStore, Store},
+    tx::Tx,
+};
+use super::{error::Result, rooms::Rooms};
+
+pub struct Database {
+    store: Box<dyn Store>,
+    idle_readers: Mutex<Vec<Sql>>,
+    writer: Writer,
+    checkpointer: Arc<Checkpointer>,
+    /// Signalled after each commit that added a job.
+    pub new_jobs: watch::Sender<()>,
+}
+
+impl Database {
+    pub fn open(store: impl Store, rooms: Arc<Rooms>) -> Result<Self> {
+        migrations::bring_up_to_date(&mut store.connect()?)?;
+        let new_jobs = watch::Sender::new(());
+        let checkpointer = Checkpointer::start(Sql::connect(&store)?)?;
+        let writer =
+            Writer::start(Sql::connect(&store)?, checkpointer.clone(), rooms, new_jobs.clone())?;
+        Ok(Self {
+            store: Box::new(store),
+            idle_readers: Mutex::default(),
+            writer,
+            checkpointer,
+            new_jobs,
+        })
+    }
+
+    pub fn read<T>(&self, read: impl FnOnce(&Sql) -> Result<T>) -> Result<T> {
+        let idle = self.idle_readers.lock().pop();
+        let reader = idle.map_or_else(|| self.new_reader(), Ok)?;
+        reader.run("BEGIN", [])?;
+        let result = read(&reader);
+        reader.run("ROLLBACK", [])?;
+        self.idle_readers.lock().push(reader);
+        result
+    }
+
+    pub async fn write<T: Send + 'static>(
+        &self,
+        write: impl FnOnce(&Tx) -> Result<T> + Send + 'static,
+    ) -> Result<T> {
+        self.writer.write(write).await
+    }
+
+    pub async fn close(&self) -> Result<()> {
+        self.write(|_| Ok(())).await?;
+        self.checkpointer.empty_log().map(drop)
+    }
+
+    fn new_reader(&self) -> Result<Sql> {
+        let reader = Sql::connect(&*self.store)?;
+        reader.connection().pragma_update(None, "query_only", true)?;
+        Ok(reader)
+    }
+}

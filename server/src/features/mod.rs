@@ -1,0 +1,80 @@
+//! The product, feature by feature, and the state that the features share.
+
+pub mod operations;
+pub mod prelude;
+
+use std::{convert::Infallible, ops::Deref};
+
+use axum::{extract::FromRequestParts, http::request};
+
+use self::prelude::Registry;
+use crate::{
+    base::{self, Base, State, db::Store, error::Result, http::openapi::Describe},
+    outside::{self, Outside},
+};
+
+pub fn registry() -> Registry {
+    let mut r = Registry::default();
+    operations::register(&mut r);
+    r
+}
+
+#[derive(clap::Args)]
+#[group(skip)]
+pub struct Settings {
+    #[command(flatten)]
+    pub base: base::settings::Settings,
+    #[command(flatten)]
+    pub outside: outside::Settings,
+    #[command(flatten)]
+    pub operations: operations::Settings,
+}
+
+pub struct Parts {
+    base: Base,
+    pub outside: Outside,
+    pub operations: operations::Settings,
+}
+
+/// The running server. It lasts as long as the process, so any closure can take a copy.
+#[derive(Clone, Copy)]
+pub struct App(&'static Parts);
+
+impl App {
+    pub async fn open(settings: Settings, store: impl Store) -> Result<Self> {
+        let outside = Outside::new(settings.outside, &settings.base)?;
+        let base = Base::open(settings.base, store).await?;
+        let parts = Parts { operations: settings.operations, outside, base };
+        Ok(Self(Box::leak(Box::new(parts))))
+    }
+}
+
+impl Deref for App {
+    type Target = Parts;
+    fn deref(&self) -> &Parts {
+        self.0
+    }
+}
+
+impl Deref for Parts {
+    type Target = Base;
+    fn deref(&self) -> &Base {
+        &self.base
+    }
+}
+
+impl AsRef<Base> for App {
+    fn as_ref(&self) -> &Base {
+        &self.base
+    }
+}
+
+impl State for App {}
+impl Describe for App {}
+
+impl FromRequestParts<Self> for App {
+    type Rejection = Infallible;
+    async fn from_request_parts(_: &mut request::Parts, app: &Self) -> Result<Self, Infallible> {
+        Ok(*app)
+    }
+}
