@@ -1,0 +1,53 @@
+// The model's three networks. ONNX Runtime blocks whoever calls it, so they run in a child process.
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { extname } from 'node:path';
+import { BadSettings } from '../settings';
+import type { NETWORKS } from './model-files';
+
+export type Network = (typeof NETWORKS)[number];
+
+export interface Numbers {
+  data: Float32Array;
+  dims: readonly number[];
+}
+
+/** Gives a network's first output. Inputs that it does not take are ignored. One call at a time. */
+export type RunNetwork = (network: Network, inputs: Record<string, Numbers>) => Promise<Numbers>;
+
+export interface Networks {
+  run: RunNetwork;
+  alive(): boolean;
+}
+
+/** The child process's first message is `ready` or `noRuntime`. */
+export type Message = 'ready' | 'noRuntime' | Numbers;
+
+export const RUNTIME = { name: 'onnxruntime-node', version: '1.31.1' };
+
+export async function startNetworks(
+  folder: string,
+  threads: number,
+  signal?: AbortSignal,
+): Promise<Networks> {
+  const script = new URL(`networks-process${extname(import.meta.url)}`, import.meta.url);
+  const child = fork(script, [folder, String(threads)], { serialization: 'advanced', signal });
+  const ended = once(child, 'exit').then(([code, killedBy]) => {
+    throw new Error(`The model's process ended (${killedBy ?? code}).`);
+  });
+  const nextMessage = async (): Promise<Message> =>
+    (await Promise.race([once(child, 'message'), ended]))[0];
+
+  if ((await nextMessage()) === 'noRuntime') {
+    child.kill();
+    const cure = `npm install --no-save ${RUNTIME.name}@${RUNTIME.version}`;
+    throw new BadSettings(`PAINTER: local needs ONNX Runtime (300 MB). Run \`${cure}\`.`);
+  }
+  return {
+    alive: () => child.connected,
+    async run(...call) {
+      child.send(call);
+      return (await nextMessage()) as Numbers;
+    },
+  };
+}
