@@ -7,6 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <meta name="theme-color" content="#251c5c" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="icon" href="/generated/icon-192.png" />
+    <link rel="apple-touch-icon" href="/generated/icon-192.png" />
     <style>
       html,
       body,

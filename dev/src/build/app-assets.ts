@@ -1,14 +1,15 @@
-// Writes app/generated: everything that the app bundles but the repository does not hold.
-// Run it alone with `npm run assets -w app`.
+// Makes what the app bundles but the repository does not hold. Alone: `npm run assets -w app`.
 import path from 'node:path';
 import { appDir } from '../checkout';
 import { buildIcons } from './app-icons';
 import { buildSpellingWords } from './spelling/word-list';
+import { buildStoreArt } from './store-art';
 
 export async function buildAppAssets(): Promise<void> {
   const outDir = path.join(appDir, 'generated');
   await buildIcons(path.join(appDir, 'src'), outDir);
   await buildSpellingWords(outDir);
+  await buildStoreArt(appDir);
 }
 
 if (process.argv[1] === import.meta.filename) await buildAppAssets();
