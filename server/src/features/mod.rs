@@ -1,5 +1,6 @@
 //! The product, feature by feature, and the state that the features share.
 
+pub mod illustrations;
 pub mod operations;
 pub mod prelude;
 
@@ -33,6 +34,7 @@ pub struct Settings {
 pub struct Parts {
     base: Base,
     pub outside: Outside,
+    pub illustrations: illustrations::Illustrations,
     pub operations: operations::Settings,
 }
 
@@ -44,7 +46,8 @@ impl App {
     pub async fn open(settings: Settings, store: impl Store) -> Result<Self> {
         let outside = Outside::new(settings.outside, &settings.base)?;
         let base = Base::open(settings.base, store).await?;
-        let parts = Parts { operations: settings.operations, outside, base };
+        let illustrations = illustrations::Illustrations::new(&base);
+        let parts = Parts { operations: settings.operations, illustrations, outside, base };
         Ok(Self(Box::leak(Box::new(parts))))
     }
 }
