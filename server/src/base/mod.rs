@@ -3,6 +3,7 @@
 pub mod authority;
 pub mod db;
 pub mod error;
+pub mod filter;
 pub mod http;
 pub mod jobs;
 pub mod journal;

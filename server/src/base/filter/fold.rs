@@ -35,7 +35,8 @@ impl Folded {
         let mut at = 0;
         for word in typed.split_inclusive(char::is_whitespace) {
             // A Cyrillic "о" is a disguise among Latin letters, and only a letter in Russian.
-            let among_latin = word.contains(|c: char| c.is_ascii_alphabetic() || ('ᴀ'..='ᴢ').contains(&c));
+            let among_latin =
+                word.contains(|c: char| c.is_ascii_alphabetic() || ('ᴀ'..='ᴢ').contains(&c));
             for c in word.chars() {
                 folded.fold(c, at..at + c.len_utf8(), among_latin);
                 at += c.len_utf8();
@@ -91,9 +92,8 @@ impl Folded {
                 && (letter(-1) || letter(1));
             let stretched = letter(0) && near(-1) == c && (near(1) == c || near(-2) == c);
             if !spacer && !stretched {
-                let in_word = |side: isize| {
-                    letter(side) || (near(side).is_ascii_digit() && letter(2 * side))
-                };
+                let in_word =
+                    |side: isize| letter(side) || (near(side).is_ascii_digit() && letter(2 * side));
                 let meant = super::spelling::letter_for(c).filter(|_| in_word(-1) && in_word(1));
                 view.push(meant.unwrap_or(c), self.origins[offset].clone());
             }
@@ -125,7 +125,8 @@ fn look_alike(c: char) -> Option<char> {
         let before = ('\0'..c).rev().take_while(|c| c.is_number_decimal()).count();
         return char::from_digit(before as u32 % 10, 10);
     }
-    if let Some((first, _, ascii)) = LOOK_ALIKE_RUNS.iter().find(|run| (run.0..=run.1).contains(&c)) {
+    if let Some((first, _, ascii)) = LOOK_ALIKE_RUNS.iter().find(|run| (run.0..=run.1).contains(&c))
+    {
         return char::from_u32(u32::from(*ascii) + c as u32 - *first as u32);
     }
     let [signs, meanings] = LOOK_ALIKES.map(str::chars);

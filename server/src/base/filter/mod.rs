@@ -20,6 +20,7 @@ use rulebook::{Rule, Rulebook};
 use word_list::WordList;
 
 #[derive(clap::Args, Clone, Debug, Default)]
+#[group(skip)]
 pub struct FilterSettings {
     /// Words and phrases to flag besides the bundled ones, separated by commas.
     #[arg(long, env, value_delimiter = ',')]
@@ -86,7 +87,9 @@ impl Filter {
     pub fn new(settings: &FilterSettings) -> Self {
         let book = Rulebook::bundled();
         let mut rules = book.rules();
-        rules.extend(rulebook::any_of(&settings.filter_add, spelling::disguised).map(Rule::bad_words));
+        rules.extend(
+            rulebook::any_of(&settings.filter_add, spelling::disguised).map(Rule::bad_words),
+        );
         Self {
             rules,
             words: WordList::new(&book),

@@ -48,7 +48,8 @@ impl Rulebook {
             let expanded = |pattern| {
                 shorthand.replace_all(pattern, |found: &Captures| book.expand(&found[0])).into()
             };
-            if let Some((name, choices)) = line.strip_prefix('$').and_then(|it| it.split_once(" = "))
+            if let Some((name, choices)) =
+                line.strip_prefix('$').and_then(|it| it.split_once(" = "))
             {
                 book.lists.insert(name.to_owned(), expanded(choices));
             } else if let Some(section) = Section::headed(line) {
