@@ -1,7 +1,7 @@
 // Phosphor icons and Noto emoji. The build finds the names in the source, so write each whole.
 import type { ReactNode } from 'react';
 import { icons } from '../../generated/icons';
-import { BundledPicture, Glyph } from '../platform/vector';
+import { Bitmap, Glyph } from '../platform/graphics';
 import { color, type ColorName } from './tokens';
 
 export type IconName = `ph:${string}` | `noto:${string}`;
@@ -20,6 +20,6 @@ export function Icon({ name, size = 24, tone = 'ink' }: IconProps): ReactNode {
   return typeof icon === 'string' ? (
     <Glyph outline={icon} size={size} color={color[tone]} />
   ) : (
-    <BundledPicture source={icon.picture} size={size} />
+    <Bitmap source={icon.picture} size={size} />
   );
 }

@@ -8,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { pressOnSpace } from '../platform/keys';
 import { useAudience } from './audience';
 import { Icon } from './icon';
 import { usePop } from './motion';
@@ -41,16 +42,18 @@ export function Tile(props: TileProps): ReactNode {
   const [scale, pop] = usePop();
   const accent = useAudience() === 'parent' ? color.teal : color.grape;
   const choiceRole = multiple ? 'checkbox' : 'radio';
+  const press = (): void => {
+    pop();
+    onPress();
+  };
   return (
     <Pressable
       role={selected === undefined ? 'button' : choiceRole}
       aria-label={label}
       aria-checked={selected}
       disabled={disabled}
-      onPress={() => {
-        pop();
-        onPress();
-      }}
+      onPress={press}
+      {...(selected !== undefined && pressOnSpace(press))}
       style={[styles.target, disabled && styles.disabled, props.style]}
     >
       {({ pressed }) => (

@@ -14,6 +14,7 @@ export const common = {
   untitled: 'My story',
   by: (nickname: string): string => `by ${nickname}`,
   counter: (used: number, most: number): string => `${formatNumber(used)} / ${formatNumber(most)}`,
+  unsaved: { title: 'Leave without saving?', leave: 'Leave', stay: 'Keep going' },
   tabs: { MyStories: 'My Stories', Explore: 'Explore', Friends: 'Friends' },
   genres: {
     fairy_tale: 'Fairy tale',

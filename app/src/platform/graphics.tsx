@@ -1,6 +1,6 @@
-// Draws icons and SVG on iOS and Android.
+// Draws icons, SVG and bitmaps on iOS and Android.
 import type { ReactNode } from 'react';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { Path, Svg, SvgXml } from 'react-native-svg';
 
 export interface GlyphProps {
@@ -23,11 +23,19 @@ export function SvgDocument({ svg }: { svg: string }): ReactNode {
   return <SvgXml xml={svg} width="100%" height="100%" />;
 }
 
-export interface BundledPictureProps {
-  source: number;
-  size: number;
+export interface BitmapProps {
+  /** A bundled picture, or the address of one. */
+  source: number | string;
+  /** Without one it covers its parent. */
+  size?: number;
 }
 
-export function BundledPicture({ source, size }: BundledPictureProps): ReactNode {
-  return <Image source={source} fadeDuration={0} style={{ width: size, height: size }} />;
+export function Bitmap({ source, size }: BitmapProps): ReactNode {
+  return (
+    <Image
+      source={typeof source === 'string' ? { uri: source } : source}
+      fadeDuration={0}
+      style={size ? { width: size, height: size } : StyleSheet.absoluteFill}
+    />
+  );
 }
