@@ -1,12 +1,10 @@
 // Books in rows on wooden shelves. Only the rows near the screen are drawn.
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { BOOK_RATIO } from './cover';
 import { Icon, type IconName } from './icon';
 import { useLayout } from './layout';
 import { color, radius } from './tokens';
-
-/** A book's height over its width. */
-export const BOOK_RATIO = 226 / 192;
 
 const WIDEST_BOOK = 192;
 const NARROWEST_BOOK = 136;
@@ -25,6 +23,8 @@ interface ShelfProps<Item> {
   renderItem: (item: Item, width: number) => ReactNode;
   /** What sits under it, on the shelf's edge. */
   renderLabel?: (item: Item) => ReactNode;
+  /** True for an item that must stand on the same shelf as the one after it. */
+  keepsWithNext?: (item: Item) => boolean;
   onEndReached?: () => void;
   /** Shown in place of the shelves when there are no items. */
   empty?: ReactElement;
@@ -47,6 +47,20 @@ function measure(width: number, isPhone: boolean) {
     spare,
     rowHeight: bookHeight + PLANK + headroom,
   };
+}
+
+function intoRows<Item>(
+  items: readonly Item[],
+  columns: number,
+  keepsWithNext?: (item: Item) => boolean,
+): Item[][] {
+  const rows: Item[][] = [];
+  for (const item of items) {
+    const row = rows.at(-1);
+    if (row && row.length + (keepsWithNext?.(item) ? 2 : 1) <= columns) row.push(item);
+    else rows.push([item]);
+  }
+  return rows;
 }
 
 interface RowProps<Item> extends Pick<
@@ -94,9 +108,7 @@ export function Shelf<Item>(props: ShelfProps<Item>): ReactNode {
   const { isPhone, margin } = useLayout();
   const [width, setWidth] = useState(0);
   const size = measure(width - 2 * margin, isPhone);
-  const rows = Array.from({ length: Math.ceil(items.length / size.columns) }, (_, row) =>
-    items.slice(row * size.columns, (row + 1) * size.columns),
-  );
+  const rows = intoRows(items, size.columns, props.keepsWithNext);
   return (
     <View
       style={styles.shelf}
