@@ -10,7 +10,13 @@ use axum::{extract::FromRequestParts, http::request};
 
 use self::prelude::Registry;
 use crate::{
-    base::{self, Base, State, db::Store, error::Result, http::openapi::Describe},
+    base::{
+        self, Base, State,
+        db::Store,
+        error::Result,
+        filter::{Filter, FilterSettings},
+        http::openapi::Describe,
+    },
     outside::{self, Outside},
 };
 
@@ -26,6 +32,8 @@ pub struct Settings {
     #[command(flatten)]
     pub base: base::settings::Settings,
     #[command(flatten)]
+    pub filter: FilterSettings,
+    #[command(flatten)]
     pub outside: outside::Settings,
     #[command(flatten)]
     pub operations: operations::Settings,
@@ -33,6 +41,7 @@ pub struct Settings {
 
 pub struct Parts {
     base: Base,
+    pub filter: Filter,
     pub outside: Outside,
     pub illustrations: illustrations::Illustrations,
     pub operations: operations::Settings,
@@ -47,7 +56,13 @@ impl App {
         let outside = Outside::new(settings.outside, &settings.base)?;
         let base = Base::open(settings.base, store).await?;
         let illustrations = illustrations::Illustrations::new(&base);
-        let parts = Parts { operations: settings.operations, illustrations, outside, base };
+        let parts = Parts {
+            filter: Filter::new(&settings.filter),
+            operations: settings.operations,
+            illustrations,
+            outside,
+            base,
+        };
         Ok(Self(Box::leak(Box::new(parts))))
     }
 }
