@@ -3,6 +3,7 @@
 pub mod illustrations;
 pub mod operations;
 pub mod prelude;
+pub mod stories;
 
 use std::{convert::Infallible, ops::Deref};
 
