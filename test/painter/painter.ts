@@ -1,4 +1,7 @@
 // A painter for a test: the real service and engine, asked as the server asks it.
+import { spawn } from 'node:child_process';
+import { createInterface } from 'node:readline';
+import { root } from '@storytelling/dev/checkout';
 import { loadEngine } from '@storytelling/painter/load-engine';
 import { startPainter } from '@storytelling/painter/service';
 import { engineSettings } from '@storytelling/painter/settings';
@@ -14,10 +17,14 @@ export function pageRequest(text = 'A rainbow shone over the castle.', more = {}
   return { ...fixed, prompt: text, text, ...more };
 }
 
-export async function askPainter(url, request = pageRequest(), signal = undefined) {
+export async function askPainter(
+  { url, secret = SECRET },
+  request = pageRequest(),
+  signal = undefined,
+) {
   const response = await fetch(`${url}/paint`, {
     method: 'POST',
-    headers: { authorization: `Bearer ${SECRET}`, 'content-type': 'application/json' },
+    headers: { authorization: `Bearer ${secret}`, 'content-type': 'application/json' },
     body: JSON.stringify(request),
     signal,
   });
@@ -35,5 +42,20 @@ export async function painterWith(env) {
     onFault: (error) => faults.push(String(error)),
   });
   onTestFinished(stop);
-  return { url, faults, paint: (request?, signal?) => askPainter(url, request, signal) };
+  return { url, faults, paint: (request?, signal?) => askPainter({ url }, request, signal) };
+}
+
+/** A painter as production runs it: a process of its own. */
+export async function painterProcess(env) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'painter/src/main.ts'], {
+    cwd: root,
+    env: { PAINTER_PORT: '0', PAINTER_SECRET: SECRET, ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  onTestFinished(() => void child.kill());
+  for await (const line of createInterface(child.stdout)) {
+    const url = line.match(/Painting with .* at (http[^"]+)/)?.[1];
+    if (url) return { url, kill: () => child.kill('SIGKILL') };
+  }
+  throw new Error('The painter did not start.');
 }

@@ -31,7 +31,7 @@ pub fn picture(app: App, readable: &Readable, id: Uuid) -> Picture {
     let (origin, story) = (&app.settings.public_url, readable.story());
     let pass = app.illustrations.passes.issue(readable.viewer(), story, id, Time::now());
     let folder = format!("{origin}/pictures/{story}/{id}/");
-    let link = |file| [&folder, file, "?pass=", &pass].concat();
+    let link = |file| [folder.as_str(), file, "?pass=", &pass].concat();
     Picture { id, url: link("page.webp"), thumbnail_url: link("thumbnail.webp") }
 }
 
@@ -60,7 +60,8 @@ async fn serve(
         )
     })?;
     let webp = app.outside.pictures.get(story, id, which).await?.ok_or(NOT_FOUND)?;
-    let headers = [(CONTENT_TYPE, "image/webp"), (CACHE_CONTROL, "private, max-age=300, immutable")];
+    let headers =
+        [(CONTENT_TYPE, "image/webp"), (CACHE_CONTROL, "private, max-age=300, immutable")];
     Ok((headers, webp).into_response())
 }
 
