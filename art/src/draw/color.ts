@@ -27,3 +27,7 @@ export function mix(from: string, to: string, share: number): string {
 /** Shadows lean to plum and highlights to cream, which keeps both from looking grey. */
 export const darken = (color: string, share: number): string => mix(color, '#4a1f45', share);
 export const lighten = (color: string, share: number): string => mix(color, '#fffaf0', share);
+
+/** The same hue, richer and a little darker, like a second coat of paint. */
+export const deepen = (color: string): string =>
+  fromChannels(channels(color).map((value) => value * (0.52 + (0.45 * value) / 255)));

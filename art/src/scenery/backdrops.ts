@@ -1,0 +1,96 @@
+// Any named place, at any time of day and in any weather.
+import { isOneOf } from '../cast/look';
+import { channels, fromChannels, mix } from '../draw/color';
+import { oval } from '../draw/geometry';
+import { glow, recolor } from '../draw/light';
+import { seededRandom } from '../draw/random';
+import { patch, place as put, svgDocument } from '../draw/svg';
+import { bathtub, bed } from './parts/furniture';
+import { HEIGHT, INDOORS, OUTDOORS, PLACES, WIDTH, type Place, type TimeOfDay } from './places';
+import type { Conditions, Layers, Setting } from './setting';
+import { COUNTRYSIDE } from './settings/countryside';
+import { HALLS } from './settings/halls';
+import { HEAVENS } from './settings/heavens';
+import { HOUSE } from './settings/house';
+import { TOWN } from './settings/town';
+import { WATERS } from './settings/waters';
+import { WILDS } from './settings/wilds';
+import { drawSky, drawWeather, scatter } from './sky';
+
+const SETTINGS: Record<Place, Setting> = {
+  ...COUNTRYSIDE,
+  ...WILDS,
+  ...WATERS,
+  ...HEAVENS,
+  ...TOWN,
+  ...HOUSE,
+  ...HALLS,
+};
+
+/** The light's colour multiplies a surface's; the air's is then added to it. */
+const LIGHTS: Record<TimeOfDay, { light: string; air: string }> = {
+  day: { light: '#ffffff', air: '#000000' },
+  dawn: { light: '#fff3e2', air: '#0c0406' },
+  dusk: { light: '#f5c4ac', air: '#1c0820' },
+  night: { light: '#5675a8', air: '#0c1034' },
+};
+
+/** Shows a daylight drawing at another time. `strength` below 1 keeps faces and lit rooms bright. */
+export function relight(drawing: string, time: TimeOfDay, strength: number): string {
+  if (time === 'day' || strength === 0) return drawing;
+  const [light, air] = [channels(LIGHTS[time].light), channels(LIGHTS[time].air)];
+  return recolor(drawing, (color) => {
+    const lit = channels(color).map(
+      (value, at) => (value * (light[at] ?? 0)) / 255 + (air[at] ?? 0),
+    );
+    return mix(color, fromChannels(lit), strength);
+  });
+}
+
+/** How far the time of day reaches into a place. */
+export function exposureOf(place: Place): number {
+  if (isOneOf(OUTDOORS, place)) return 1;
+  return isOneOf(INDOORS, place) ? 0.62 : 0;
+}
+
+const FIREFLY_HAUNTS: readonly Place[] = ['forest', 'meadow', 'garden', 'jungle', 'river'];
+
+export function drawBackdrop(place: Place, conditions: Conditions): Layers {
+  const { time, random } = conditions;
+  const layers = SETTINGS[place](conditions);
+  const back = relight(layers.back, time, exposureOf(place));
+  const front = relight(layers.front, time, exposureOf(place));
+  if (!isOneOf(OUTDOORS, place)) return { back, front };
+  const fireflyCount = time === 'night' && FIREFLY_HAUNTS.includes(place) ? 14 : 0;
+  const fireflies = scatter(
+    random,
+    fireflyCount,
+    340,
+    660,
+    (x, y) => glow(x, y, 24, '#f6ff9a', 0.8) + patch(oval(x, y, 2.6), '#ffffdd'),
+  );
+  return { back: drawSky(conditions) + back + fireflies, front: front + drawWeather(conditions) };
+}
+
+/** Furniture that makes a room what it is. It is drawn apart, since a character may be in it. */
+export const CENTREPIECES: Partial<Record<Place, () => Layers>> = {
+  bedroom: () => bed('#6f8fdc'),
+  hospital: () => bed('#7fd0c0'),
+  bathroom: bathtub,
+};
+
+export function emptyCentrepiece(place: Place): string {
+  const piece = CENTREPIECES[place]?.();
+  return piece ? put(piece.back + piece.front, { x: 230, y: 618, scale: 0.92 }) : '';
+}
+
+/** An empty stage on a fine day. An unknown name gives the meadow. */
+export function backdropSvg(name: string): string {
+  const place = isOneOf(PLACES, name) ? name : 'meadow';
+  const { back, front } = drawBackdrop(place, {
+    time: 'day',
+    weather: 'clear',
+    random: seededRandom(place),
+  });
+  return svgDocument([0, 0, WIDTH, HEIGHT], back + emptyCentrepiece(place) + front);
+}
