@@ -11,18 +11,20 @@ CREATE TABLE stories (
   visibility TEXT NOT NULL DEFAULT 'friends' CHECK (visibility IN ('family', 'friends', 'everyone')),
   submission_id BLOB,
   decline_note TEXT,
+  -- The ids of the friends whom the latest review screen named, as JSON.
+  named_friends TEXT NOT NULL DEFAULT '[]',
   -- Made past the free plan's one story.
   over_limit INTEGER NOT NULL DEFAULT 0,
   -- The approved version has flagged words that no moderator has cleared.
   held INTEGER NOT NULL DEFAULT 0,
   -- The approved version has freehand strokes that no moderator has cleared.
   freehand_unchecked INTEGER NOT NULL DEFAULT 0,
-  -- The submission that those two were last worked out for.
-  screened_submission_id BLOB,
   -- By reports or by a moderator. Only a moderator undoes it.
   hidden INTEGER NOT NULL DEFAULT 0,
   images_used INTEGER NOT NULL DEFAULT 0 CHECK (images_used BETWEEN 0 AND 9),
   like_count INTEGER NOT NULL DEFAULT 0,
+  saved_count INTEGER NOT NULL DEFAULT 0,
+  saved_bytes INTEGER NOT NULL DEFAULT 0,
   -- What lists show, copied from the cells by each sync that changes it.
   title TEXT NOT NULL DEFAULT '',
   genre TEXT NOT NULL DEFAULT 'fairy_tale',
@@ -71,6 +73,14 @@ CREATE TABLE saved_words (
   value TEXT NOT NULL,
   UNIQUE (story_seq, digest)
 ) STRICT;
+CREATE TRIGGER count_saved_words AFTER INSERT ON saved_words BEGIN
+  UPDATE stories SET saved_count = saved_count + 1, saved_bytes = saved_bytes + octet_length(new.key || new.value)
+  WHERE seq = new.story_seq;
+END;
+CREATE TRIGGER uncount_saved_words AFTER DELETE ON saved_words BEGIN
+  UPDATE stories SET saved_count = saved_count - 1, saved_bytes = saved_bytes - octet_length(old.key || old.value)
+  WHERE seq = old.story_seq;
+END;
 
 -- Every batch and submit that has taken effect, so that none does twice.
 CREATE TABLE story_requests (
@@ -79,9 +89,6 @@ CREATE TABLE story_requests (
   PRIMARY KEY (story_seq, request_id)
 ) STRICT, WITHOUT ROWID;
 
-CREATE TRIGGER story_tombstone AFTER DELETE ON stories BEGIN
-  INSERT OR IGNORE INTO tombstones (id, owner_id) VALUES (old.id, old.child_id);
-END;
 CREATE TRIGGER child_tombstone AFTER DELETE ON children BEGIN
   INSERT OR IGNORE INTO tombstones (id, owner_id) VALUES (old.id, old.account_id);
 END;
@@ -112,3 +119,10 @@ WHERE CASE
   WHEN story.visibility = 'everyone' AND viewer.explore_on THEN 1
   ELSE EXISTS (SELECT 1 FROM friendships WHERE child_id = viewer.id AND friend_id = author.id)
 END;
+
+-- What lists show of a readable story, in the order that StoryCard reads it.
+CREATE VIEW story_cards AS
+SELECT viewer_id, seq, id, child_id, account_id, child_id AS author_id, nickname, avatar_color, avatar_kind,
+  title, genre, theme, language, page_count, cover_id, like_count, approved_at,
+  status, visibility, decline_note, held, hidden, submitted_at, updated_at
+FROM readable_stories;

@@ -1,17 +1,17 @@
 //! Live events, in one room for each account. An event carries an id and never anyone's words.
 
-use std::collections::HashMap;
+use std::collections::{HashMap, hash_map::Entry};
 
 use parking_lot::Mutex;
 use serde::Serialize;
-use tokio::sync::broadcast;
+use tokio::sync::mpsc;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::error::{Refusal, Result};
 
 /// A socket that falls this far behind is closed. Its app refetches when it connects again.
-const BACKLOG: usize = 64;
+const BACKLOG: usize = 1024;
 const SOCKETS_PER_ACCOUNT: u32 = 100;
 const ROOM_FULL: Refusal =
     Refusal::too_many("too_many_sockets", "This account has too many sockets.");
@@ -35,12 +35,12 @@ pub struct LiveEvent {
 }
 
 #[derive(Default)]
-pub struct Rooms(Mutex<HashMap<Uuid, broadcast::Sender<LiveEvent>>>);
+pub struct Rooms(Mutex<HashMap<Uuid, Vec<mpsc::Sender<LiveEvent>>>>);
 
 impl Rooms {
     pub(super) fn publish(&self, account: Uuid, event: Event, id: Uuid) {
-        if let Some(room) = self.0.lock().get(&account) {
-            room.send(LiveEvent { event, id }).ok();
+        if let Some(room) = self.0.lock().get_mut(&account) {
+            room.retain(|seat| seat.try_send(LiveEvent { event, id }).is_ok());
         }
     }
 }
@@ -48,12 +48,14 @@ impl Rooms {
 impl super::Base {
     pub fn join_room(&self, account: Uuid) -> Result<Seat<'_>> {
         let mut rooms = self.rooms.0.lock();
-        let room = rooms.entry(account).or_insert_with(|| broadcast::Sender::new(BACKLOG));
-        if room.receiver_count() >= self.scaled(SOCKETS_PER_ACCOUNT) as usize {
+        let room = rooms.entry(account).or_default();
+        if room.len() >= self.scaled(SOCKETS_PER_ACCOUNT) as usize {
             return Err(ROOM_FULL.into());
         }
+        let (seat, events) = mpsc::channel(BACKLOG);
+        room.push(seat);
         metrics::gauge!("live_sockets").increment(1);
-        Ok(Seat { rooms: &self.rooms, account, events: Some(room.subscribe()) })
+        Ok(Seat { rooms: &self.rooms, account, events })
     }
 }
 
@@ -61,23 +63,25 @@ impl super::Base {
 pub struct Seat<'a> {
     rooms: &'a Rooms,
     account: Uuid,
-    events: Option<broadcast::Receiver<LiveEvent>>,
+    events: mpsc::Receiver<LiveEvent>,
 }
 
 impl Seat<'_> {
     /// Nothing, once events have been missed.
     pub async fn next(&mut self) -> Option<LiveEvent> {
-        self.events.as_mut()?.recv().await.ok()
+        self.events.recv().await
     }
 }
 
 impl Drop for Seat<'_> {
     fn drop(&mut self) {
         metrics::gauge!("live_sockets").decrement(1);
-        let mut rooms = self.rooms.0.lock();
-        self.events = None;
-        if rooms.get(&self.account).is_some_and(|room| room.receiver_count() == 0) {
-            rooms.remove(&self.account);
+        self.events.close();
+        if let Entry::Occupied(mut room) = self.rooms.0.lock().entry(self.account) {
+            room.get_mut().retain(|seat| !seat.is_closed());
+            if room.get().is_empty() {
+                room.remove();
+            }
         }
     }
 }

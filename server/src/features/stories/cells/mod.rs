@@ -1,0 +1,175 @@
+//! A story is a map of cells, each replaced as a whole. This is that map, and how it is stored.
+
+pub mod character;
+pub mod content;
+pub mod drawing;
+mod key;
+pub mod values;
+
+use std::collections::BTreeMap;
+
+use rusqlite::types::{FromSql, FromSqlError, FromSqlResult, ValueRef};
+use serde::de::DeserializeOwned;
+use serde_json::{Value, value::RawValue};
+
+pub use self::key::Key;
+use self::{
+    character::Character,
+    drawing::Drawing,
+    values::{Genre, Language, PageText, Theme, Title},
+};
+use super::Readable;
+use crate::features::prelude::*;
+
+/// A value as compact JSON with sorted fields, so it is compared and sent on without being parsed.
+#[derive(Clone, Debug, Serialize, Deserialize)]
+pub struct Cell(Box<RawValue>);
+
+impl Cell {
+    pub fn new(value: &Value) -> Self {
+        Self(serde_json::value::to_raw_value(value).expect("any Value can be written"))
+    }
+
+    pub fn json(&self) -> &str {
+        self.0.get()
+    }
+
+    pub fn parse<T: DeserializeOwned>(&self) -> Option<T> {
+        serde_json::from_str(self.json()).ok()
+    }
+
+    /// Whether `key` may hold this, as far as can be told without the story.
+    pub fn suits(&self, key: Key) -> bool {
+        match key {
+            Key::Title => self.is_only::<Title>(),
+            Key::Genre => self.is_only::<Genre>(),
+            Key::Theme => self.is_only::<Theme>(),
+            Key::Language => self.is_only::<Language>(),
+            Key::Order => self.parse::<Vec<String>>().is_some(),
+            Key::Page(_) => self.parse::<PageText>().is_some(),
+            Key::Image(_) => self.is_only::<Uuid>(),
+            Key::Character(_) => self.is_only::<Character>(),
+            Key::Drawing(_) => {
+                self.is_only::<Drawing>()
+                    && self.parse().is_some_and(|it| Drawing::has_valid_strokes(&it))
+            }
+        }
+    }
+
+    /// A `T` and nothing more: an unknown field would be stored without any parent seeing it.
+    fn is_only<T: Serialize + DeserializeOwned>(&self) -> bool {
+        let known = self.parse::<T>().and_then(|known| serde_json::to_value(known).ok());
+        known.zip(self.parse()).is_some_and(|(known, sent)| holds_all(&known, &sent))
+    }
+}
+
+fn holds_all(known: &Value, sent: &Value) -> bool {
+    match sent {
+        Value::Object(fields) => {
+            known.is_object() && fields.iter().all(|(name, field)| holds_all(&known[name], field))
+        }
+        Value::Array(items) => {
+            known.is_array()
+                && items.iter().enumerate().all(|(at, item)| holds_all(&known[at], item))
+        }
+        Value::Number(number) => number.as_f64() == known.as_f64(),
+        _ => sent == known,
+    }
+}
+
+impl PartialEq for Cell {
+    fn eq(&self, other: &Self) -> bool {
+        self.json() == other.json()
+    }
+}
+
+#[derive(Clone, Debug, Default, PartialEq, Serialize, Deserialize)]
+pub struct Cells(pub BTreeMap<Key, Cell>);
+
+impl Cells {
+    pub fn get<T: DeserializeOwned>(&self, key: Key) -> Option<T> {
+        self.0.get(&key)?.parse()
+    }
+
+    pub fn order(&self) -> Vec<Uuid> {
+        self.0.get(&Key::Order).map(page_ids).unwrap_or_default()
+    }
+
+    pub fn language(&self) -> String {
+        self.get(Key::Language).unwrap_or_else(|| "en".into())
+    }
+
+    /// The keys that were added, changed or removed.
+    pub fn changed_since(&self, before: &Self) -> Vec<Key> {
+        let removed = before.0.keys().filter(|key| !self.0.contains_key(key));
+        let written = self.0.iter().filter(|(key, cell)| before.0.get(key) != Some(cell));
+        written.map(|(key, _)| key).chain(removed).copied().collect()
+    }
+
+    pub fn load(db: &Sql, story: &Readable) -> Result<Self> {
+        let Stored::<Self>(mut cells) =
+            db.value("SELECT cells FROM story_cells WHERE story_seq = ?", [story.seq()])?;
+        cells.0.extend(db.all(
+            "SELECT page_id, drawing FROM drawings WHERE story_seq = ?",
+            [story.seq()],
+            |row| Ok((Key::Drawing(row.get(0)?), row.get::<_, Stored<Cell>>(1)?.0)),
+        )?);
+        Ok(cells)
+    }
+
+    pub fn store(&self, tx: &Tx, story: &Readable, changed: &[Key]) -> Result<()> {
+        let words: BTreeMap<_, _> =
+            self.0.iter().filter(|(key, _)| !matches!(key, Key::Drawing(_))).collect();
+        let row = (serde_json::to_string(&words)?, story.seq());
+        tx.run("UPDATE story_cells SET cells = ? WHERE story_seq = ?", row)?;
+        for key in changed {
+            let Key::Drawing(page) = key else { continue };
+            match self.0.get(key) {
+                Some(drawing) => tx.run(
+                    "INSERT OR REPLACE INTO drawings (story_seq, page_id, drawing) VALUES (?, ?, ?)",
+                    (story.seq(), page, drawing.json()),
+                ),
+                None => tx.run("DELETE FROM drawings WHERE story_seq = ? AND page_id = ?", (story.seq(), page)),
+            }?;
+        }
+        if changed
+            .iter()
+            .any(|key| !matches!(key, Key::Page(_) | Key::Character(_) | Key::Drawing(_)))
+        {
+            self.store_cover(tx, story)?;
+        }
+        Ok(())
+    }
+
+    fn store_cover(&self, tx: &Tx, story: &Readable) -> Result<()> {
+        let order = self.order();
+        tx.run(
+            "UPDATE stories SET title = ?, genre = ?, theme = ?, language = ?, page_count = ?, cover_id = ?
+             WHERE seq = ?",
+            (
+                self.get::<String>(Key::Title).unwrap_or_default(),
+                self.get::<Genre>(Key::Genre).unwrap_or_default(),
+                self.get::<Theme>(Key::Theme).unwrap_or_default(),
+                self.language(),
+                order.len() as u32,
+                order.iter().find_map(|page| self.get::<Uuid>(Key::Image(*page))),
+                story.seq(),
+            ),
+        )?;
+        Ok(())
+    }
+}
+
+/// The ids in an `order` cell, passing over whatever else is in it.
+pub fn page_ids(order: &Cell) -> Vec<Uuid> {
+    order.parse::<Vec<String>>().iter().flatten().flat_map(|id| id.parse()).collect()
+}
+
+/// A column that holds JSON.
+pub struct Stored<T>(pub T);
+
+impl<T: DeserializeOwned> FromSql for Stored<T> {
+    fn column_result(value: ValueRef) -> FromSqlResult<Self> {
+        serde_json::from_str(value.as_str()?).map(Self).map_err(FromSqlError::other)
+    }
+}

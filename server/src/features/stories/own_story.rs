@@ -1,0 +1,82 @@
+//! A story in the hands of its author or their parent, who alone may change it.
+
+use super::{Readable, StoryStatus, Visibility};
+use crate::features::prelude::*;
+
+const STORY_DELETED: Refusal = Refusal::gone("story_deleted", "This story was deleted.");
+
+pub struct OwnStory {
+    pub readable: Readable,
+    pub version: u32,
+    pub status: StoryStatus,
+    pub visibility: Visibility,
+    pub submission: Option<Uuid>,
+    pub decline_note: Option<String>,
+    pub over_limit: bool,
+    pub images_used: u32,
+    pub saved_count: u32,
+    pub updated_at: Time,
+}
+
+impl OwnStory {
+    pub fn of_child(db: &Sql, child: Child, id: Uuid) -> Result<Self> {
+        Ok(Self::find(db, child, id)?.ok_or(NOT_FOUND)?)
+    }
+
+    pub fn of_parent(db: &Sql, parent: Parent, id: Uuid) -> Result<Self> {
+        let author = db.value("SELECT child_id FROM stories WHERE id = ?", [id])?;
+        Self::of_child(db, parent.child(db, author)?, id)
+    }
+
+    /// Nothing if the child never had this story. One that they deleted is refused as gone.
+    pub(super) fn find(db: &Sql, child: Child, id: Uuid) -> Result<Option<Self>> {
+        let story = db.maybe(
+            "SELECT viewer_id, seq, id, child_id, account_id, version, status, visibility,
+               submission_id, decline_note, over_limit, images_used, saved_count, updated_at
+             FROM readable_stories WHERE viewer_id = ?1 AND child_id = ?1 AND id = ?2",
+            (child.id(), id),
+            |row| {
+                Ok(Self {
+                    readable: Readable::from_view(row)?,
+                    version: row.get(5)?,
+                    status: row.get(6)?,
+                    visibility: row.get(7)?,
+                    submission: row.get(8)?,
+                    decline_note: row.get(9)?,
+                    over_limit: row.get(10)?,
+                    images_used: row.get(11)?,
+                    saved_count: row.get(12)?,
+                    updated_at: row.get(13)?,
+                })
+            },
+        )?;
+        if story.is_none() && was_deleted(db, child, id)? {
+            return Err(STORY_DELETED.into());
+        }
+        Ok(story)
+    }
+
+    pub(super) fn seq(&self) -> i64 {
+        self.readable.seq()
+    }
+
+    /// Notes a batch's or a submit's id, and says whether this is the first time it has come.
+    pub(super) fn first_sight_of(&self, tx: &Tx, request: Uuid) -> Result<bool> {
+        let note = "INSERT OR IGNORE INTO story_requests (story_seq, request_id) VALUES (?, ?)";
+        Ok(tx.run(note, (self.seq(), request))? > 0)
+    }
+}
+
+pub(super) fn was_deleted(db: &Sql, child: Child, id: Uuid) -> Result<bool> {
+    db.exists("SELECT 1 FROM tombstones WHERE id = ? AND owner_id = ?", (id, child.id()))
+}
+
+/// Tells the family's tablets that their copy of the story is out of date.
+pub fn touch(tx: &Tx, account: Uuid, story: Uuid) -> Result<()> {
+    tx.run(
+        "UPDATE stories SET version = version + 1, updated_at = ? WHERE id = ?",
+        (tx.now(), story),
+    )?;
+    tx.publish(account, Event::StoryChanged, story);
+    Ok(())
+}

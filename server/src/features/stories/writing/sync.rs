@@ -1,0 +1,195 @@
+//! The sync route: one batch of a tablet's changes, in one transaction.
+
+use std::collections::BTreeMap;
+
+use serde_json::Value;
+
+use super::{
+    draft::DraftReply,
+    merge::{Edit, merge},
+    saved_words,
+};
+use crate::features::{
+    prelude::*,
+    stories::{
+        OwnStory, StoryStatus,
+        cells::{Cell, Cells, Key},
+        free_plan, touch,
+    },
+};
+
+/// Holds all of a story's words, or the largest drawing, as both `was` and `now`.
+const MAX_BATCH_BYTES: usize = 1024 * 1024;
+const MAX_BATCH_CELLS: usize = 500;
+const MOST_STORIES: u32 = 2000;
+const TOO_MANY_CELLS: Refusal =
+    Refusal::invalid("batch_too_large", "A batch holds at most 500 cells.").field("changes");
+const STORY_LIMIT: Refusal = Refusal::conflict("story_limit", "This child has too many stories.");
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SyncRequest {
+    /// A batch that has been seen before changes nothing.
+    batch_id: Uuid,
+    /// Makes the story if the server does not have it.
+    create: Option<bool>,
+    /// The `submissionId` of the approved story that the child chose to edit.
+    reopen: Option<Uuid>,
+    changes: BTreeMap<String, CellChange>,
+    /// Values that the server lost in a restore. They go straight to saved words.
+    #[serde(default)]
+    rescue: BTreeMap<String, Value>,
+}
+
+/// What the editor was showing, and what the cell is now. Null means absent.
+#[derive(Deserialize, ToSchema)]
+struct CellChange {
+    #[serde(default)]
+    was: Value,
+    #[serde(default)]
+    now: Value,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SyncReply {
+    #[serde(flatten)]
+    draft: DraftReply,
+    /// The cells where a value was refused, or overwritten unseen. Any words are in saved words.
+    set_aside: Vec<String>,
+}
+
+/// A request, checked as far as it can be before it reaches the writer.
+struct Batch {
+    id: Uuid,
+    reopen: Option<Uuid>,
+    edits: Vec<Edit>,
+    /// Rescued values, and those under a key that names no cell.
+    strays: Vec<(String, Cell)>,
+}
+
+impl From<SyncRequest> for Batch {
+    fn from(request: SyncRequest) -> Self {
+        let cell = |value: Value| (!value.is_null()).then(|| Cell::new(&value));
+        let rescued =
+            request.rescue.into_iter().filter_map(|(name, value)| Some((name, cell(value)?)));
+        let (mut edits, mut strays) = (Vec::new(), Vec::from_iter(rescued));
+        for (name, change) in request.changes {
+            let (was, now) = (cell(change.was), cell(change.now));
+            let Ok(key) = name.parse() else {
+                strays.extend(now.map(|now| (name, now)));
+                continue;
+            };
+            let required = matches!(key, Key::Title | Key::Genre | Key::Theme | Key::Order);
+            let valid = now.as_ref().map_or(!required, |now| now.suits(key));
+            edits.push(Edit { key, was, now, valid });
+        }
+        Self { id: request.batch_id, reopen: request.reopen, edits, strays }
+    }
+}
+
+pub async fn sync(
+    app: App,
+    child: Child,
+    Path(id): Path<Uuid>,
+    Json(request): Json<SyncRequest, MAX_BATCH_BYTES>,
+) -> Result<Json<SyncReply>> {
+    if request.changes.len() + request.rescue.len() > MAX_BATCH_CELLS {
+        return Err(TOO_MANY_CELLS.into());
+    }
+    let (may_create, batch) = (request.create == Some(true), Batch::from(request));
+    app.write(move |tx| {
+        let story = match OwnStory::find(tx, child, id)? {
+            Some(story) => story,
+            None if may_create => create(app, tx, child, id)?,
+            None => return Err(NOT_FOUND.into()),
+        };
+        let mut cells = Cells::load(tx, &story.readable)?;
+        let is_new = story.first_sight_of(tx, batch.id)?;
+        let set_aside =
+            if is_new { apply(app, tx, &story, &mut cells, batch)? } else { Vec::new() };
+        let draft = DraftReply::new(app, tx, OwnStory::of_child(tx, child, id)?, cells)?;
+        Ok(Json(SyncReply { draft, set_aside }))
+    })
+    .await
+}
+
+fn create(app: App, tx: &Tx, child: Child, id: Uuid) -> Result<OwnStory> {
+    if tx.value::<u32>("SELECT count(*) FROM stories WHERE child_id = ?", [child.id()])?
+        >= app.scaled(MOST_STORIES)
+    {
+        return Err(STORY_LIMIT.into());
+    }
+    // Another child's id inserts nothing, and so is not found.
+    let seq: i64 = tx.value(
+        "INSERT INTO stories (id, child_id, over_limit, created_at, updated_at) VALUES (?1, ?2, ?3, ?4, ?4)
+         ON CONFLICT DO NOTHING RETURNING seq",
+        (id, child.id(), !free_plan::has_room(tx, child)?, tx.now()),
+    )?;
+    tx.run("INSERT INTO story_cells (story_seq, cells) VALUES (?, '{}')", [seq])?;
+    OwnStory::of_child(tx, child, id)
+}
+
+/// Returns the keys of what was set aside.
+fn apply(
+    app: App,
+    tx: &Tx,
+    story: &OwnStory,
+    cells: &mut Cells,
+    mut batch: Batch,
+) -> Result<Vec<String>> {
+    let reopened = story.status == StoryStatus::Approved && batch.reopen == story.submission;
+    refuse_foreign_pictures(tx, story, &mut batch.edits)?;
+    let before = cells.clone();
+    let losers = merge(cells, batch.edits, story.status == StoryStatus::Draft || reopened);
+
+    let changed = cells.changed_since(&before);
+    if !changed.is_empty() {
+        cells.store(tx, &story.readable, &changed)?;
+        settle_attached_pictures(tx, cells, &changed)?;
+        if story.saved_count > 0 {
+            saved_words::drop_put_back(tx, story, cells, &changed)?;
+        }
+        if reopened {
+            return_to_draft(tx, story, &before)?;
+        }
+    }
+
+    let mut aside = batch.strays;
+    aside
+        .retain(|(name, value)| name.parse().ok().and_then(|key| cells.0.get(&key)) != Some(value));
+    aside.extend(losers.into_iter().map(|(key, value)| (key.to_string(), value)));
+    if saved_words::save(app, tx, story, &aside)? || !changed.is_empty() {
+        touch(tx, story.readable.author_account(), story.readable.story())?;
+    }
+    Ok(aside.into_iter().map(|(name, _)| name).collect())
+}
+
+fn refuse_foreign_pictures(db: &Sql, story: &OwnStory, edits: &mut [Edit]) -> Result<()> {
+    for edit in edits {
+        if let (Key::Image(_), Some(picture)) = (edit.key, &edit.now) {
+            edit.valid &= db.exists(
+                "SELECT 1 FROM illustrations WHERE id = ? AND story_id = ? AND status = 'ready'",
+                (picture.parse::<Uuid>(), story.readable.story()),
+            )?;
+        }
+    }
+    Ok(())
+}
+
+/// A picture that has been on a page is not offered again.
+fn settle_attached_pictures(tx: &Tx, cells: &Cells, changed: &[Key]) -> Result<()> {
+    for key in changed.iter().filter(|key| matches!(key, Key::Image(_))) {
+        tx.run("UPDATE illustrations SET undecided = 0 WHERE id = ?", [cells.get::<Uuid>(*key)])?;
+    }
+    Ok(())
+}
+
+fn return_to_draft(tx: &Tx, story: &OwnStory, approved: &Cells) -> Result<()> {
+    tx.run(
+        "UPDATE stories SET status = 'draft', submission_id = NULL WHERE seq = ?",
+        [story.seq()],
+    )?;
+    let row = (story.seq(), serde_json::to_string(approved)?);
+    tx.run("INSERT OR REPLACE INTO approved_cells (story_seq, cells) VALUES (?, ?)", row).map(drop)
+}
