@@ -30,7 +30,8 @@ const ROLES: Record<string, Traits> = {
   uncle: man,
   'woman lady wife mrs madam': woman,
   'man husband mr gentleman': man,
-  'person adult parent neighbour neighbor villager visitor guest stranger driver': grownUp,
+  parent: grownUp,
+  'person adult neighbour neighbor villager visitor guest stranger driver': grownUp,
   'grandma granny grandmother gran nan nana nani dadi ajji gogo': {
     kind: 'grandparent',
     gender: 'she',

@@ -1,0 +1,118 @@
+// Reads a page of a child's story into a scene: who is there, where, when, and with what.
+import type { Character } from '../cast/look';
+import type { Place } from '../scenery/places';
+import { isAbsent, isDenied, leadUpTo, qualitiesOf } from './context';
+import { followActions } from './doing';
+import type { Actor, Mention, PageReading, Question, SeenThing } from './reading';
+import { PLACE_WORDS } from './vocabulary/settings';
+import { findWhere } from './where';
+import { findWho } from './who';
+import { wordsOf, type Word } from './words';
+
+const GROWTH = { big: 1.45, small: 0.75 };
+const WEATHER_EMOJI = {
+  clear: '☀️',
+  cloudy: '☁️',
+  rain: '🌧️',
+  storm: '⛈️',
+  snow: '🌨️',
+  wind: '🍃',
+  fog: '🌫️',
+  rainbow: '🌈',
+};
+
+/** The thing that each word stands for. Words for one thing share one value. */
+function findThings(words: readonly Word[], actors: readonly Actor[]): Map<Word, SeenThing> {
+  const thingAt = new Map<Word, SeenThing>();
+  words.forEach((word, at) => {
+    const { thing, role } = word.means;
+    const lead = leadUpTo(words, at);
+    if (!thing || isAbsent(lead) || (role && actors.some(({ look }) => look.kind === role.kind)))
+      return;
+    const { count, color, size } = qualitiesOf(word, lead);
+    const earlier = [...thingAt.values()].find(
+      (seen) => seen.name === thing.name && (!color || seen.color === color),
+    );
+    thingAt.set(
+      word,
+      earlier ?? { ...thing, count, color, size: thing.size * (size ? GROWTH[size] : 1) },
+    );
+  });
+  return thingAt;
+}
+
+function mentionOf(
+  word: Word,
+  actor?: Actor,
+  place?: Place | null,
+  thing?: SeenThing,
+): Mention | [] {
+  const { start, end, means } = word;
+  if (actor && (means.role || word.isName || word.castIndex !== undefined)) {
+    return {
+      start,
+      end,
+      role: 'who',
+      label: actor.label,
+      castIndex: actor.castIndex,
+      look: actor.look,
+    };
+  }
+  if (place)
+    return { start, end, role: 'where', label: means.lemma ?? place, emoji: PLACE_WORDS[place][0] };
+  if (thing) {
+    const emoji = /^[a-z]/.test(thing.picture) ? undefined : thing.picture;
+    return {
+      start,
+      end,
+      role: 'what',
+      label: /^[a-z]/.test(word.text) ? (means.lemma ?? thing.name) : thing.name,
+      emoji,
+    };
+  }
+  return means.weather
+    ? { start, end, role: 'what', label: means.weather, emoji: WEATHER_EMOJI[means.weather] }
+    : [];
+}
+
+export function readPage(text: string, cast: readonly Character[]): PageReading {
+  const { words, isUnderstood } = wordsOf(
+    text,
+    cast.map(({ name }) => name),
+  );
+  const { actors, meant } = findWho(words, cast);
+  const thingAt = findThings(words, actors);
+  followActions(words, meant, thingAt);
+  const { place, naming } = findWhere(words, actors);
+
+  // The castle that is the setting is not also a thing standing in it.
+  const scenery = naming.map((word) => thingAt.get(word));
+  const things = [...new Set(thingAt.values())].filter((thing) => !scenery.includes(thing));
+  for (const actor of actors)
+    if (scenery.some((thing) => thing === actor.mount)) delete actor.mount;
+
+  const affirmed = words.filter((word, at) => meant.has(word) || !isDenied(leadUpTo(words, at)));
+  const mentions = affirmed.flatMap((word) =>
+    mentionOf(word, meant.get(word)?.[0], naming.includes(word) ? place : null, thingAt.get(word)),
+  );
+  const isAnswered: Record<Question, boolean> = {
+    who: actors.length > 0 || things.some(({ sort }) => sort === 'animal'),
+    where: naming.length > 0,
+    what:
+      mentions.some(({ role }) => role === 'what') ||
+      actors.some(({ action }) => action && !/walk|look|talk|hold/.test(action)),
+  };
+  // Of several times or weathers, the page ends up in the last.
+  const latest = affirmed.map(({ means }) => means).reverse();
+  return {
+    who: actors,
+    place,
+    things,
+    time: latest.find(({ time }) => time)?.time ?? null,
+    weather: latest.find(({ weather }) => weather)?.weather ?? null,
+    mentions,
+    missing: isUnderstood
+      ? (['who', 'where', 'what'] as const).filter((question) => !isAnswered[question])
+      : [],
+  };
+}

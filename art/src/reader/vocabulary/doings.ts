@@ -1,0 +1,50 @@
+// Words for what someone does and feels. Regular endings (-s, -ed, -ing) need no entry.
+import type { Emotion } from '../../cast/look';
+
+/** Most pictorial first: of several things that someone does on a page, the earliest here is drawn. */
+export const ACTION_WORDS = {
+  wake: 'wake woke awake awoke',
+  sleep: 'sleep slept asleep nap snore doze to_bed in_bed',
+  ride: 'ride rode ridden drive drove gallop cycle pedal sail rowed rowing',
+  swim: 'swim swam swum dive splash paddle',
+  fly: 'fly flew flown soar float glide zoom',
+  hug: 'hug cuddle embrace kiss snuggle comfort',
+  wash: 'wash bathe scrub bath',
+  read: 'read study learn learnt',
+  eat: 'eat ate eaten munch gobble chew taste nibble drink drank sip swallow lick',
+  cook: 'cook bake stir boil fry',
+  dance: 'dance twirl spin spun celebrate',
+  kick: 'kick score dribble',
+  climb: 'climb',
+  sing: 'sing sang sung hum whistle',
+  paint: 'paint draw drew write wrote',
+  dig: 'dig dug plant bury plough till_the harvest',
+  sweep: 'sweep swept clean tidy',
+  build: 'build built fix mend repair',
+  fish: 'fishing fished',
+  hide: 'hide hid hidden peek peep',
+  fall: 'fall fell tumble slip tripped',
+  jump: 'jump leap leapt hop bounce skip juggle',
+  run: 'run ran race chase rush hurry dash escape flee fled',
+  play: 'play',
+  sit: 'sit sat rest wait relax',
+  hold: 'hold held carry find found take took pick give gave bring brought buy bought grab catch caught get got has had have open show throw threw sell sold wear wore use make made share feed fed win won steal stole love collect',
+  wave: 'wave hello hi goodbye bye greet welcome meet met',
+  walk: 'walk went go goes march wander follow explore travel hike creep crept tiptoe came come return visit',
+  look: 'look see saw seen watch spot notice point search stare',
+  talk: 'say said tell told ask talk shout call whisper answer reply speak spoke explain',
+} as const;
+
+export type Action = keyof typeof ACTION_WORDS;
+export const ACTIONS = Object.keys(ACTION_WORDS) as Action[];
+
+export const FEELING_WORDS: Record<Emotion, string> = {
+  happy: 'happy happily glad smile laugh cheer excited joy delighted hooray yay enjoy pleased grin',
+  sad: 'sad sadly cry tears sob weep wept unhappy lonely upset sorry sick ill hurt miserable pain sadness died tired hungry',
+  brave: 'brave bravely courage proud bold fearless rescue fight fought',
+  scared:
+    'scared afraid frightened terrified scream fear worried nervous tremble shiver shocked panic lost',
+  angry: 'angry angrily furious mad grumpy annoyed growl roar yell argue quarrel scold',
+  curious: 'curious wonder puzzled confused surprised amazed think thought',
+  silly: 'silly funny giggle joke tickle cheeky naughty goofy',
+};

@@ -1,0 +1,29 @@
+// Things to eat and drink, and what they are served with.
+import { things, type ThingEntry } from './thing';
+
+const sort = 'food';
+
+export const FOOD: ThingEntry[] = [
+  ...things(
+    { habitat: 'hand', size: 66, sort },
+    `🍎 apple fruit, 🍌 banana, 🍊 orange? tangerine, 🍋 lemon, 🥭 mango papaya pawpaw, 🍐 pear guava, 🍑 peach plum apricot,
+    🍒 cherry, 🍓 strawberry raspberry, 🫐 berry blueberry blackberry, 🍇 grape, 🥝 kiwi, 🥥 coconut, 🥑 avocado, 🍅 tomato,
+    🥕 carrot vegetable veggie, 🥔 potato, 🍠 sweet_potato yam cassava, 🌽 corn maize sweetcorn, 🥦 broccoli, 🥬 cabbage lettuce spinach,
+    🥒 cucumber pickle, 🫑 pepper, 🌶 chilli chili, 🧅 onion, 🧄 garlic, 🫛 pea, 🫘 bean, 🥜 peanut nut groundnut, 🌰 acorn chestnut conker,
+    🫒 olive, 🥚 egg, 🧀 cheese, 🧈 butter, 🥐 croissant, 🥯 bagel bun, 🥨 pretzel, 🧇 waffle, 🥓 bacon, 🍪 cookie biscuit gingerbread snack,
+    🍩 doughnut donut, 🧁 cupcake muffin, 🍫 chocolate, 🍬 sweets candy sweetie toffee, 🍭 lollipop lolly, 🍦 ice_cream icecream,
+    🥟 dumpling samosa, 🍣 sushi, 🥛 milk, 🧃 juice, ☕ tea coffee cocoa hot_chocolate cup mug, 🥤 milkshake lemonade soda smoothie, 🧂 salt sugar`,
+  ),
+  ...things(
+    { habitat: 'hand', size: 88, sort },
+    `🍉 watermelon, 🍈 melon, 🍍 pineapple, 🍞 bread toast loaf, 🥖 baguette, 🫓 chapati roti naan tortilla dosa, 🥞 pancake, 🥪 sandwich,
+    🍕 pizza, 🍔 burger hamburger, 🍟 chips fries, 🌭 hot_dog sausage, 🌮 taco, 🌯 burrito, 🍝 spaghetti pasta, 🍜 noodle, 🍚 rice,
+    🍛 curry dal, 🍲 food soup stew dinner lunch supper meal, 🥘 feast, 🥣 breakfast porridge cereal bowl, 🥗 salad, 🍖 meat, 🍗 drumstick,
+    🥧 pie tart, 🍮 pudding jelly custard, 🍿 popcorn, 🍯 honey jam, 🍳 omelette pan frying_pan`,
+  ),
+  ...things({ habitat: 'hand', size: 115, sort }, `🎂 cake birthday birthday_cake`),
+  ...things(
+    { habitat: 'hand', size: 80 },
+    `🫖 teapot kettle, 🍽 plate dish, 🥄 spoon, 🍴 fork knife, 🥢 chopstick, 🫙 jar, 🍼 bottle, 🧊 ice_cube`,
+  ),
+];

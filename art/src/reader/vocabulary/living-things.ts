@@ -1,0 +1,101 @@
+// Animals and plants. Those that the puppet can play are in cast/roles.ts too.
+import { things, type ThingEntry } from './thing';
+
+const sort = 'animal';
+
+export const LIVING_THINGS: ThingEntry[] = [
+  ...things(
+    { habitat: 'ground', size: 250, sort, home: 'farm' },
+    `🐄 cow cattle calf calves, 🐂 bull ox oxen bullock, 🐎 horse pony foal, 🫏 donkey mule, 🦙 llama alpaca`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 165, sort, home: 'farm' },
+    `🐐 goat, 🐑 sheep lamb ewe, 🐏 ram?, 🐖 pig piglet piggy, 🦃 turkey, 🪿 goose geese`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 125, sort, home: 'farm' },
+    `🐓 chicken hen rooster cockerel cock`,
+  ),
+  ...things({ habitat: 'ground', size: 350, sort, home: 'savanna' }, `🦒 giraffe, 🐘 elephant`),
+  ...things(
+    { habitat: 'ground', size: 240, sort, home: 'savanna' },
+    `🦓 zebra, 🦏 rhino rhinoceros, 🐃 buffalo wildebeest, 🦬 bison yak, 🐆 leopard cheetah jaguar panther, 🦘 kangaroo`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 230, sort, home: 'river' },
+    `🦛 hippo hippopotamus, 🐊 crocodile alligator croc, 🦩 flamingo stork heron`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 110, sort, home: 'river' },
+    `🦆 duck, 🐢 tortoise turtle, 🦫 beaver`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 220, sort, home: 'jungle' },
+    `🦍 gorilla, 🦧 orangutan, 🦚 peacock, 🦥 sloth`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 230, sort, home: 'forest' },
+    `🦌 deer reindeer stag fawn antelope gazelle impala, 🫎 moose elk`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 105, sort, home: 'forest' },
+    `🐿 squirrel chipmunk, 🦔 hedgehog porcupine, 🦡 badger mongoose mole, 🦨 skunk, 🦝 raccoon, 🐨 koala, 🐗 boar warthog`,
+  ),
+  ...things({ habitat: 'ground', size: 290, sort, home: 'desert' }, `🐪 camel`),
+  ...things(
+    { habitat: 'ground', size: 350, sort },
+    `🦖 t_rex trex tyrannosaurus, 🦕 diplodocus brontosaurus brachiosaurus, 🦣 mammoth`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 135, sort },
+    `🐕 dog puppy pup doggy, 🐈 cat kitten kitty, 🐩 poodle, 🐍 snake python cobra serpent, 🦤 dodo ostrich`,
+  ),
+  ...things({ habitat: 'ground', size: 80, sort, home: 'beach' }, `🦀 crab, 🦞 lobster`),
+  ...things(
+    { habitat: 'ground', size: 75, sort },
+    `🐁 mouse mice, 🐀 rat, 🐥 chick duckling, 🦎 lizard chameleon gecko, 🐌 snail slug, 🐛 caterpillar millipede centipede, 🐜 ant termite,
+    🐞 ladybird ladybug, 🪲 beetle bug insect louse flea, 🦗 grasshopper locust mantis, 🪳 cockroach, 🕷 spider, 🦂 scorpion, 🪱 worm earthworm`,
+  ),
+  ...things(
+    { habitat: 'air', size: 135, sort },
+    `🦅 eagle hawk vulture falcon, 🦜 parrot, 🦉 owl, 👻 ghost spirit, 🧞 genie, phoenix phoenix`,
+  ),
+  ...things(
+    { habitat: 'air', size: 90, sort },
+    `🐦 bird sparrow robin bluebird birdie, 🕊 dove pigeon seagull gull, black-bird crow raven blackbird, 🦇 bat?, 🦋 butterfly moth`,
+  ),
+  ...things(
+    { habitat: 'air', size: 60, sort },
+    `🐝 bee wasp bumblebee honeybee, 🪰 fly? dragonfly firefly, 🦟 mosquito`,
+  ),
+  ...things(
+    { habitat: 'water', size: 300, sort, home: 'underwater' },
+    `🐋 whale, 🦈 shark, orca orca killer_whale`,
+  ),
+  ...things(
+    { habitat: 'water', size: 190, sort, home: 'underwater' },
+    `🐬 dolphin, 🐙 octopus, 🦑 squid, 🧜‍♀️ mermaid, 🦭 seal? walrus`,
+  ),
+  ...things(
+    { habitat: 'water', size: 95, sort, home: 'underwater' },
+    `🐠 fish goldfish clownfish, 🐟 salmon tuna trout, 🐡 pufferfish, 🪼 jellyfish, 🦐 shrimp prawn`,
+  ),
+  ...things({ habitat: 'afloat', size: 140, sort, home: 'river' }, `🦢 swan, 🦦 otter`),
+  ...things(
+    { habitat: 'distance', size: 400 },
+    `🌳 tree oak branch, 🌲 pine fir, 🌴 palm_tree coconut_tree, 🎋 bamboo`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 150 },
+    `🌵 cactus, 🌻 sunflower, 🌾 wheat grain millet hay straw, 🪴 plant? pot_plant, 🪸 coral, 🌿 bush herb weed fern seaweed thorn`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 85 },
+    `🍄 mushroom toadstool, 🌱 seed seedling sprout sapling beanstalk, 🪺 nest, 🐾 footprint pawprint tracks, 🕸 web cobweb, 🦪 oyster pearl clam`,
+  ),
+  ...things(
+    { habitat: 'hand', size: 85 },
+    `🌷 flower tulip, 🌹 rose?, 🌼 daisy dandelion, 🌸 blossom petal, 🌺 hibiscus, 🪷 lotus lily, 🪻 bluebell lavender, 💐 bouquet, 🍃 leaf, 🍂 leaves?,
+    🍀 clover, 🪶 feather, 🐚 shell seashell, 🦴 bone skeleton fossil, 🦷 tooth`,
+  ),
+];

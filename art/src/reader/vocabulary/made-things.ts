@@ -1,0 +1,88 @@
+// Buildings, vehicles, toys, tools and everything else that is neither alive nor food.
+import { things, type ThingEntry } from './thing';
+
+export const MADE_THINGS: ThingEntry[] = [
+  ...things(
+    { habitat: 'distance', size: 300 },
+    `🏰 castle palace tower, 🏡 house cottage, 🛖 hut, 🏚 haunted_house shed ruin, 🏫 school, 🏥 hospital, 🏪 shop, 🏨 hotel, 🏭 factory,
+    🏢 office building? skyscraper, 🏛 museum university college, ⛪ church, 🕌 mosque, 🛕 temple, 🕍 synagogue, 🏟 stadium, 🎪 circus,
+    🎡 ferris_wheel, 🎢 roller_coaster rollercoaster, 🎠 carousel merry_go_round, lighthouse lighthouse, 🌪 tornado hurricane, 🏗 crane?, 🌋 volcano lava`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 330, sort: 'vehicle', home: 'road' },
+    `🚌 bus school_bus, 🚚 truck lorry, 🚒 fire_engine fire_truck, 🚑 ambulance, 🚐 van minibus`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 280, sort: 'vehicle', home: 'road' },
+    `🚗 car, 🚕 taxi, 🚓 police_car, 🏎 racing_car race_car, 🚙 jeep, 🛺 rickshaw`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 300, sort: 'vehicle' },
+    `🚂 train?, 🚋 tram, 🚜 tractor digger`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 200, sort: 'vehicle' },
+    `🚲 bike bicycle, 🏍 motorbike motorcycle, 🛴 scooter, 🛷 sledge sled sleigh, 🛒 trolley cart`,
+  ),
+  ...things(
+    { habitat: 'air', size: 270, sort: 'vehicle' },
+    `✈️ plane aeroplane airplane jet, 🚁 helicopter, 🪂 parachute`,
+  ),
+  ...things(
+    { habitat: 'air', size: 270, sort: 'vehicle', home: 'space' },
+    `🚀 rocket spaceship space_ship rocket_ship, 🛸 ufo flying_saucer`,
+  ),
+  ...things(
+    { habitat: 'afloat', size: 250, sort: 'vehicle', home: 'sea' },
+    `⛵ boat ship yacht sailboat pirate_ship, 🛶 canoe raft kayak, 🚤 speedboat submarine, 🚢 ferry liner`,
+  ),
+  ...things(
+    { habitat: 'air', size: 150 },
+    `🌙 moon, 🌞 sun, 🪐 planet saturn jupiter, 🌍 earth globe, ☄️ comet meteor asteroid shooting_star, 🛰 satellite, 🪁 kite`,
+  ),
+  ...things(
+    { habitat: 'air', size: 95 },
+    `⭐ star, 🎈 balloon, 🫧 bubble, ✨ magic spell? sparkle glitter magical, 🎶 music song tune, 💖 heart, 🎉 party celebration firework confetti, ❄️ snowflake`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 250 },
+    `⛺ tent camp camping, ⛄ snowman snowmen, 🎄 christmas_tree christmas, 🚪 door, 🪜 ladder, ⛲ fountain, 🗿 statue, 🛋 sofa couch, 🛏 bed, 🥅 goal net, 🛝 slide?`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 150 },
+    `🪑 chair stool bench, 📺 television tv telly movie film, 🪞 mirror, 🔭 telescope, 🎹 piano, 🔥 fire campfire bonfire flame, 🪨 rock? stone boulder,
+    treasure-chest treasure treasure_chest, 🚦 traffic_light, 🪧 sign? signpost, 📮 postbox mailbox, 🚽 toilet, 🖥 computer, 🛢 barrel oil, 🎿 ski`,
+  ),
+  ...things(
+    { habitat: 'ground', size: 110 },
+    `📦 box parcel package, 🪵 log wood firewood stick?, 🕳 hole pit burrow, 🎃 pumpkin halloween, 🏺 pot vase jug calabash, 🗑 bin rubbish trash garbage,
+    🛞 wheel tyre tire?, 🧳 suitcase luggage, ⚓ anchor, 🧱 brick, 🥁 drum, 🛹 skateboard, 🪤 trap?, 🔬 microscope, 📻 radio, 🖼 picture painting? photo drawing?, 🪅 pinata, 🎯 target`,
+  ),
+  ...things(
+    { habitat: 'hand', size: 70, sort: 'ball' },
+    `⚽ ball football soccer, 🏀 basketball, 🏐 netball volleyball, ⚾ baseball, 🏉 rugby, 🥏 frisbee, ⚪ snowball`,
+  ),
+  ...things(
+    { habitat: 'hand', size: 125 },
+    `☂️ umbrella, 🧹 broom broomstick mop, 🎸 guitar, 🎻 violin, 🪕 banjo, 🎣 fishing_rod rod, 🗡 sword, 🛡 shield, 🪄 wand magic_wand, 🏹 arrow,
+    🏏 cricket cricket_bat, 🏑 hockey, 🎾 tennis racket, 🏸 badminton, 🚩 flag, shovel spade shovel hoe, ⛏ pickaxe, 🪓 axe, 🩼 crutch, harp harp, 🔱 trident`,
+  ),
+  ...things(
+    { habitat: 'hand', size: 95 },
+    `🧸 teddy teddy_bear toy, 🪆 doll puppet, 🎁 present? gift, 🧺 basket picnic laundry, 🪣 bucket pail, 🎒 bag backpack schoolbag rucksack, 👜 handbag, 💼 briefcase,
+    🛍 shopping, 🏆 trophy prize award, 🗺 map, 📖 book storybook diary, 📚 homework, 📜 scroll, 📰 newspaper, 💻 laptop, 🎨 paint? paints, 💰 money gold sack,
+    🔮 crystal_ball, 🏮 lantern, 🎺 trumpet, 🎷 saxophone, 🪈 flute recorder, 🪗 accordion, 🧮 abacus, 🪃 boomerang, 🛟 lifebelt,
+    👗 dress? skirt frock, 👕 shirt clothes t_shirt uniform, 👖 trousers jeans pants, 🩳 shorts, 🧥 coat jacket jumper sweater, 🥻 sari saree`,
+  ),
+  ...things(
+    { habitat: 'hand', size: 72 },
+    `🔑 key, 🔒 lock? padlock, 💎 gem diamond jewel crystal ruby emerald, 💍 ring?, 📿 necklace bead bracelet bangle, 👑 crown tiara, 🪙 coin penny rupee, 👛 purse wallet,
+    🏅 medal, 🧭 compass, 🔍 magnifying_glass clue, 🔦 torch flashlight, 🕯 candle, 🪔 lamp diya diwali, 💡 bulb, 🔔 bell, ⏰ clock alarm, ⌚ watch?, ⏳ hourglass,
+    📱 phone mobile tablet, ☎️ telephone, 📷 camera, 🎤 microphone, 🎧 headphone, 🎮 video_game controller, 🎲 dice, 🧩 puzzle jigsaw, ♟ chess, 🪀 yoyo yo_yo,
+    ✉️ letter envelope card invitation message, 📝 note? paper list? exam, 📓 notebook, ✏️ pencil, 🖊 pen, 🖍 crayon chalk, 🖌 paintbrush brush?, 📏 ruler, ✂️ scissors, 🎟 ticket,
+    🔨 hammer tool, 🪚 saw?, 🔧 spanner wrench, 🪛 screwdriver, ⚙️ machine cog invention, 🧲 magnet, 🔋 battery, 🧪 potion experiment science, 💊 medicine pill, 🩹 plaster bandage,
+    🩺 stethoscope, 🌡 thermometer, 💉 injection, 🧼 soap, 🧽 sponge, 🪥 toothbrush, 🪮 comb, 🧴 shampoo, 🧶 wool yarn, 🧵 thread string, 🪡 needle, 🪢 rope knot, ⛓ chain, 🎀 ribbon,
+    👒 hat, 🧢 cap, 🎩 top_hat, ⛑ helmet, 👓 glasses spectacles, 🕶 sunglasses, 🥽 goggles, 🎭 mask, 🧣 scarf, 🧤 glove mitten, 🧦 sock, 👟 shoe trainer sneaker,
+    🥾 boot wellies, 🩴 sandal slipper, ⛸ skate?, 🪇 rattle maraca, 💧 water?`,
+  ),
+];

@@ -1,0 +1,69 @@
+// Words that say where and when a page happens.
+import type { Place, TimeOfDay, Weather } from '../../scenery/places';
+
+/** An emoji for the place, the words that name it, and words that only suggest it. */
+// prettier-ignore
+export const PLACE_WORDS: Record<Place, readonly [emoji: string, names: string, hints: string]> = {
+  meadow: ['🌼', 'meadow field hill countryside valley grassland', 'grass picnic outside kite butterfly rainbow'],
+  forest: ['🌲', 'forest woods woodland', 'tree wolf bear fox owl camp tent hunter mushroom branch nest firewood'],
+  beach: ['🏖️', 'beach seaside shore seashore island coast bay', 'sand sandcastle shell seashell holiday pirate'],
+  castle: ['🏰', 'castle palace kingdom tower fort', 'knight princess prince'],
+  garden: ['🏡', 'garden yard backyard orchard house cottage compound', 'flower seed plant gate fence neighbour gardener bee'],
+  park: ['🛝', 'park? playground', 'swing slide seesaw'],
+  farm: ['🚜', 'farm barn farmyard stable? kraal', 'farmer tractor crop harvest maize hay plough soil farming'],
+  village: ['🛖', 'village hut', 'villager chief community'],
+  town: ['🏙️', 'town city street neighbourhood neighborhood station airport', 'traffic police office building'],
+  road: ['🛣️', 'road highway motorway lane', 'journey travel drive driver'],
+  market: ['🧺', 'market bazaar stall marketplace', 'sell sold selling seller customer'],
+  fair: ['🎪', 'fair? funfair circus carnival festival mela theme_park', 'clown juggle juggling'],
+  pitch: ['⚽', 'pitch stadium football_field soccer_field sports_day', 'football soccer goal team match cricket netball goalkeeper coach race'],
+  zoo: ['🦒', 'zoo', 'cage'],
+  jungle: ['🌴', 'jungle rainforest swamp', 'monkey tiger parrot vine dinosaur snake'],
+  savanna: ['🦓', 'savanna savannah safari plains africa', 'lion hyena hare'],
+  desert: ['🏜️', 'desert dune oasis pyramid egypt', 'cactus drought'],
+  mountains: ['⛰️', 'mountain cliff peak', 'eagle volcano hike'],
+  snow: ['❄️', 'arctic antarctica north_pole south_pole iceberg igloo snow', 'winter ice snowman penguin sledge ski frozen yeti snowing snowy snowed snowball'],
+  river: ['🏞️', 'river lake pond stream pool waterfall riverbank bridge dam waterhole', 'frog fishing fisherman swim swam swimming splash water'],
+  sea: ['🌊', 'sea ocean', 'sail sailed sailing sailor waves'],
+  sky: ['☁️', '', 'sky cloud'],
+  space: ['🪐', 'space planet mars galaxy universe on_the_moon to_the_moon', 'alien astronaut comet'],
+  underwater: ['🐠', 'underwater under_water under_the_sea under_the_water seabed reef', 'coral seaweed submarine'],
+  cave: ['🦇', 'cave cavern tunnel den dungeon underground lair cellar', 'crystal'],
+  spaceship: ['🚀', 'space_station cockpit laboratory lab', ''],
+  bedroom: ['🛏️', 'bedroom bed cot', 'pillow blanket pyjamas bedtime woke wake teddy doll'],
+  home: ['🏠', 'home room living_room lounge indoors attic upstairs downstairs apartment', 'sofa couch television tv birthday party floor window toy chair door'],
+  kitchen: ['🍳', 'kitchen restaurant cafe canteen', 'oven fridge stove cook cooked cooking bake baked breakfast dinner supper table chef'],
+  bathroom: ['🛁', 'bathroom bath bathtub tub shower', 'soap toothbrush teeth towel toilet shampoo'],
+  classroom: ['🏫', 'school classroom class nursery kindergarten', 'teacher lesson pupil student blackboard desk exam'],
+  library: ['📚', 'library bookshop museum', 'librarian'],
+  shop: ['🏪', 'shop store? supermarket mall bakery toyshop', 'buy bought shopping shopkeeper'],
+  hospital: ['🏥', 'hospital clinic', 'doctor nurse dentist medicine injection'],
+  castle_hall: ['👑', 'throne throne_room ballroom great_hall', 'king queen emperor'],
+  theatre: ['🎭', 'theatre theater stage concert cinema disco', 'audience ballet movie'],
+};
+
+/** Where "in" or "inside" one of these leads. */
+export const INTERIORS: ReadonlyMap<string, Place> = new Map([
+  ['house', 'home'],
+  ['cottage', 'home'],
+  ['palace', 'castle_hall'],
+  ['spaceship', 'spaceship'],
+]);
+
+export const TIME_WORDS: Record<TimeOfDay, string> = {
+  day: 'noon midday afternoon daytime sunny sunshine',
+  dawn: 'morning dawn sunrise',
+  dusk: 'sunset evening dusk twilight',
+  night:
+    'night tonight midnight nighttime bedtime goodnight moonlight moonlit dark darkness starry',
+};
+
+export const WEATHER_WORDS: Record<Exclude<Weather, 'clear'>, string> = {
+  cloudy: 'cloudy gloomy',
+  rain: 'rain rainy raindrop drizzle puddle monsoon',
+  storm: 'storm stormy thunder lightning thunderstorm',
+  snow: 'snow snowy blizzard snowflake',
+  wind: 'wind windy breeze gale autumn',
+  fog: 'fog foggy mist misty',
+  rainbow: 'rainbow',
+};

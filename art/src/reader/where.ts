@@ -1,0 +1,81 @@
+// Chooses a page's place from those that it names and those that its words suggest.
+import type { Place } from '../scenery/places';
+import { isAbsent, leadUpTo, linkIn } from './context';
+import type { Actor } from './reading';
+import type { Action } from './vocabulary/doings';
+import { INTO, TOWARDS, wordSet } from './vocabulary/qualities';
+import { INTERIORS } from './vocabulary/settings';
+import type { Word } from './words';
+
+const LEAVING = wordSet('from left out');
+const WEIGHT = { suggested: 1, left: 2, named: 4, entered: 6 };
+
+/** What someone does narrows a place down: at home, sleepers are in the bedroom. */
+const NARROWER: Partial<Record<Place, Partial<Record<Action, Place>>>> = {
+  home: {
+    sleep: 'bedroom',
+    wake: 'bedroom',
+    cook: 'kitchen',
+    eat: 'kitchen',
+    wash: 'bathroom',
+    walk: 'garden',
+    run: 'garden',
+    fly: 'garden',
+    ride: 'garden',
+  },
+  sea: {
+    swim: 'underwater',
+    walk: 'beach',
+    play: 'beach',
+    run: 'beach',
+    sit: 'beach',
+    dig: 'beach',
+  },
+  castle: { dance: 'castle_hall', eat: 'castle_hall' },
+};
+
+function namedBy({ means }: Word, lead: readonly Word[]): Place | undefined {
+  const link = linkIn(lead, INTO);
+  if (means.place === 'castle' && link && link !== 'in') return 'castle_hall';
+  return (link && INTERIORS.get(means.lemma ?? '')) || means.place;
+}
+
+export function findWhere(
+  words: readonly Word[],
+  actors: readonly Actor[],
+): { place: Place | null; naming: Word[] } {
+  const scores = new Map<Place, number>();
+  const named = new Map<Word, Place>();
+  const counted = new Set<string | undefined>();
+  words.forEach((word, at) => {
+    const lead = leadUpTo(words, at);
+    const own = namedBy(word, lead);
+    const place = own ?? word.means.suggests;
+    if (!place || isAbsent(lead)) return;
+    if (own) named.set(word, own);
+    else if (counted.has(word.means.lemma)) return;
+    counted.add(word.means.lemma);
+    const how = !own
+      ? 'suggested'
+      : linkIn(lead, LEAVING)
+        ? 'left'
+        : linkIn(lead, TOWARDS)
+          ? 'entered'
+          : 'named';
+    // A place that is only talked about counts for less, and of two equals the later one wins.
+    scores.set(
+      place,
+      (scores.get(place) ?? 0) + WEIGHT[how] * (word.isSpoken ? 0.5 : 1) + at / 1e4,
+    );
+  });
+
+  const [best] = [...scores].sort((a, b) => b[1] - a[1])[0] ?? [];
+  if (!best) return { place: null, naming: [] };
+  const narrowed = actors.map(({ action }) => action && NARROWER[best]?.[action]).find(Boolean);
+  const isAfloat = words.some(
+    ({ means }) => means.thing?.habitat === 'afloat' || means.action === 'ride',
+  );
+  const isDeep = best === 'sea' && scores.has('underwater');
+  const place = best === 'sea' && isAfloat ? best : (narrowed ?? (isDeep ? 'underwater' : best));
+  return { place, naming: words.filter((word) => named.get(word) === best) };
+}

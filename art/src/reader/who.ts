@@ -1,0 +1,243 @@
+// Finds who is on a page: the cast, other named people, "Mum" and "a wolf", and what pronouns stand for.
+import { isPerson, type Character, type Look } from '../cast/look';
+import { dress, lookOf, roleOf } from '../cast/look-of';
+import type { Gender, Role } from '../cast/roles';
+import { seededRandom } from '../draw/random';
+import { isAbsent, leadUpTo, linkIn, qualitiesOf, type Qualities } from './context';
+import type { Actor } from './reading';
+import { COLORS, wordSet } from './vocabulary/qualities';
+import type { Word } from './words';
+
+const PRONOUNS = {
+  she: wordSet('she her herself'),
+  he: wordSet('he him his himself'),
+  i: wordSet('i me my myself'),
+  we: wordSet('we us our they'),
+};
+const RELATIVES = wordSet('mother father parent sister brother baby grandma grandpa aunt uncle');
+/** What may stand between two words for one person: "Ember the dragon", "a girl called Pip". */
+const SAME_PERSON =
+  /^(|called|named|(whose )?name (is|was)|(the|(is|was) an?( very)?)( \w+){0,2})$/;
+const BEING = wordSet('be became become am are were is was');
+const BEFORE_PLACE_NAMES = wordSet('in at from of the on reached');
+
+interface Company {
+  words: readonly Word[];
+  cast: readonly Character[];
+  actors: Actor[];
+  /** Whom each word stands for. */
+  meant: Map<Word, Actor[]>;
+}
+
+function enter({ actors }: Company, actor: Actor): Actor {
+  const present = actors.find(
+    ({ label, castIndex }) => castIndex === actor.castIndex && label === actor.label,
+  );
+  if (!present) actors.push(actor);
+  return present ?? actor;
+}
+
+function castMember(company: Company, castIndex: number): Actor | undefined {
+  const character = company.cast[castIndex];
+  return (
+    character &&
+    enter(company, { label: character.name, castIndex, look: lookOf(character), count: 1 })
+  );
+}
+
+/** Their look comes from their label alone, so "Mum" is the same on every page, and takes after the hero. */
+function newcomer(
+  company: Company,
+  label: string,
+  role: Partial<Role>,
+  qualities: Qualities = { count: 1 },
+): Actor {
+  const hero = [...company.cast.map(lookOf), ...company.actors.map(({ look }) => look)].find(
+    ({ kind }) => isPerson(kind),
+  );
+  const isCreature = role.kind && !isPerson(role.kind);
+  const fur = isCreature && qualities.color ? COLORS[qualities.color].fur : role.skin;
+  const skin = RELATIVES.has(role.name ?? '') ? hero?.skin : fur;
+  return enter(company, {
+    label,
+    ...qualities,
+    look: dress({ ...role, skin }, seededRandom(label.toLowerCase())),
+  });
+}
+
+const isNamed = (word: Word): boolean => word.castIndex !== undefined || word.isName === true;
+
+/** The role word or name beside this one that means the same person. */
+function otherHalf(
+  words: readonly Word[],
+  at: number,
+  fits: (word: Word) => boolean,
+): Word | undefined {
+  return words.slice(Math.max(0, at - 6), at + 7).find((word) => {
+    if (word === words[at] || word.sentence !== words[at]?.sentence || !fits(word)) return false;
+    const [first, ...rest] = words.slice(
+      Math.min(at, words.indexOf(word)),
+      Math.max(at, words.indexOf(word)) + 1,
+    );
+    const between = rest.slice(0, -1);
+    const isBroken = first?.isPossessive || first?.clause !== rest.at(-1)?.clause;
+    return !isBroken && SAME_PERSON.test(between.map(({ text }) => text || '-').join(' '));
+  });
+}
+
+function genderAfter(words: readonly Word[], at: number): Gender | undefined {
+  const next = words
+    .slice(at + 1)
+    .find((word) => word.means.role || PRONOUNS.she.has(word.text) || PRONOUNS.he.has(word.text));
+  return (['she', 'he'] as const).find((gender) => PRONOUNS[gender].has(next?.text ?? ''));
+}
+
+function byName(company: Company, word: Word, at: number): Actor | undefined {
+  const { words } = company;
+  const role = otherHalf(words, at, ({ means }) => Boolean(means.role) && !means.isPlural)?.means
+    .role;
+  const before = words[at - 1]?.clause === word.clause ? words[at - 1] : undefined;
+  const standsAlone = !before && words[at + 1]?.clause !== word.clause;
+  // Surnames, towns and cries of "Whoosh!" are capitalised too.
+  if (
+    !role &&
+    (standsAlone ||
+      word.isSpoken ||
+      (before && (isNamed(before) || BEFORE_PLACE_NAMES.has(before.text))))
+  )
+    return undefined;
+  if (otherHalf(words, at, ({ means }) => means.thing?.sort === 'animal' && !means.role))
+    return undefined;
+  const label = word.text.charAt(0).toUpperCase() + word.text.slice(1);
+  return newcomer(company, label, { gender: genderAfter(words, at), ...role });
+}
+
+function plays(character: Character, role: Role, isNamedHere: boolean): boolean {
+  const [own, look]: [Partial<Role>, Look] = [roleOf(character), lookOf(character)];
+  if (own.name === role.name || (!isPerson(look.kind) && look.kind === role.kind)) return true;
+  const isPlainWord =
+    /^(girl|boy|child|man|woman|baby)$/.test(role.name) && look.kind === role.kind;
+  const isDressedSo =
+    !role.kind &&
+    role.outfit === look.outfit &&
+    (role.extras ?? []).every((extra) => look.extras.includes(extra));
+  return (
+    !isNamedHere && (isPlainWord || isDressedSo) && (!own.gender || own.gender === role.gender)
+  );
+}
+
+/** A dog that is only mentioned stays on four legs. One that talks, feels or is called Dog is a character. */
+function actsHuman(words: readonly Word[], word: Word): boolean {
+  return words.some((other, at) => {
+    if (other.means.role !== word.means.role) return false;
+    const following = words.slice(at + 1, at + 4).filter(({ clause }) => clause === other.clause);
+    const isSpeaker = /^(said|asked|replied)$/.test(words[at - 2]?.text ?? '');
+    return (
+      (other.isCapital && !other.means.isPlural) ||
+      isSpeaker ||
+      following.some(
+        ({ means }) =>
+          means.feeling || /talk|read|cook|dance|sing|paint|ride|sleep/.test(means.action ?? ''),
+      )
+    );
+  });
+}
+
+function byRole(company: Company, word: Word, at: number, role: Role): Actor[] {
+  const { words, cast } = company;
+  const lead = leadUpTo(words, at);
+  const { isPlural, thing } = word.means;
+  const next = words[at + 1];
+  const isTitle =
+    next?.clause === word.clause && next.means.role && !word.isPossessive && !isPlural;
+  const isSaidOfSomeone =
+    linkIn(lead, BEING) &&
+    company.actors.length > 0 &&
+    !lead.some(({ text }) => /^(there|it|this|here|where)$/.test(text));
+  if (
+    isAbsent(lead) ||
+    isTitle ||
+    (isSaidOfSomeone && isPerson(role.kind ?? 'child')) ||
+    (!isPlural && otherHalf(words, at, isNamed))
+  )
+    return [];
+
+  const player = cast.findIndex((character, index) =>
+    plays(
+      character,
+      role,
+      words.some(({ castIndex }) => castIndex === index),
+    ),
+  );
+  const member = isPlural ? undefined : castMember(company, player);
+  if (member) return [member];
+  if (thing && !actsHuman(words, word)) return [];
+  if (role.name === 'parent' && isPlural) {
+    return [
+      newcomer(company, 'mother', { ...role, gender: 'she' }),
+      newcomer(company, 'father', { ...role, gender: 'he' }),
+    ];
+  }
+  const before = words[at - 1];
+  const title =
+    before?.clause === word.clause && !before.isPossessive ? before.means.role : undefined;
+  const isOld = role.kind === 'grown_up' && lead[0]?.text === 'old';
+  const kind = isOld ? 'grandparent' : title?.kind === 'baby' ? 'baby' : role.kind;
+  return [newcomer(company, role.name, { ...title, ...role, kind }, qualitiesOf(word, lead))];
+}
+
+function byPronoun(company: Company, { text }: Word): Actor[] {
+  const { words, cast, actors } = company;
+  const gender = (['she', 'he'] as const).find((which) => PRONOUNS[which].has(text));
+  if (gender) {
+    const suits = (named: Pick<Character, 'name' | 'trait'>): boolean =>
+      (roleOf(named).gender ?? gender) === gender;
+    const earlier = actors.find(
+      ({ label, count }) => count === 1 && label !== 'me' && suits({ name: label }),
+    );
+    if (earlier) return [earlier];
+    if (
+      words.some((word) => isNamed(word) || word.means.thing?.sort === 'animal') &&
+      text !== gender
+    )
+      return [];
+    return [
+      castMember(company, cast.findIndex(suits)) ??
+        newcomer(company, gender === 'she' ? 'girl' : 'boy', { gender }),
+    ];
+  }
+  if (PRONOUNS.i.has(text)) {
+    const narrator = cast.findIndex((_, index) =>
+      words.every(({ castIndex }) => castIndex !== index),
+    );
+    return [castMember(company, narrator) ?? newcomer(company, 'me', {})];
+  }
+  if (!PRONOUNS.we.has(text)) return [];
+  if (actors.length > 0) return [...actors];
+  if (
+    text === 'they' &&
+    cast.length === 0 &&
+    words.some((word) => isNamed(word) || word.means.role || word.means.thing?.sort === 'animal')
+  )
+    return [];
+  if (cast.length === 0) return [newcomer(company, 'friend', {}, { count: 2 })];
+  return cast.flatMap((_, index) => castMember(company, index) ?? []);
+}
+
+export function findWho(
+  words: readonly Word[],
+  cast: readonly Character[],
+): Pick<Company, 'actors' | 'meant'> {
+  const company: Company = { words, cast, actors: [], meant: new Map() };
+  const resolve = (word: Word, at: number): Actor | Actor[] | undefined => {
+    if (word.castIndex !== undefined) return castMember(company, word.castIndex);
+    if (word.isName) return byName(company, word, at);
+    if (word.means.role) return byRole(company, word, at, word.means.role);
+    return word.isSpoken ? undefined : byPronoun(company, word);
+  };
+  words.forEach((word, at) => {
+    const actors = [resolve(word, at) ?? []].flat();
+    if (actors.length > 0) company.meant.set(word, actors);
+  });
+  return company;
+}

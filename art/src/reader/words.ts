@@ -1,0 +1,157 @@
+// Splits a page into words, and finds what each one means.
+import { LEXICON, lookUp, type Meaning } from './lexicon';
+import { isRealWord, respell } from './respell';
+import { findCastNames } from './cast-names';
+import { DETERMINERS, MANY } from './vocabulary/qualities';
+
+export interface Word {
+  /** In lower case, without apostrophes or a possessive ending, and respelt if it had to be. */
+  text: string;
+  /** Its range in the page, in UTF-16 units. */
+  start: number;
+  end: number;
+  sentence: number;
+  /** Counts up at every comma and full stop. */
+  clause: number;
+  isCapital: boolean;
+  isSpoken: boolean;
+  isPossessive: boolean;
+  /** A capitalised word that no dictionary has. */
+  isName?: boolean;
+  castIndex?: number;
+  means: Meaning;
+}
+
+const PIECES =
+  /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’]\p{L}+)?|\p{Extended_Pictographic}|[.!?\n,;:"“”]/gu;
+const LONGEST_PHRASE = 3;
+
+function split(page: string): Word[] {
+  const words: Word[] = [];
+  let [sentence, clause, isSpoken] = [0, 0, false];
+  for (const { 0: piece, index: start } of page.matchAll(PIECES)) {
+    if (/^[.!?\n,;:"“”]/.test(piece)) {
+      clause += 1;
+      if (/[.!?\n]/.test(piece)) sentence += 1;
+      if (/["“”]/.test(piece)) isSpoken = piece === '"' ? !isSpoken : piece === '“';
+      continue;
+    }
+    const lower = piece.normalize('NFKC').toLowerCase();
+    words.push({
+      text: lower.replace(/['’](s|m|re|ll|ve|d)$/, '').replace(/['’]/, ''),
+      start,
+      end: start + piece.length,
+      sentence,
+      clause,
+      isSpoken,
+      isCapital: /^\p{Lu}\p{Ll}/u.test(piece),
+      isPossessive: /['’]s$/.test(lower),
+      means: {},
+    });
+  }
+  return words;
+}
+
+/** Makes each mention of a cast member one word, however many it was written as. */
+function withCast(words: readonly Word[], page: string, names: readonly string[]): Word[] {
+  const mentions = findCastNames(page, names);
+  return words.flatMap((word) => {
+    const touching = mentions.filter(({ start, end }) => start < word.end && end > word.start);
+    if (touching.length === 0) return word;
+    return touching
+      .filter(({ start }) => start >= word.start)
+      .map((mention) => ({ ...word, ...mention, text: '' }));
+  });
+}
+
+function understand(word: Word): Word {
+  if (word.castIndex !== undefined) return word;
+  if (/^\d+$/.test(word.text))
+    return { ...word, means: { count: Number(word.text) > 10 ? MANY : Number(word.text) } };
+  const means = lookUp(word.text);
+  if (means) return { ...word, means };
+  const text = respell(word.text) ?? word.text;
+  const meant = lookUp(text);
+  // "Bella" is a name, not a bell, though "Wuns" is still "once".
+  if (word.isCapital && (meant || !isRealWord(text))) return { ...word, isName: true };
+  return { ...word, text, means: meant ?? {} };
+}
+
+function joinPhrases(words: readonly Word[]): Word[] {
+  const joined: Word[] = [];
+  words.forEach((first, at) => {
+    if (first.start < (joined.at(-1)?.end ?? 0)) return;
+    for (let length = LONGEST_PHRASE; length > 1; length -= 1) {
+      const last = words[at + length - 1];
+      const text = words
+        .slice(at, at + length)
+        .map((word) => word.text)
+        .join(' ');
+      const means = last?.clause === first.clause && lookUp(text);
+      if (!last || !means) continue;
+      // "To bed" is something done, and still a place.
+      joined.push({
+        ...first,
+        text,
+        end: last.end,
+        means: means.action ? { ...last.means, ...means } : means,
+      });
+      return;
+    }
+    joined.push(first);
+  });
+  return joined;
+}
+
+/** Tells "a saw" from "she saw", "an orange" from "an orange cat", and "a dark cave" from night. */
+function settle(word: Word, at: number, words: readonly Word[]): Word {
+  const [before, after] = [words[at - 1], words[at + 1]].map((other) =>
+    other?.clause === word.clause ? other : undefined,
+  );
+  const { thing, place, role, suggests, action, ...rest } = word.means;
+  const followsDeterminer =
+    before &&
+    (DETERMINERS.has(before.text) ||
+      before.isPossessive ||
+      before.means.color ||
+      before.means.size ||
+      before.means.count ||
+      before.text === 'of' ||
+      before.text === 'by');
+  const precedesNoun = after && !after.means.action && (after.means.thing || after.means.role);
+  if (rest.color && precedesNoun) return { ...word, means: { color: rest.color } };
+  if (word.text === 'baby' && precedesNoun && after.means.role?.kind !== 'child')
+    return { ...word, means: { size: 'small' } };
+  if (word.text === 'dark' && (after?.means.color || after?.text === 'hair'))
+    return { ...word, means: {} };
+  if (rest.needsDeterminer && !followsDeterminer && !(rest.isPlural && !action))
+    return { ...word, means: { ...rest, action } };
+  return followsDeterminer && thing
+    ? { ...word, means: { ...rest, thing, place, role, suggests } }
+    : word;
+}
+
+/** Short words that English is full of and its neighbours are not. */
+const TELLTALES = /^(the|and|was|is|they|she|with|of|it|you|this|went)$/;
+
+function isEnglish(words: readonly Word[]): boolean {
+  const plain = words.filter(({ castIndex, isName }) => castIndex === undefined && !isName);
+  const known = plain.filter(({ text, means }) => means.lemma || isRealWord(text));
+  const needed = plain.some(({ text }) => TELLTALES.test(text)) ? 0.45 : 0.66;
+  return known.length > 0 && known.length >= plain.length * needed;
+}
+
+/** In another language only the cast's names and emoji count: French "pain" hurts nobody. */
+export function wordsOf(
+  page: string,
+  castNames: readonly string[],
+): { words: Word[]; isUnderstood: boolean } {
+  const written = withCast(split(page), page, castNames);
+  const understood = written.map(understand);
+  if (written.length <= 1 || isEnglish(understood))
+    return { words: joinPhrases(understood).map(settle), isUnderstood: true };
+  const words = written
+    .filter(({ text }) => !/[\p{L}\p{N}]/u.test(text))
+    .map((word) => ({ ...word, means: LEXICON.get(word.text) ?? {} }));
+  return { words, isUnderstood: false };
+}
