@@ -6,6 +6,8 @@ CREATE TABLE accounts (
   auth_user_id TEXT NOT NULL,
   -- Lower-case, and only one that the provider has verified.
   email TEXT,
+  -- Off while Apple's relay for that address is.
+  email_forwards INTEGER NOT NULL DEFAULT 1,
   -- These four are null until Parent Setup.
   display_name TEXT,
   pin_hash TEXT,
@@ -16,21 +18,23 @@ CREATE TABLE accounts (
   pin_locks INTEGER NOT NULL DEFAULT 0,
   pin_locks_since INTEGER NOT NULL DEFAULT 0,
   notices_by_mail INTEGER NOT NULL DEFAULT 1,
-  -- When the last batch of notices went out, or the next one will.
-  notice_at INTEGER NOT NULL DEFAULT 0,
+  -- When the next batch of notices began to gather, and when the last one went out.
+  waiting_since INTEGER,
+  noticed_at INTEGER NOT NULL DEFAULT 0,
   -- For life: deleting a picture, a story or a child gives none back.
   pictures_painted INTEGER NOT NULL DEFAULT 0,
   created_at INTEGER NOT NULL,
   UNIQUE (provider, auth_user_id)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX accounts_by_email ON accounts (email);
+CREATE INDEX accounts_not_set_up ON accounts (created_at) WHERE pin_hash IS NULL;
 
 CREATE TABLE sessions (
   id BLOB PRIMARY KEY,
   account_id BLOB NOT NULL REFERENCES accounts (id) ON DELETE CASCADE,
   expires_at INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX sessions_by_account ON sessions (account_id);
+CREATE INDEX sessions_by_account ON sessions (account_id, expires_at);
 CREATE INDEX sessions_by_expiry ON sessions (expires_at);
 
 -- What the parent's device list shows of a session. Kept apart, since every request reads sessions.
@@ -72,11 +76,12 @@ CREATE TABLE purchases (
   -- When we began asking the store for this state, so that a slower, older answer cannot replace it.
   asked_at INTEGER NOT NULL,
   recheck_at INTEGER,
+  -- Play has put another purchase in its place, so it never counts again.
+  replaced INTEGER NOT NULL DEFAULT 0,
   trial_reminded INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (store, store_transaction_id)
 ) STRICT;
 CREATE INDEX purchases_by_account ON purchases (account_id, premium_until);
-CREATE INDEX purchases_by_recheck ON purchases (recheck_at);
 
 -- Kept only so that deleting the account can revoke them, as Apple requires.
 CREATE TABLE apple_tokens (

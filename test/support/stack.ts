@@ -22,6 +22,12 @@ export async function startTestStack(options: Partial<StackOptions> = {}) {
     nobody: new Caller(stack.url),
     setPainter: (mode: string, delayMs?: number) =>
       ok(standIns.post('/control/painter', { mode, delayMs })),
+    /** Makes a stand-in `fail` or `hang`, and returns the function that brings it back. */
+    async outage(service: string, mode: string) {
+      const set = (mode: string) => ok<void>(standIns.post('/control/outage', { service, mode }));
+      await set(mode);
+      return () => set('ok');
+    },
     async mailTo(address: string) {
       const inbox = `/control/mail?to=${encodeURIComponent(address)}`;
       return (await ok(standIns.get<{ items: { subject: string; text: string }[] }>(inbox))).items;

@@ -98,7 +98,7 @@ export async function subscribe(
 /** A signed-in family with no children yet. An identity seen before gets its old account, as it is. */
 export async function newFamily(stack: Addresses, options: FamilyOptions = {}): Promise<Family> {
   const { provider = 'google', sub = randomUUID(), displayName = 'Mum', pin = '1234' } = options;
-  const { email = `${sub}@example.com`, subscription = null } = options;
+  const { email = `${sub}@example.com`, subscription = 'active' } = options;
   const { device, account } = await signIn(stack, { provider, sub, email });
   const setUp = async (): Promise<Caller> => {
     const details = { displayName, pin, consent: true };

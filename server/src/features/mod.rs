@@ -1,8 +1,14 @@
 //! The product, feature by feature, and the state that the features share.
 
+pub mod accounts;
+pub mod children;
+pub mod dashboard;
 pub mod illustrations;
+pub mod notices;
 pub mod operations;
 pub mod prelude;
+pub mod premium;
+pub mod public_pages;
 pub mod stories;
 
 use std::{convert::Infallible, ops::Deref};
@@ -23,6 +29,12 @@ use crate::{
 
 pub fn registry() -> Registry {
     let mut r = Registry::default();
+    accounts::register(&mut r);
+    children::register(&mut r);
+    dashboard::register(&mut r);
+    notices::register(&mut r);
+    premium::register(&mut r);
+    public_pages::register(&mut r);
     operations::register(&mut r);
     r
 }
@@ -38,6 +50,14 @@ pub struct Settings {
     pub outside: outside::Settings,
     #[command(flatten)]
     pub operations: operations::Settings,
+    #[command(flatten)]
+    pub accounts: accounts::Settings,
+    #[command(flatten)]
+    pub notices: notices::Settings,
+    #[command(flatten)]
+    pub premium: premium::Settings,
+    #[command(flatten)]
+    pub operator: public_pages::Settings,
 }
 
 pub struct Parts {
@@ -46,6 +66,10 @@ pub struct Parts {
     pub outside: Outside,
     pub illustrations: illustrations::Illustrations,
     pub operations: operations::Settings,
+    pub accounts: accounts::Settings,
+    pub notices: notices::Settings,
+    pub premium: premium::Settings,
+    pub operator: public_pages::Settings,
 }
 
 /// The running server. It lasts as long as the process, so any closure can take a copy.
@@ -60,6 +84,10 @@ impl App {
         let parts = Parts {
             filter: Filter::new(&settings.filter),
             operations: settings.operations,
+            accounts: settings.accounts,
+            notices: settings.notices,
+            premium: settings.premium,
+            operator: settings.operator,
             illustrations,
             outside,
             base,

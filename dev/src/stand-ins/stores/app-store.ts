@@ -1,5 +1,5 @@
 // The App Store stand-in: signed transactions, the status API and version 2 notifications.
-import { createPrivateKey, createPublicKey, randomUUID } from 'node:crypto';
+import { createHash, createPrivateKey, createPublicKey, randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Hono } from 'hono';
@@ -8,7 +8,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { BUNDLE_ID, type Surroundings } from '../stand-in';
 import { storedKey, storedText, type StoredRecords } from '../stored';
 import type { Chain } from './certificate-chain';
-import { DAY_MS, type Purchase, type PurchaseState, type Store } from './purchase';
+import { asOfNow, DAY_MS, type Purchase, type PurchaseState, type Store } from './purchase';
 
 const APP = { bundleId: BUNDLE_ID, appAppleId: 1234567890 };
 const ISSUER_ID = '00000000-0000-4000-8000-000000000001';
@@ -103,7 +103,9 @@ export async function appStoreStandIn(
       if (purchase?.store !== 'apple' || purchase.environment !== environment) {
         return c.json({ errorCode: 4040010, errorMessage: 'Transaction id not found.' }, 404);
       }
-      const lastTransactions = [{ originalTransactionId: id, ...(await statusOf(purchase)) }];
+      const lastTransactions = [
+        { originalTransactionId: id, ...(await statusOf(asOfNow(purchase))) },
+      ];
       return c.json({
         ...APP,
         environment,
@@ -119,6 +121,7 @@ export async function appStoreStandIn(
       APP_STORE_KEY_ID: 'STANDINAPI',
       APP_STORE_KEY_FILE: files.apiKey,
       APP_STORE_ROOT_FILE: files.root,
+      APP_STORE_ROOT_SHA256: createHash('sha256').update(chain.x5c[2], 'base64').digest('hex'),
       APP_STORE_API_URL: `${url}/app-store/Production`,
       APP_STORE_SANDBOX_API_URL: `${url}/app-store/Sandbox`,
     },

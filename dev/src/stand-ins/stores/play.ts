@@ -9,7 +9,7 @@ import { z } from 'zod';
 import type { Issuer } from '../identity/issuer';
 import { BUNDLE_ID, type Surroundings } from '../stand-in';
 import { pem, storedKey, type StoredRecords } from '../stored';
-import type { Purchase, PurchaseState, Store } from './purchase';
+import { asOfNow, type Purchase, type PurchaseState, type Store } from './purchase';
 
 const SERVICE_ACCOUNT = 'server@stand-in.iam.gserviceaccount.com';
 const PUSH = {
@@ -95,7 +95,7 @@ export async function playStandIn(
     .get(`${PURCHASES}/subscriptionsv2/tokens/:token`, (c) => {
       const purchase = purchases.get(c.req.param('token'));
       return purchase?.store === 'google'
-        ? c.json(subscriptionOf(purchase))
+        ? c.json(subscriptionOf(asOfNow(purchase)))
         : c.json(INVALID_TOKEN, 400);
     })
     .post(`${PURCHASES}/subscriptions/:productId/tokens/:call`, (c) => {

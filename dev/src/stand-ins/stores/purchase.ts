@@ -30,8 +30,33 @@ export type Purchase = {
   state: PurchaseState;
   /** When the trial, the paid period or the grace period ends. */
   endsAt: number;
+  /** The state that it takes on at `endsAt`, with no notification. */
+  thenSilently?: PurchaseState;
   acknowledged?: boolean;
 };
+
+// A refund leaves the expiry date in the future, as it can in the real stores.
+const DAYS_LEFT: Record<PurchaseState, number> = {
+  trial: 7,
+  active: 30,
+  cancelled: 20,
+  grace: 6,
+  hold: -1,
+  paused: -1,
+  expired: -1,
+  refunded: 20,
+};
+
+export function usualEnd(state: PurchaseState, from: number): number {
+  return from + DAYS_LEFT[state] * DAY_MS;
+}
+
+export function asOfNow(purchase: Purchase): Purchase {
+  const { thenSilently: state, endsAt } = purchase;
+  return state && endsAt <= Date.now()
+    ? { ...purchase, state, endsAt: usualEnd(state, endsAt) }
+    : purchase;
+}
 
 /** A request that the store makes of the server. */
 export type Notification = { path: string; body: unknown; bearer?: string };

@@ -5,27 +5,15 @@ import { z } from 'zod';
 import { Caller } from '../../families/caller';
 import type { StoredRecords } from '../stored';
 import {
-  DAY_MS,
   PRODUCT_ID,
   purchaseState,
   storeName,
+  usualEnd,
   type Notification,
   type Purchase,
   type PurchaseState,
   type Store,
 } from './purchase';
-
-// A refund leaves the expiry date in the future, as it can in the real stores.
-const DAYS_LEFT: Record<PurchaseState, number> = {
-  trial: 7,
-  active: 30,
-  cancelled: 20,
-  grace: 6,
-  hold: -1,
-  paused: -1,
-  expired: -1,
-  refunded: 20,
-};
 
 export const purchaseChange = z.object({
   store: storeName.default('apple'),
@@ -35,6 +23,7 @@ export const purchaseChange = z.object({
   /** Whether the server is told. By default it is told of a change, but not of a new purchase. */
   notify: z.boolean().optional(),
   endsInMs: z.number().optional(),
+  thenSilently: purchaseState.optional(),
   productId: z.string().default(PRODUCT_ID),
   environment: z.string().default('Production'),
   replaces: z.string().optional(),
@@ -70,7 +59,7 @@ export class Purchases {
     const before = purchaseId
       ? this.find(purchaseId)
       : { id: String(2e15 + randomInt(1e14)), ...details };
-    const endsAt = Date.now() + (endsInMs ?? DAYS_LEFT[state] * DAY_MS);
+    const endsAt = endsInMs ? Date.now() + endsInMs : usualEnd(state, Date.now());
     const purchase = this.records.put({ ...before, state, endsAt });
     const store = this.stores[purchase.store];
     const notification = await store.notification(purchase);
