@@ -79,6 +79,11 @@ export class Story {
     return this;
   }
 
+  async takeBack(): Promise<void> {
+    const { submissionId } = await this.draft();
+    await ok(this.author.post(`${this.path}/take-back`, { submissionId }));
+  }
+
   approve(visibility = 'friends'): Promise<this> {
     return this.decide({ decision: 'approve', visibility });
   }
