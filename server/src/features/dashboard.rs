@@ -1,6 +1,6 @@
 //! The counts on the Parent Dashboard's tabs.
 
-use super::{children, prelude::*, premium::Subscription};
+use super::{children, prelude::*, premium::Subscription, stories};
 
 pub fn register(r: &mut Registry) {
     r.get("/parent/dashboard", show, "The badge count of each dashboard tab");
@@ -16,7 +16,7 @@ pub struct Waiting {
 impl Waiting {
     pub fn for_account(db: &Sql, account: Uuid) -> Result<Self> {
         Ok(Self {
-            approvals: 0,
+            approvals: stories::waiting_for_parent(db, account)?,
             friend_requests: db
                 .value("SELECT count(*) FROM friend_requests WHERE waits_for = ?", [account])?,
             comments: 0,

@@ -2,7 +2,9 @@
 
 use std::time::Duration;
 
-use axum::extract::ws::{CloseFrame, Message, WebSocket, WebSocketUpgrade, rejection::WebSocketUpgradeRejection};
+use axum::extract::ws::{
+    CloseFrame, Message, WebSocket, WebSocketUpgrade, rejection::WebSocketUpgradeRejection,
+};
 use tokio::time::{Instant, interval_at, timeout};
 
 use super::prelude::*;
@@ -16,12 +18,14 @@ const NEW_SOCKETS: Limit = Limit::new("new_sockets", 3000, MINUTE);
 const MESSAGES: Limit = Limit::new("socket_messages", 60, MINUTE);
 
 const NOT_A_SOCKET: Refusal = Refusal::malformed("websocket_required", "Open this as a WebSocket.");
-const RECONNECT: Refusal = Refusal::unavailable("reconnect", "Connect again, and fetch what changed.");
+const RECONNECT: Refusal =
+    Refusal::unavailable("reconnect", "Connect again, and fetch what changed.");
 
 impl Describe for WebSocketUpgrade {}
 
 pub fn register(r: &mut Registry) {
-    r.get("/ws", connect, "Open a WebSocket of live events. Its first message is {token}").answers(101);
+    r.get("/ws", connect, "Open a WebSocket of live events. Its first message is {token}")
+        .answers(101);
     r.schema::<LiveEvent>();
 }
 
@@ -52,7 +56,8 @@ async fn identify(app: App, socket: &mut WebSocket) -> Result<Device> {
         token: String,
     }
     let first = timeout(PATIENCE, socket.recv()).await.ok().flatten().and_then(Result::ok);
-    let hello: Option<Hello> = first.and_then(|first| serde_json::from_slice(&first.into_data()).ok());
+    let hello: Option<Hello> =
+        first.and_then(|first| serde_json::from_slice(&first.into_data()).ok());
     Device::from_token(&app, &hello.ok_or(BAD_TOKEN)?.token)
 }
 

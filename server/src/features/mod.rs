@@ -4,12 +4,14 @@ pub mod accounts;
 pub mod children;
 pub mod dashboard;
 pub mod illustrations;
+pub mod live;
 pub mod notices;
 pub mod operations;
 pub mod prelude;
 pub mod premium;
 pub mod public_pages;
 pub mod stories;
+pub mod web_app;
 
 use std::{convert::Infallible, ops::Deref};
 
@@ -35,6 +37,9 @@ pub fn registry() -> Registry {
     notices::register(&mut r);
     premium::register(&mut r);
     public_pages::register(&mut r);
+    stories::register(&mut r);
+    live::register(&mut r);
+    web_app::register(&mut r);
     operations::register(&mut r);
     r
 }
@@ -48,6 +53,8 @@ pub struct Settings {
     pub filter: FilterSettings,
     #[command(flatten)]
     pub outside: outside::Settings,
+    #[command(flatten)]
+    pub web_app: web_app::Settings,
     #[command(flatten)]
     pub operations: operations::Settings,
     #[command(flatten)]
@@ -65,6 +72,7 @@ pub struct Parts {
     pub filter: Filter,
     pub outside: Outside,
     pub illustrations: illustrations::Illustrations,
+    pub web_app: web_app::Settings,
     pub operations: operations::Settings,
     pub accounts: accounts::Settings,
     pub notices: notices::Settings,
@@ -83,6 +91,7 @@ impl App {
         let illustrations = illustrations::Illustrations::new(&base);
         let parts = Parts {
             filter: Filter::new(&settings.filter),
+            web_app: settings.web_app,
             operations: settings.operations,
             accounts: settings.accounts,
             notices: settings.notices,

@@ -24,7 +24,9 @@ pub struct Settings {
 }
 
 fn web_build(text: &str) -> Result<PathBuf, &'static str> {
-    Some(PathBuf::from(text)).filter(|dir| dir.join("index.html").is_file()).ok_or("it holds no index.html")
+    Some(PathBuf::from(text))
+        .filter(|dir| dir.join("index.html").is_file())
+        .ok_or("it holds no index.html")
 }
 
 pub fn register(r: &mut Registry) {
@@ -39,7 +41,10 @@ async fn serve_file(app: App, mut request: Request) -> Result<Response> {
     if matches!(path, "/" | "/app") || path.starts_with("/app/") {
         *request.uri_mut() = Uri::from_static("/index.html");
     }
-    let mut files = ServeDir::new(dir).append_index_html_on_directories(false).precompressed_br().precompressed_gzip();
+    let mut files = ServeDir::new(dir)
+        .append_index_html_on_directories(false)
+        .precompressed_br()
+        .precompressed_gzip();
     let file = files.try_call(request).await.ok().filter(|file| !file.status().is_client_error());
 
     let caching = if is_hashed { "public, max-age=31536000, immutable" } else { "no-cache" };

@@ -62,6 +62,9 @@ impl Answer {
             })?;
         }
         self.remind_of_trial(tx, account)?;
+        if super::is_premium(tx, account)? {
+            crate::features::stories::make_room_for_all(tx, account)?;
+        }
         tx.publish(account, Event::AccountChanged, account);
         recheck::schedule(tx, *store, &purchase.id, purchase.period_ends_at)
     }

@@ -2,15 +2,16 @@
 //! but marked: it cannot be sent or illustrated until there is room.
 
 use super::{OwnStory, touch};
-use crate::features::prelude::*;
+use crate::features::{prelude::*, premium};
 
 pub(super) fn has_room(db: &Sql, child: Child) -> Result<bool> {
-    db.exists("SELECT 1 FROM children WHERE id = ?", [child.id()])
+    Ok(!db.exists("SELECT 1 FROM stories WHERE child_id = ?", [child.id()])?
+        || premium::is_premium(db, child.account())?)
 }
 
 impl OwnStory {
     pub fn require_room(&self) -> Result<()> {
-        if self.over_limit { Err(NOT_FOUND.into()) } else { Ok(()) }
+        if self.over_limit { Err(premium::REQUIRED.into()) } else { Ok(()) }
     }
 }
 

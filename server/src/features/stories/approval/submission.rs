@@ -2,6 +2,7 @@
 
 use super::STALE;
 use crate::features::{
+    notices,
     prelude::*,
     stories::{
         OwnStory, StoryStatus,
@@ -58,7 +59,7 @@ fn send(tx: &Tx, child: Child, story: &OwnStory) -> Result<()> {
          WHERE seq = ?",
         (Uuid::new_v4(), tx.now(), story.seq()),
     )?;
-    tx.publish(child.account(), Event::ApprovalNeeded, story.readable.story());
+    notices::tell_parent(tx, child.account(), Event::ApprovalNeeded, story.readable.story())?;
     touch(tx, child.account(), story.readable.story())
 }
 
