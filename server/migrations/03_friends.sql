@@ -84,3 +84,9 @@ CREATE TABLE hidden_children (
   cause TEXT NOT NULL CHECK (cause IN ('profile', 'suspension')),
   PRIMARY KEY (child_id, cause)
 ) STRICT, WITHOUT ROWID;
+
+-- One row, written at each start: the settings that the views need.
+CREATE TABLE operator_settings (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  explore TEXT NOT NULL CHECK (explore IN ('on', 'read_only', 'off'))
+) STRICT;
