@@ -116,7 +116,8 @@ WHERE CASE
     OR (story.freehand_unchecked
       AND NOT EXISTS (SELECT 1 FROM parent_yeses WHERE child_id = viewer.id AND other_id = author.id))
   ) THEN 0
-  WHEN story.visibility = 'everyone' AND viewer.explore_on THEN 1
+  WHEN story.visibility = 'everyone' AND viewer.explore_on
+    AND (SELECT explore FROM operator_settings WHERE id = 1) <> 'off' THEN 1
   ELSE EXISTS (SELECT 1 FROM friendships WHERE child_id = viewer.id AND friend_id = author.id)
 END;
 

@@ -25,6 +25,8 @@ crate::wire_enum!(pub Event {
     IllustrationDone,
     /// The profiles, their switches or the subscription changed.
     AccountChanged,
+    /// A friendship, a block, a comment or what reports hide changed.
+    SharingChanged,
 });
 
 #[derive(Clone, Copy, Serialize, ToSchema)]

@@ -1,6 +1,7 @@
 //! The command line.
 
 pub mod serve;
+mod staff;
 
 use std::process::ExitCode;
 
@@ -27,6 +28,8 @@ struct Cli {
 enum Command {
     /// Serve the API, the web app and the moderator console.
     Serve(Box<Settings>),
+    /// Say who may open the moderator console.
+    Staff(staff::Staff),
     /// Print the OpenAPI document.
     Openapi,
 }
@@ -50,6 +53,7 @@ impl Command {
     async fn run(self) -> Result<()> {
         match self {
             Self::Serve(settings) => serve::run(*settings).await?,
+            Self::Staff(change) => staff::run(change)?,
             Self::Openapi => println!("{:#}", features::registry().document.to_json()),
         }
         Ok(())

@@ -48,7 +48,10 @@ pub fn run(Staff { data_dir, change }: Staff) -> Result<()> {
     let db = Sql::connect(&store)?;
     match change {
         Change::Add(Member { email }) => {
-            db.run("INSERT OR IGNORE INTO staff (id, email) VALUES (?, ?)", (Uuid::new_v4(), &email))?;
+            db.run(
+                "INSERT OR IGNORE INTO staff (id, email) VALUES (?, ?)",
+                (Uuid::new_v4(), &email),
+            )?;
             println!("{} can now sign in to the moderator console.", &*email);
         }
         Change::Remove(Member { email }) => {

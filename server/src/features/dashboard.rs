@@ -1,6 +1,6 @@
 //! The counts on the Parent Dashboard's tabs.
 
-use super::{children, prelude::*, premium::Subscription, stories};
+use super::{children, comments, friends, prelude::*, premium::Subscription, stories};
 
 pub fn register(r: &mut Registry) {
     r.get("/parent/dashboard", show, "The badge count of each dashboard tab");
@@ -17,9 +17,8 @@ impl Waiting {
     pub fn for_account(db: &Sql, account: Uuid) -> Result<Self> {
         Ok(Self {
             approvals: stories::waiting_for_parent(db, account)?,
-            friend_requests: db
-                .value("SELECT count(*) FROM friend_requests WHERE waits_for = ?", [account])?,
-            comments: 0,
+            friend_requests: friends::waiting_for_parent(db, account)?,
+            comments: comments::waiting_for_parent(db, account)?,
         })
     }
 }

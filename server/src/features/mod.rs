@@ -2,14 +2,20 @@
 
 pub mod accounts;
 pub mod children;
+pub mod comments;
+pub mod console;
 pub mod dashboard;
+pub mod explore;
+pub mod friends;
 pub mod illustrations;
+pub mod likes;
 pub mod live;
 pub mod notices;
 pub mod operations;
 pub mod prelude;
 pub mod premium;
 pub mod public_pages;
+pub mod reports;
 pub mod stories;
 pub mod web_app;
 
@@ -40,6 +46,12 @@ pub fn registry() -> Registry {
     stories::register(&mut r);
     live::register(&mut r);
     web_app::register(&mut r);
+    friends::register(&mut r);
+    explore::register(&mut r);
+    likes::register(&mut r);
+    comments::register(&mut r);
+    reports::register(&mut r);
+    console::register(&mut r);
     operations::register(&mut r);
     r
 }
@@ -65,6 +77,10 @@ pub struct Settings {
     pub premium: premium::Settings,
     #[command(flatten)]
     pub operator: public_pages::Settings,
+    #[command(flatten)]
+    pub sharing: explore::Settings,
+    #[command(flatten)]
+    pub console: console::Settings,
 }
 
 pub struct Parts {
@@ -78,6 +94,8 @@ pub struct Parts {
     pub notices: notices::Settings,
     pub premium: premium::Settings,
     pub operator: public_pages::Settings,
+    pub sharing: explore::Settings,
+    pub console: console::Settings,
 }
 
 /// The running server. It lasts as long as the process, so any closure can take a copy.
@@ -97,6 +115,8 @@ impl App {
             notices: settings.notices,
             premium: settings.premium,
             operator: settings.operator,
+            sharing: settings.sharing,
+            console: settings.console,
             illustrations,
             outside,
             base,

@@ -10,6 +10,7 @@ const STEPS: &[M] = &[
     M::up(include_str!("../../../migrations/03_friends.sql")),
     M::up(include_str!("../../../migrations/04_stories.sql")),
     M::up(include_str!("../../../migrations/05_illustrations.sql")),
+    M::up(include_str!("../../../migrations/06_sharing.sql")),
 ];
 
 pub fn refuse_if_newer(connection: &Connection) -> Result<()> {

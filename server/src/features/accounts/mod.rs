@@ -11,7 +11,7 @@ mod pin_hash;
 mod pin_reset;
 pub mod profile;
 mod sign_in;
-mod tickets;
+pub mod tickets;
 
 use std::time::Duration;
 

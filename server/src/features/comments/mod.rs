@@ -57,7 +57,15 @@ impl Comment {
         let writer = Person::from_row(row, 6)?;
         let removers = [writer.id, row.get(10)?];
         let may_remove = reader.is_none_or(|reader| removers.contains(&reader.id()));
-        Ok(Self { id, text, status, created_at, next_parent: waits_for.map(whose), writer, may_remove })
+        Ok(Self {
+            id,
+            text,
+            status,
+            created_at,
+            next_parent: waits_for.map(whose),
+            writer,
+            may_remove,
+        })
     }
 
     fn place(&self) -> Cursor {
@@ -130,7 +138,8 @@ impl Lasting for Removed {
     const KIND: &str = "comment_removed";
 
     fn apply(&self, tx: &Tx) -> Result<()> {
-        let erase = "UPDATE comments SET status = 'removed', text = '', waits_for = NULL WHERE id = ?";
+        let erase =
+            "UPDATE comments SET status = 'removed', text = '', waits_for = NULL WHERE id = ?";
         tx.run(erase, [self.0]).map(drop)
     }
 }

@@ -17,7 +17,11 @@ const CANNOT_APPROVE: Refusal = Refusal::conflict(
 
 pub fn register(r: &mut Registry) {
     r.get("/parent/comments", waiting, "List the comments that wait for the parent, oldest first");
-    r.get("/parent/children/{id}/comments", of_child, "List comments by a child and on their stories");
+    r.get(
+        "/parent/children/{id}/comments",
+        of_child,
+        "List comments by a child and on their stories",
+    );
     r.post("/comments/{id}/decision", decide_one, "Approve, decline or remove, as either parent");
     r.post("/parent/comment-decisions", decide_many, "Decide on several comments at once");
 }
@@ -149,7 +153,9 @@ fn decide(tx: &Tx, parent: Parent, id: Uuid, decision: Decision) -> Result<()> {
 fn approve(tx: &Tx, parent: Parent, stored: &Stored) -> Result<()> {
     let Stored { comment, owner, owners_account, .. } = stored;
     stored.writers_rights(tx)?.filter(|rights| rights.may_comment).ok_or(CANNOT_APPROVE)?;
-    if *owners_account == parent.account() || friends::parent_said_yes(tx, owner.id, comment.writer.id)? {
+    if *owners_account == parent.account()
+        || friends::parent_said_yes(tx, owner.id, comment.writer.id)?
+    {
         let show = "UPDATE comments SET status = 'visible', waits_for = NULL WHERE id = ?";
         return tx.run(show, [comment.id]).map(drop);
     }

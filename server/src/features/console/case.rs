@@ -142,8 +142,10 @@ fn reports(db: &Sql, case: &Case) -> Result<Markup> {
 
 fn family(db: &Sql, case: &Case) -> Result<Markup> {
     let account = case.target.account;
-    let removals: u32 =
-        db.value("SELECT count(*) FROM cases WHERE account_id = ? AND status = 'removed'", [account])?;
+    let removals: u32 = db.value(
+        "SELECT count(*) FROM cases WHERE account_id = ? AND status = 'removed'",
+        [account],
+    )?;
     let author: Option<(String, String)> = db.maybe(
         "SELECT nickname, handle FROM children WHERE id = ?",
         [case.target.author],

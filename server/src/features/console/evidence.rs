@@ -92,7 +92,11 @@ fn drawing(drawing: &Drawing) -> Markup {
 }
 
 /// Serves a picture of this case only: the file, or once that is gone, the copy that was kept.
-pub async fn picture(app: App, _: Moderator, Path((case, id)): Path<(Uuid, Uuid)>) -> Result<Response> {
+pub async fn picture(
+    app: App,
+    _: Moderator,
+    Path((case, id)): Path<(Uuid, Uuid)>,
+) -> Result<Response> {
     let story = app.read(|db| {
         let case = Case::load(db, case)?;
         let mut shown = Snapshot::all_in(db, &case)?.into_iter().filter_map(|(_, kept)| kept);

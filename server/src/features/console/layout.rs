@@ -7,8 +7,12 @@ use maud::{DOCTYPE, Markup, html};
 use super::sign_in::Moderator;
 use crate::features::{prelude::*, reports::cases};
 
-const SECTIONS: [(&str, &str); 4] =
-    [("/", "Waiting"), ("/decided", "Decided"), ("/suspended", "Suspended"), ("/audit", "Audit log")];
+const SECTIONS: [(&str, &str); 4] = [
+    ("/", "Waiting"),
+    ("/decided", "Decided"),
+    ("/suspended", "Suspended"),
+    ("/audit", "Audit log"),
+];
 
 fn document(title: &str, body: Markup) -> Markup {
     html! {
@@ -61,11 +65,17 @@ pub fn with_failure_as_page(response: Response) -> Response {
     let is_page = kind.is_some_and(|kind| kind.as_bytes().starts_with(b"text/html"));
     let advice = match response.status() {
         status if is_page || status.as_u16() < 400 => return response,
-        StatusCode::NOT_FOUND => "There is nothing here. The family may have unshared or deleted it.",
+        StatusCode::NOT_FOUND => {
+            "There is nothing here. The family may have unshared or deleted it."
+        }
         StatusCode::TOO_MANY_REQUESTS => "That was too many tries. Wait a while.",
         StatusCode::CONFLICT => "Signing in needs mail, and this server has no SMTP_URL.",
-        status if status.is_server_error() => "The server failed, and nothing was changed. Try again.",
-        _ => "The form was not accepted. Check what you typed, and send it from the console itself.",
+        status if status.is_server_error() => {
+            "The server failed, and nothing was changed. Try again."
+        }
+        _ => {
+            "The form was not accepted. Check what you typed, and send it from the console itself."
+        }
     };
     let (mut parts, _) = response.into_parts();
     parts.headers.clear();

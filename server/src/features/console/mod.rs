@@ -23,8 +23,7 @@ use super::prelude::*;
 
 const OTHER_SITE: Refusal =
     Refusal::forbidden("other_site", "This form was not sent from the console.");
-const CONTENT_POLICY: &str =
-    "default-src 'none'; style-src 'self'; img-src 'self' data:; form-action 'self'; frame-ancestors 'none'";
+const CONTENT_POLICY: &str = "default-src 'none'; style-src 'self'; img-src 'self' data:; form-action 'self'; frame-ancestors 'none'";
 
 #[derive(clap::Args)]
 #[group(skip)]
@@ -75,7 +74,8 @@ fn site(app: App) -> (SocketAddr, Router) {
 
 async fn guard(app: App, request: Request, next: Next) -> Response {
     let allowed = request.method().is_safe() || is_own_form(app, &request);
-    let response = if allowed { next.run(request).await } else { Error::from(OTHER_SITE).into_response() };
+    let response =
+        if allowed { next.run(request).await } else { Error::from(OTHER_SITE).into_response() };
     let mut response = layout::with_failure_as_page(response);
     let policy = HeaderValue::from_static(CONTENT_POLICY);
     response.headers_mut().insert(header::CONTENT_SECURITY_POLICY, policy);

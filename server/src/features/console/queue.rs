@@ -56,7 +56,12 @@ pub async fn suspended(app: App, moderator: Moderator, paging: Query<Paging>) ->
 }
 
 impl Listing {
-    async fn show(self, app: App, moderator: Moderator, Query(paging): Query<Paging>) -> Result<Markup> {
+    async fn show(
+        self,
+        app: App,
+        moderator: Moderator,
+        Query(paging): Query<Paging>,
+    ) -> Result<Markup> {
         let after = paging.cursor.unwrap_or(self.start);
         app.read_long(move |db| {
             let rows = db.all(self.sql, (after.at, after.id, PAGE as u32 + 1), |row| {

@@ -43,7 +43,8 @@ impl FromRequestParts<App> for Moderator {
 
     async fn from_request_parts(parts: &mut Parts, app: &App) -> Result<Self, Response> {
         let headers = parts.headers.get_all(header::COOKIE).iter().flat_map(|it| it.to_str());
-        let mut cookies = headers.flat_map(|it| it.split(';')).filter_map(|it| it.trim().split_once('='));
+        let mut cookies =
+            headers.flat_map(|it| it.split(';')).filter_map(|it| it.trim().split_once('='));
         let session = hash(COOKIE, cookies.find(|it| it.0 == COOKIE).map_or("", |it| it.1));
         let email = app.read(|db| {
             db.maybe(
@@ -105,7 +106,11 @@ fn ask_code(email: &str, was_wrong: bool) -> Markup {
 }
 
 /// The reply is the same for any address, so that it does not tell who is on the staff.
-pub async fn send_code(app: App, client: ClientAddress, Form(entered): Form<Entered>) -> Result<Markup> {
+pub async fn send_code(
+    app: App,
+    client: ClientAddress,
+    Form(entered): Form<Entered>,
+) -> Result<Markup> {
     app.limit(&CODES_PER_CLIENT, client)?;
     if app.read(|db| db.exists("SELECT 1 FROM staff WHERE email = ?", [&entered.email]))? {
         entered.purpose().mail_code(app, &entered.email).await?;
@@ -119,14 +124,19 @@ pub async fn check_code(app: App, Form(entered): Form<Entered>) -> Result<Respon
         Err(_) => Err(WRONG_CODE.into()),
     };
     if redeemed.as_ref().is_err_and(|error| error.is(WRONG_CODE)) {
-        return Ok((StatusCode::UNPROCESSABLE_ENTITY, ask_code(&entered.email, true)).into_response());
+        return Ok(
+            (StatusCode::UNPROCESSABLE_ENTITY, ask_code(&entered.email, true)).into_response()
+        );
     }
     redeemed?;
     let secret = random_text();
     let moderator = Moderator { email: entered.email.to_string(), session: hash(COOKIE, &secret) };
     app.write(move |tx| {
         let staff: Uuid = tx.value("SELECT id FROM staff WHERE email = ?", [&moderator.email])?;
-        tx.run("DELETE FROM staff_sessions WHERE staff_id = ? AND expires_at <= ?", (staff, tx.now()))?;
+        tx.run(
+            "DELETE FROM staff_sessions WHERE staff_id = ? AND expires_at <= ?",
+            (staff, tx.now()),
+        )?;
         tx.run(
             "INSERT INTO staff_sessions (hash, staff_id, expires_at) VALUES (?, ?, ?)",
             (&moderator.session, staff, tx.now() + SESSION_LASTS),
@@ -138,13 +148,15 @@ pub async fn check_code(app: App, Form(entered): Form<Entered>) -> Result<Respon
 }
 
 pub async fn sign_out(app: App, moderator: Moderator) -> Result<Response> {
-    app.write(|tx| tx.run("DELETE FROM staff_sessions WHERE hash = ?", [moderator.session])).await?;
+    app.write(|tx| tx.run("DELETE FROM staff_sessions WHERE hash = ?", [moderator.session]))
+        .await?;
     Ok(go_home_with_cookie(app, "", Duration::ZERO))
 }
 
 fn go_home_with_cookie(app: App, secret: &str, lasts: Duration) -> Response {
     let secure = if app.console.url().starts_with("https:") { "; Secure" } else { "" };
     let seconds = lasts.as_secs();
-    let cookie = format!("{COOKIE}={secret}; Max-Age={seconds}; Path=/; HttpOnly; SameSite=Lax{secure}");
+    let cookie =
+        format!("{COOKIE}={secret}; Max-Age={seconds}; Path=/; HttpOnly; SameSite=Lax{secure}");
     ([(header::SET_COOKIE, cookie)], Redirect::to("/")).into_response()
 }

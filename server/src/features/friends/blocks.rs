@@ -15,7 +15,11 @@ pub fn register(r: &mut Registry) {
     r.delete("/blocks/{id}", unblock_as_child, "Lift a block that the child made");
     r.get("/parent/children/{id}/blocks", childs_blocks, "List a child's blocks for their parent");
     r.post("/parent/children/{id}/blocks", block_as_parent, "Block someone on a child's behalf");
-    r.delete("/parent/children/{id}/blocks/{blockId}", unblock_as_parent, "Lift one of a child's blocks");
+    r.delete(
+        "/parent/children/{id}/blocks/{blockId}",
+        unblock_as_parent,
+        "Lift one of a child's blocks",
+    );
     r.replay::<Blocked>();
 }
 

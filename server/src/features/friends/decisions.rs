@@ -16,7 +16,11 @@ const REQUEST_CLOSED: Refusal =
 
 pub fn register(r: &mut Registry) {
     r.get("/parent/friend-requests", waiting, "List the requests that wait for the parent");
-    r.post("/friend-requests/{id}/decision", decide, "Approve or decline, as either child's parent");
+    r.post(
+        "/friend-requests/{id}/decision",
+        decide,
+        "Approve or decline, as either child's parent",
+    );
 }
 
 wire_enum!(RequestDirection { Sent, Received });
@@ -105,7 +109,10 @@ fn send(tx: &Tx, request: &Request) -> Result<()> {
     if !is_reachable(tx, from, to)? {
         return request.close(tx, FriendRequestStatus::Cancelled);
     }
-    tx.run("UPDATE friend_requests SET status = 'sent', waits_for = ? WHERE id = ?", [to_account, id])?;
+    tx.run(
+        "UPDATE friend_requests SET status = 'sent', waits_for = ? WHERE id = ?",
+        [to_account, id],
+    )?;
     say_yes(tx, from, to)?;
     if request.from_account == to_account || parent_said_yes(tx, to, from)? {
         tx.publish(to_account, Event::FriendRequest, id);

@@ -16,8 +16,16 @@ pub fn register(r: &mut Registry) {
     r.get("/friends", own_friends, "List the child's friends");
     r.get("/friends/{childId}", profile, "Show a friend");
     r.delete("/friends/{childId}", unfriend, "End a friendship");
-    r.get("/parent/children/{id}/friends", childs_friends, "List a child's friends for their parent");
-    r.delete("/parent/children/{id}/friends/{childId}", unfriend_for_child, "End a child's friendship");
+    r.get(
+        "/parent/children/{id}/friends",
+        childs_friends,
+        "List a child's friends for their parent",
+    );
+    r.delete(
+        "/parent/children/{id}/friends/{childId}",
+        unfriend_for_child,
+        "End a child's friendship",
+    );
     r.replay::<Parted>();
     requests::register(r);
     decisions::register(r);

@@ -85,7 +85,8 @@ impl Request {
 pub(super) fn is_reachable(db: &Sql, from: Uuid, to: Uuid) -> Result<bool> {
     Ok(can_see(db, from, to)?
         && can_see(db, to, from)?
-        && db.exists("SELECT 1 FROM children WHERE id = ? AND friend_requests <> 'closed'", [to])?)
+        && db
+            .exists("SELECT 1 FROM children WHERE id = ? AND friend_requests <> 'closed'", [to])?)
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -242,10 +243,14 @@ async fn accept(app: App, child: Child, Path(id): Path<Uuid>) -> Result<NoConten
             return Ok(NoContent);
         };
         let Request { from, to, .. } = request;
-        for (one, other, account) in [(from, to, request.from_account), (to, from, child.account())] {
+        for (one, other, account) in [(from, to, request.from_account), (to, from, child.account())]
+        {
             check_room(tx, one)?;
             let friendship = (one, other, tx.now());
-            tx.run("INSERT INTO friendships (child_id, friend_id, since) VALUES (?, ?, ?)", friendship)?;
+            tx.run(
+                "INSERT INTO friendships (child_id, friend_id, since) VALUES (?, ?, ?)",
+                friendship,
+            )?;
             tx.publish(account, Event::FriendRequest, id);
         }
         tx.run("UPDATE friend_requests SET status = 'accepted' WHERE id = ?", [id])?;

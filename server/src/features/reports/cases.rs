@@ -24,13 +24,17 @@ impl Lasting for Case {
         let subject = self.target.subject;
         let hidden = tx.exists("SELECT 1 FROM cases WHERE subject_id = ? AND hides", [subject])?;
         let change = match self.target.kind {
-            ReportTarget::Story | ReportTarget::Picture => "UPDATE stories SET hidden = ? WHERE id = ?",
+            ReportTarget::Story | ReportTarget::Picture => {
+                "UPDATE stories SET hidden = ? WHERE id = ?"
+            }
             ReportTarget::Comment => "UPDATE comments SET hidden = ? WHERE id = ?",
             ReportTarget::Profile if hidden => {
                 "INSERT OR IGNORE INTO hidden_children (child_id, cause)
                  SELECT id, 'profile' FROM children WHERE id = ?2"
             }
-            ReportTarget::Profile => "DELETE FROM hidden_children WHERE child_id = ?2 AND cause = 'profile'",
+            ReportTarget::Profile => {
+                "DELETE FROM hidden_children WHERE child_id = ?2 AND cause = 'profile'"
+            }
         };
         tx.run(change, (hidden, subject)).map(drop)
     }
@@ -90,7 +94,10 @@ impl Case {
         tx.run(
             "INSERT INTO cases VALUES (?, ?, ?, ?, ?, ?, ?7, ?8, ?, ?10)
              ON CONFLICT DO UPDATE SET status = ?7, hides = ?8, closed_at = ?10",
-            (id, it.kind, it.id, it.subject, it.author, it.account, status, hides, opened_at, closed_at),
+            (
+                id, it.kind, it.id, it.subject, it.author, it.account, status, hides, opened_at,
+                closed_at,
+            ),
         )?;
         Ok(())
     }
@@ -111,7 +118,11 @@ impl Case {
             Self { status, hides: false, closed_at, ..case }.announce(tx)?;
         }
         if was_kept_back {
-            self.mail_author(tx, "can be seen", "found nothing wrong, so it is no longer held back")?;
+            self.mail_author(
+                tx,
+                "can be seen",
+                "found nothing wrong, so it is no longer held back",
+            )?;
         }
         self.mail_reporters(tx, "found that it keeps to the rules. It stays hidden from your child")
     }
@@ -138,7 +149,12 @@ impl Case {
     fn mail_author(&self, tx: &Tx, state: &str, outcome: &str) -> Result<()> {
         let kind = self.target.kind;
         let text = format!("A moderator has looked at your child's {kind} and {outcome}.");
-        notices::mail_parent(tx, self.target.account, &format!("Your child's {kind} {state}"), &text)
+        notices::mail_parent(
+            tx,
+            self.target.account,
+            &format!("Your child's {kind} {state}"),
+            &text,
+        )
     }
 
     fn mail_reporters(&self, tx: &Tx, outcome: &str) -> Result<()> {
@@ -147,10 +163,11 @@ impl Case {
             "A moderator has looked at the {kind} that your family reported, and {outcome}. \
              Thank you for telling us."
         );
-        let families = "SELECT DISTINCT account_id FROM reports WHERE case_id = ? AND account_id NOT NULL";
-        tx.column(families, [self.id])?
-            .into_iter()
-            .try_for_each(|family| notices::mail_parent(tx, family, "We looked at your report", &text))
+        let families =
+            "SELECT DISTINCT account_id FROM reports WHERE case_id = ? AND account_id NOT NULL";
+        tx.column(families, [self.id])?.into_iter().try_for_each(|family| {
+            notices::mail_parent(tx, family, "We looked at your report", &text)
+        })
     }
 }
 

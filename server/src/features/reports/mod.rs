@@ -141,7 +141,8 @@ fn file(tx: &Tx, reporter: Reporter, target: Target, reason: ReportReason) -> Re
          VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
         (Uuid::new_v4(), case.id, child.id(), child.account(), is_parent, reason, counts, tx.now()),
     )?;
-    let counted: u32 = tx.value("SELECT count(*) FROM reports WHERE case_id = ? AND counts", [case.id])?;
+    let counted: u32 =
+        tx.value("SELECT count(*) FROM reports WHERE case_id = ? AND counts", [case.id])?;
     if counted >= REPORTS_THAT_HIDE && !case.hides {
         Case { hides: true, ..case }.announce(tx)?;
     }

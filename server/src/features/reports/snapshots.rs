@@ -28,12 +28,18 @@ impl Snapshot {
     pub fn take(db: &Sql, target: &Target) -> Result<Self> {
         let id = target.id;
         Ok(match target.kind {
-            ReportTarget::Story => Self::Story(Content::load(db, &Readable::check(db, target.author, id)?)?),
-            ReportTarget::Comment => Self::Comment(db.value("SELECT text FROM comments WHERE id = ?", [id])?),
+            ReportTarget::Story => {
+                Self::Story(Content::load(db, &Readable::check(db, target.author, id)?)?)
+            }
+            ReportTarget::Comment => {
+                Self::Comment(db.value("SELECT text FROM comments WHERE id = ?", [id])?)
+            }
             ReportTarget::Picture => Self::Picture(id),
-            ReportTarget::Profile => db.one("SELECT nickname, handle FROM children WHERE id = ?", [id], |row| {
-                Ok(Self::Profile { nickname: row.get(0)?, handle: row.get(1)? })
-            })?,
+            ReportTarget::Profile => {
+                db.one("SELECT nickname, handle FROM children WHERE id = ?", [id], |row| {
+                    Ok(Self::Profile { nickname: row.get(0)?, handle: row.get(1)? })
+                })?
+            }
         })
     }
 
@@ -137,7 +143,10 @@ pub async fn keep_pictures(app: App, job: KeepPictures) -> Result<()> {
 pub async fn forget_old(app: App) -> Result<()> {
     app.write(|tx| {
         let limit = [tx.now() - KEPT];
-        tx.run("UPDATE snapshots SET content = NULL WHERE content NOT NULL AND taken_at < ?", limit)?;
+        tx.run(
+            "UPDATE snapshots SET content = NULL WHERE content NOT NULL AND taken_at < ?",
+            limit,
+        )?;
         tx.run("DELETE FROM snapshot_pictures WHERE taken_at < ?", limit).map(drop)
     })
     .await

@@ -2,7 +2,9 @@
 
 use super::screening::Screening;
 use crate::features::{
+    friends,
     prelude::*,
+    reports,
     stories::{Content, OwnStory, StoryStatus, Visibility, cells::Stored, touch},
 };
 
@@ -50,18 +52,9 @@ pub fn set(tx: &Tx, story: &OwnStory, visibility: Visibility, screening: &Screen
         return Ok(());
     }
     if story.status != StoryStatus::Approved || story.visibility == Visibility::Family {
-        hold_for_moderator(tx, story, screening)?;
+        reports::hold_story(tx, &story.readable, !screening.flags.is_empty(), screening.freehand)?;
     }
     say_yes_to_named_friends(tx, story)
-}
-
-fn hold_for_moderator(tx: &Tx, story: &OwnStory, screening: &Screening) -> Result<()> {
-    let flagged = !screening.flags.is_empty();
-    tx.run(
-        "UPDATE stories SET held = ?, freehand_unchecked = ? WHERE seq = ?",
-        (flagged, screening.freehand, story.seq()),
-    )?;
-    Ok(())
 }
 
 fn say_yes_to_named_friends(tx: &Tx, story: &OwnStory) -> Result<()> {
@@ -69,10 +62,10 @@ fn say_yes_to_named_friends(tx: &Tx, story: &OwnStory) -> Result<()> {
         tx.value("SELECT named_friends FROM stories WHERE seq = ?", [story.seq()])?;
     tx.run("UPDATE stories SET named_friends = '[]' WHERE seq = ?", [story.seq()])?;
     for friend in named {
-        tx.run(
-            "INSERT OR IGNORE INTO parent_yeses SELECT child_id, friend_id FROM friendships WHERE child_id = ? AND friend_id = ?",
-            [story.readable.author(), friend],
-        )?;
+        let author = story.readable.author();
+        if friends::are_friends(tx, author, friend)? {
+            friends::say_yes(tx, author, friend)?;
+        }
     }
     Ok(())
 }

@@ -2,6 +2,7 @@
 
 use super::screening::{Flag, Screening};
 use crate::features::{
+    friends,
     prelude::*,
     stories::{
         Content, OwnStory, Person,
@@ -64,12 +65,10 @@ impl Review {
             flags,
             has_freehand: freehand,
             changes: changes_since_approval(db, story, &cells)?,
-            friends: db.all(
-                "SELECT id, nickname, avatar_color, avatar_kind
-                 FROM friendships JOIN children ON id = friend_id WHERE child_id = ? ORDER BY nickname COLLATE NOCASE",
-                [story.readable.author()],
-                |row| Person::from_row(row, 0),
-            )?,
+            friends: friends::friends_of(db, story.readable.author())?
+                .into_iter()
+                .map(|friend| friend.person)
+                .collect(),
         })
     }
 }
