@@ -28,6 +28,12 @@ function open(url: string): Promise<void> {
   return opening;
 }
 
+/** The picture's address on this device, once it has been fetched. */
+export async function pictureUri(url: string): Promise<string> {
+  await open(url);
+  return localUris.getState()[nameOf(url)] ?? absolute(url);
+}
+
 /** Makes a picture readable offline until it is dropped. */
 export async function keepPicture(url: string): Promise<void> {
   await open(url);

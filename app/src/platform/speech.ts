@@ -13,7 +13,11 @@ export interface TextRange {
 
 export type SpeechOutcome = 'finished' | 'stopped' | 'no_voice' | 'failed';
 
-interface SpeechListener {
+interface Utterance {
+  text: string;
+  language: string;
+  /** A silence after the last word, which counts as part of the speech. */
+  restMs?: number;
   onWord: (word: TextRange) => void;
   /** Called exactly once. */
   onEnd: (outcome: SpeechOutcome) => void;
@@ -42,13 +46,13 @@ async function findVoice(language: string): Promise<DeviceVoice | undefined> {
 }
 
 /** Starts speaking, and returns the way to stop. */
-export function speak(text: string, language: string, listener: SpeechListener): () => void {
+export function speak({ text, language, restMs, onWord, onEnd }: Utterance): () => void {
   // Browsers report a cancelled utterance as done or as failed, so late events are ignored.
   let state: 'starting' | 'speaking' | 'over' = 'starting';
   const end = (outcome: SpeechOutcome): void => {
     if (state === 'over') return;
     state = 'over';
-    listener.onEnd(outcome);
+    onEnd(outcome);
   };
   const stop = (): void => {
     const wasSpeaking = state === 'speaking';
@@ -59,14 +63,16 @@ export function speak(text: string, language: string, listener: SpeechListener):
     if (state === 'over' || event.name === 'sentence') return;
     // Some browsers give no length.
     const length = event.charLength || text.slice(event.charIndex).search(/\s|$/);
-    listener.onWord({ start: event.charIndex, end: event.charIndex + length });
+    onWord({ start: event.charIndex, end: event.charIndex + length });
   };
+  const rest = (): void => void setTimeout(() => end('finished'), restMs);
 
   silenceSpeaker?.();
   silenceSpeaker = stop;
   void findVoice(language).then((voice) => {
     if (state === 'over') return;
     if (!voice) return end('no_voice');
+    if (!text.trim()) return rest();
     state = 'speaking';
     Speech.speak(text, {
       voice: voice.identifier,
@@ -74,7 +80,7 @@ export function speak(text: string, language: string, listener: SpeechListener):
       rate: STORY_PACE,
       useApplicationAudioSession: false,
       onBoundary,
-      onDone: () => end('finished'),
+      onDone: rest,
       onStopped: () => end('stopped'),
       onError: () => end('failed'),
     });

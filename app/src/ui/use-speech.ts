@@ -10,6 +10,8 @@ interface Saying {
   language?: string;
   /** Where in the text to begin, to carry on after a pause. */
   from?: number;
+  /** A silence after the last word. */
+  restMs?: number;
   /** Called only if the voice reached the end by itself. */
   onFinished?: () => void;
 }
@@ -29,12 +31,15 @@ export function useSpeech(): Speech {
   useLeaving(stop);
 
   const say: Speech['say'] = (text, saying = {}) => {
-    const from = saying.from ?? 0;
-    silence.current = speak(text.slice(from), saying.language ?? INTERFACE_LANGUAGE, {
+    const { from = 0, language = INTERFACE_LANGUAGE, restMs, onFinished } = saying;
+    silence.current = speak({
+      text: text.slice(from),
+      language,
+      restMs,
       onWord: ({ start, end }) => setProgress({ word: { start: from + start, end: from + end } }),
       onEnd: (outcome) => {
         setProgress(undefined);
-        if (outcome === 'finished') saying.onFinished?.();
+        if (outcome === 'finished') onFinished?.();
         else if (outcome !== 'stopped') showToast(t.voice.speechProblems[outcome]);
       },
     });

@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { appDir } from '../checkout';
 import { buildIcons } from './app-icons';
+import { buildStickers } from './app-stickers';
 import { buildSpellingWords } from './spelling/word-list';
 import { buildStoreArt } from './store-art';
 
@@ -9,6 +10,7 @@ export async function buildAppAssets(): Promise<void> {
   const outDir = path.join(appDir, 'generated');
   await buildIcons(path.join(appDir, 'src'), outDir);
   await buildSpellingWords(outDir);
+  await buildStickers(outDir);
   await buildStoreArt(appDir);
 }
 

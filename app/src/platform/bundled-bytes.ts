@@ -1,0 +1,8 @@
+// The bytes of a file that ships with the app, such as a font.
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+
+export async function bundledBytes(module: number): Promise<Uint8Array> {
+  const { localUri, uri } = await Asset.fromModule(module).downloadAsync();
+  return new File(localUri ?? uri).bytes();
+}

@@ -1,0 +1,160 @@
+// The owl's questions. Each one asks and none tells, so that the story stays the child's own.
+// The coach imports this file itself, which keeps it out of the first script.
+
+type About = (name: string) => string;
+
+export const coachQuestions = {
+  opening: [
+    'Who is your story about?',
+    'Where does your story begin?',
+    'Is it day or night? What is the weather like?',
+    'What does your hero wish for most?',
+    'What makes today different from other days?',
+  ],
+  middle: [
+    'What happens next?',
+    'Uh-oh! What goes wrong?',
+    'Who comes along? What do they say?',
+    'What do they try first? Does it work?',
+    'What can they hear right now?',
+    'What can they smell?',
+    'What would be a big surprise?',
+    'What is the hardest choice they have to make?',
+  ],
+  ending: [
+    'How does the problem get fixed?',
+    'How does everyone feel now?',
+    'What is different from the start?',
+    'Where does everyone go at the end?',
+    'What is the very last thing someone says?',
+  ],
+  genres: {
+    fairy_tale: [
+      'Who is under a spell?',
+      'What could break a spell?',
+      'Who rules this land? Are they kind?',
+      'What is the one thing nobody is allowed to do?',
+    ],
+    adventure: [
+      'What are they looking for?',
+      'What did they pack for the trip?',
+      'What is blocking the way?',
+      'How do they get out of danger?',
+    ],
+    mystery: [
+      'What has gone missing?',
+      'What is the first clue?',
+      'Who is acting strangely?',
+      'Who has a secret? What is it?',
+    ],
+    space: [
+      'What can they see out of the window?',
+      'Who lives out there in the stars?',
+      'What do they eat in space?',
+      'What do they miss about home?',
+    ],
+    animals: [
+      'Where does your animal sleep?',
+      'What noise does your animal make?',
+      'What is your animal really good at?',
+      'What do the animals do when nobody is looking?',
+    ],
+    funny: [
+      'What is the silliest thing that could happen?',
+      'What gets all mixed up?',
+      'Who makes a big mess? How?',
+      'What makes everybody laugh?',
+    ],
+  },
+  themes: {
+    friendship: [
+      'How did the friends meet?',
+      'What do the friends disagree about?',
+      'How does one friend help another?',
+    ],
+    courage: [
+      'What feels too scary to try?',
+      'What helps them to be brave?',
+      'Who needs someone to stand up for them?',
+    ],
+    magic: [
+      'What can the magic do?',
+      'What does the magic look like?',
+      'What happens when the magic goes wrong?',
+    ],
+    nature: [
+      'What is growing all around?',
+      'Which tiny creature is watching?',
+      'What needs looking after?',
+    ],
+    family: [
+      'Who is in this family?',
+      'What does the family love to do together?',
+      'Who is waiting at home?',
+    ],
+    discovery: [
+      'What has nobody ever seen before?',
+      'What do they find when they look closer?',
+      'Who will they tell first?',
+    ],
+  },
+  emotions: {
+    happy: [(name) => `Why is ${name} happy?`, (name) => `How can you tell that ${name} is happy?`],
+    sad: [(name) => `Why is ${name} sad?`, (name) => `What could cheer ${name} up?`],
+    brave: [
+      (name) => `What brave thing does ${name} do?`,
+      (name) => `Is ${name} ever afraid? Of what?`,
+    ],
+    scared: [(name) => `Why is ${name} scared?`, (name) => `What would help ${name} feel safe?`],
+    angry: [(name) => `Why is ${name} angry?`, (name) => `What helps ${name} calm down?`],
+    curious: [
+      (name) => `What does ${name} want to find out?`,
+      (name) => `Where does ${name} look first?`,
+    ],
+    silly: [
+      (name) => `What silly thing does ${name} do?`,
+      (name) => `Who does ${name} make laugh?`,
+    ],
+  } satisfies Record<string, About[]>,
+  anyCharacter: [
+    (name) => `What does ${name} say?`,
+    (name) => `What is ${name} thinking right now?`,
+    (name) => `What does ${name} want most of all?`,
+  ] satisfies About[],
+  offstage: (name: string): string => `Where is ${name} right now?`,
+  together: (one: string, other: string): string => `How do ${one} and ${other} know each other?`,
+  /** By the words on the page that bring the question up. */
+  things: {
+    key: 'Ooh, a key! What do you think it opens?',
+    'door gate': 'What is on the other side?',
+    'box chest parcel present': 'Ooh! What is hiding inside?',
+    'treasure gold jewel': 'Treasure! Who did it belong to?',
+    map: 'A map! Where does it lead?',
+    'castle palace tower': 'Who lives at the very top?',
+    'forest woods jungle': 'What is moving between the trees?',
+    'cave tunnel': 'What is deep down in the dark?',
+    'sea ocean lake river pond': 'What is under the water?',
+    'beach island': 'What has washed up on the sand?',
+    'mountain hill': 'What can you see from the top?',
+    dragon: 'A dragon! What does it love best?',
+    'monster giant troll ghost': 'Is it friendly or fierce? How can you tell?',
+    'witch wizard fairy': 'What is their best spell?',
+    'king queen prince princess': 'What is the hardest part of being royal?',
+    pirate: 'A pirate! What are they after?',
+    robot: 'A robot! What was it built to do?',
+    alien: 'An alien! How does it say hello?',
+    'rocket spaceship boat ship train bus plane': 'All aboard! Where is it going?',
+    'planet moon': 'What would it be like to stand up there?',
+    egg: 'An egg! What will hatch out of it?',
+    'cake pizza picnic dinner': 'Yum! How does it taste?',
+    'party birthday': 'Who is invited to the party?',
+    school: 'What is special about this school?',
+    'dog puppy cat kitten': 'What would that animal say if it could talk?',
+    'owl bird': 'What can the bird see from up high?',
+    dinosaur: 'A dinosaur! How big is it?',
+    'rain storm snow': 'Where can they keep warm and dry?',
+    'letter note message': 'What does it say? Who wrote it?',
+    lost: 'Oh no! Where could they look?',
+    'wish dream': 'What if it came true?',
+  },
+};
