@@ -30,8 +30,8 @@ const BUILDS: Record<Person | 'creature', Build> = {
 const HIPS_BELOW_NECK = 76;
 const HEAD_ABOVE_NECK = 45;
 const SOLE = 8;
-/** Poses that take a character out of a wheelchair, and turn the legs with the body. */
-const OFF_THE_GROUND: readonly PoseName[] = ['sleep', 'swim'];
+/** Poses that take a character out of a wheelchair. */
+const OFF_THE_GROUND: readonly PoseName[] = ['sleep', 'swim', 'ride', 'soar', 'crawl'];
 
 const buildOf = ({ kind }: Look): Build => BUILDS[isPerson(kind) ? kind : 'creature'];
 
@@ -132,7 +132,7 @@ export function drawFigure(look: Look, acting: Acting): Figure {
     );
   const legs = place(
     leg(stance.legs[0], -1, stance.toes?.[0]) + leg(stance.legs[1], 1, stance.toes?.[1]),
-    { y: hipsY, rotate: Math.abs(lean) > 30 ? lean : 0 },
+    { y: hipsY, rotate: Math.abs(lean) > 30 && pose !== 'crawl' ? lean : 0 },
   );
 
   const garment = garmentOf(look);

@@ -1,5 +1,6 @@
 // What the reader finds on a page.
 import type { Emotion, Look } from '../cast/look';
+import type { Gender } from '../cast/roles';
 import type { Place, TimeOfDay, Weather } from '../scenery/places';
 import type { Qualities } from './context';
 import type { Action } from './vocabulary/doings';
@@ -12,6 +13,8 @@ export interface Actor extends Qualities {
   label: string;
   castIndex?: number;
   look: Look;
+  /** Where the words say. */
+  gender?: Gender;
   /** Only what this page says; the character's own emotion applies otherwise. */
   feeling?: Emotion;
   action?: Action;

@@ -41,7 +41,13 @@ function castMember(company: Company, castIndex: number): Actor | undefined {
   const character = company.cast[castIndex];
   return (
     character &&
-    enter(company, { label: character.name, castIndex, look: lookOf(character), count: 1 })
+    enter(company, {
+      label: character.name,
+      castIndex,
+      gender: roleOf(character).gender,
+      look: lookOf(character),
+      count: 1,
+    })
   );
 }
 
@@ -61,6 +67,7 @@ function newcomer(
   return enter(company, {
     label,
     ...qualities,
+    gender: role.gender,
     look: dress({ ...role, skin }, seededRandom(label.toLowerCase())),
   });
 }
@@ -193,7 +200,7 @@ function byPronoun(company: Company, { text }: Word): Actor[] {
     const suits = (named: Pick<Character, 'name' | 'trait'>): boolean =>
       (roleOf(named).gender ?? gender) === gender;
     const earlier = actors.find(
-      ({ label, count }) => count === 1 && label !== 'me' && suits({ name: label }),
+      (actor) => actor.count === 1 && actor.label !== 'me' && (actor.gender ?? gender) === gender,
     );
     if (earlier) return [earlier];
     if (

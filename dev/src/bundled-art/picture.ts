@@ -1,56 +1,33 @@
-// One picture, from request to pixels.
-import sharp from 'sharp';
-import { emotionOf, type Character } from '@storytelling/art/cast/look';
-import { lookOf } from '@storytelling/art/cast/look-of';
-import { INK } from '@storytelling/art/draw/color';
+// One picture, from request to pixels: read the page, stage it, draw it, finish it.
+import { isOneOf } from '@storytelling/art/cast/look';
 import { seededRandom } from '@storytelling/art/draw/random';
-import { outlined, place, svgDocument } from '@storytelling/art/draw/svg';
-import { drawFigure } from '@storytelling/art/puppet/figure';
-import { readPage } from '@storytelling/art/reader/read-page';
-import { drawBackdrop } from '@storytelling/art/scenery/backdrops';
-import { HEIGHT, WIDTH } from '@storytelling/art/scenery/places';
-import { loadProps } from './props';
+import { svgDocument } from '@storytelling/art/draw/svg';
+import { HEIGHT, INDOORS, WIDTH } from '@storytelling/art/scenery/places';
+import sharp from 'sharp';
+import { imageOf } from './finish/paper';
+import { styleNamed } from './finish/styles';
+import { propPainter } from './props';
+import { sceneOf, type PictureRequest } from './scene';
+import { compose } from './staging/compose';
 
-export interface PictureRequest {
-  text: string;
-  genre: string;
-  style: string;
-  seed: number | string;
-  cast: readonly Character[];
+/** The picture as SVG, before its style's finish. */
+export async function drawPicture(request: PictureRequest): Promise<string> {
+  const style = styleNamed(request.style);
+  const random = seededRandom(`${request.seed} ${request.text}`);
+  const scene = sceneOf(request, random);
+  const book = seededRandom(`${scene.place} ${request.cast[0]?.name ?? request.genre}`);
+  const stage = { ...scene, random, drawProp: await propPainter(style.outline) };
+  const drawing = compose(stage, isOneOf(INDOORS, scene.place) ? book : random, style);
+  return svgDocument([0, 0, WIDTH, HEIGHT], drawing + style.overlay);
 }
 
-export async function paintPicture({
-  text,
-  genre,
-  style,
-  seed,
-  cast,
-}: PictureRequest): Promise<Buffer> {
-  const drawProp = await loadProps();
-  const reading = readPage(text, cast);
-  const { back, front } = drawBackdrop(reading.place ?? (genre === 'space' ? 'space' : 'meadow'), {
-    time: reading.time ?? 'day',
-    weather: reading.weather ?? 'clear',
-    random: seededRandom(seed + text),
-  });
-  const figures = cast
-    .slice(0, 3)
-    .map((character, at) =>
-      place(
-        drawFigure(lookOf(character), {
-          pose: emotionOf(character),
-          expression: emotionOf(character),
-        }).drawing,
-        { x: 220 + at * 220, y: 710, scale: 1.3 },
-      ),
-    );
-  const props = reading.things
-    .slice(0, 2)
-    .map((thing, at) => place(drawProp(thing, thing.size), { x: 780 + at * 130, y: 710 }));
-  const drawing = back + figures.join('') + front;
-  const svg = svgDocument(
-    [0, 0, WIDTH, HEIGHT],
-    (style === 'cartoon' ? outlined(drawing, INK, 3) : drawing) + props.join(''),
-  );
-  return sharp(Buffer.from(svg)).png().toBuffer();
+export async function paintPicture(request: PictureRequest): Promise<Buffer> {
+  // Not resvg: 2.6 aborts the whole process on a clipped or filtered group far outside the picture.
+  const flat = await sharp(Buffer.from(await drawPicture(request)))
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  return imageOf(await styleNamed(request.style).finish(flat))
+    .png({ compressionLevel: 3 })
+    .toBuffer();
 }

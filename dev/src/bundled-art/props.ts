@@ -8,10 +8,13 @@ import type { SeenThing } from '@storytelling/art/reader/reading';
 import { COLORS } from '@storytelling/art/reader/vocabulary/qualities';
 
 /** Draws a thing `size` high, standing on the origin. Like the puppet, it faces right. */
-export type DrawProp = (thing: Pick<SeenThing, 'picture' | 'color'>, size: number) => string;
+export type DrawProp = (
+  thing: Pick<SeenThing, 'picture' | 'color' | 'sort'>,
+  size: number,
+) => string;
 
 const NOTO_SIZE = 128;
-const NOTO_BASELINE = 122;
+const FACING_RIGHT = ['✈️', '🚀'];
 const PAINT = /"#([0-9a-f]{6}|[0-9a-f]{3})"/gi;
 
 async function readNoto<Content>(file: string): Promise<Content> {
@@ -44,30 +47,37 @@ function dyed(body: string, dye: string): string {
   });
 }
 
-async function readProps(): Promise<DrawProp> {
+async function readBodies(): Promise<Map<string, string>> {
   const [{ icons }, names] = await Promise.all([
     readNoto<{ icons: Record<string, { body: string }> }>('icons.json'),
     readNoto<Record<string, string>>('chars.json'),
   ]);
   // Only the pictures of known things are kept: the whole set is 25 MB.
-  const bodies = new Map<string, string>();
-  for (const { picture } of THINGS) {
-    bodies.set(
+  return new Map(
+    THINGS.map(({ picture }) => [
       picture,
       withPlainColors(icons[names[codePointsOf(picture)] ?? picture]?.body ?? ''),
-    );
-  }
-  return ({ picture, color }, size) => {
-    const body = bodies.get(picture) ?? '';
+    ]),
+  );
+}
+
+let bodies: Promise<Map<string, string>> | undefined;
+
+/** A little larger than Noto's square. It clips, as a few pictures have stray shapes far outside. */
+const FRAME = 'x="-76" y="-134" width="152" height="152" viewBox="-12 -12 152 152"';
+
+/** `outline` is the width of the line round each thing, whose colour the enclosing group gives. */
+export async function propPainter(outline: number): Promise<DrawProp> {
+  const pictures = await (bodies ??= readBodies());
+  return ({ picture, color, sort }, size) => {
+    const body = pictures.get(picture) ?? '';
     const painted = color
       ? dyed(body, COLORS[color].paint).replace(/id="|url\(#|href="#/g, `$&${color}`)
       : body;
-    // The frame also clips: a few of the pictures have stray shapes outside their square.
-    const framed = `<svg x="${-NOTO_SIZE / 2}" y="${-NOTO_BASELINE}" width="${NOTO_SIZE}" height="${NOTO_SIZE}" stroke="none" stroke-width="1" stroke-opacity="1" paint-order="normal">${painted}</svg>`;
-    return place(framed, { scale: size / NOTO_SIZE, flip: true });
+    const scale = size / NOTO_SIZE;
+    const edge = outline > 0 ? `<g stroke-width="${(2 * outline) / scale}">${painted}</g>` : '';
+    const face = `<g stroke="none" stroke-width="1" stroke-opacity="1" paint-order="normal">${painted}</g>`;
+    const facesLeft = sort === 'animal' || (sort === 'vehicle' && !FACING_RIGHT.includes(picture));
+    return place(`<svg ${FRAME}>${edge}${face}</svg>`, { scale, flip: facesLeft });
   };
 }
-
-let props: Promise<DrawProp> | undefined;
-
-export const loadProps = (): Promise<DrawProp> => (props ??= readProps());

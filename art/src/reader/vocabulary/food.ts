@@ -12,7 +12,8 @@ export const FOOD: ThingEntry[] = [
     🥒 cucumber pickle, 🫑 pepper, 🌶 chilli chili, 🧅 onion, 🧄 garlic, 🫛 pea, 🫘 bean, 🥜 peanut nut groundnut, 🌰 acorn chestnut conker,
     🫒 olive, 🥚 egg, 🧀 cheese, 🧈 butter, 🥐 croissant, 🥯 bagel bun, 🥨 pretzel, 🧇 waffle, 🥓 bacon, 🍪 cookie biscuit gingerbread snack,
     🍩 doughnut donut, 🧁 cupcake muffin, 🍫 chocolate, 🍬 sweets candy sweetie toffee, 🍭 lollipop lolly, 🍦 ice_cream icecream,
-    🥟 dumpling samosa, 🍣 sushi, 🥛 milk, 🧃 juice, ☕ tea coffee cocoa hot_chocolate cup mug, 🥤 milkshake lemonade soda smoothie, 🧂 salt sugar`,
+    🥟 dumpling samosa, 🍣 sushi, 🍆 aubergine eggplant brinjal, 🍰 cheesecake dessert, 🍨 sundae yogurt yoghurt, 🥮 mooncake, 🧆 falafel meatball, 🥙 kebab pitta, 🥩 steak,
+    🥫 tin? baked_beans, 🍙 rice_ball, 🍘 cracker, 🍡 marshmallow, 🥠 fortune_cookie, 🍧 slushie, root-vegetable turnip beetroot radish, lime lime, 🥛 milk, 🧃 juice, ☕ tea coffee cocoa hot_chocolate cup mug, 🥤 milkshake lemonade soda smoothie, 🧂 salt sugar`,
   ),
   ...things(
     { habitat: 'hand', size: 88, sort },

@@ -35,11 +35,11 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 230, sort, home: 'forest' },
-    `🦌 deer reindeer stag fawn antelope gazelle impala, 🫎 moose elk`,
+    `🦌 deer reindeer stag fawn antelope gazelle impala moose elk`,
   ),
   ...things(
     { habitat: 'ground', size: 105, sort, home: 'forest' },
-    `🐿 squirrel chipmunk, 🦔 hedgehog porcupine, 🦡 badger mongoose mole, 🦨 skunk, 🦝 raccoon, 🐨 koala, 🐗 boar warthog`,
+    `🐿 squirrel chipmunk, 🦔 hedgehog porcupine, 🦡 badger mongoose mole, 🦨 skunk, 🦝 raccoon`,
   ),
   ...things({ habitat: 'ground', size: 290, sort, home: 'desert' }, `🐪 camel`),
   ...things(
@@ -58,7 +58,7 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'air', size: 135, sort },
-    `🦅 eagle hawk vulture falcon, 🦜 parrot, 🦉 owl, 👻 ghost spirit, 🧞 genie, phoenix phoenix`,
+    `🦅 eagle hawk vulture falcon, 🦜 parrot, 🦉 owl, 👻 ghost spirit, 🧞 genie, 🦠 germ virus, phoenix phoenix`,
   ),
   ...things(
     { habitat: 'air', size: 90, sort },

@@ -6,7 +6,7 @@ export const MADE_THINGS: ThingEntry[] = [
     { habitat: 'distance', size: 300 },
     `🏰 castle palace tower, 🏡 house cottage, 🛖 hut, 🏚 haunted_house shed ruin, 🏫 school, 🏥 hospital, 🏪 shop, 🏨 hotel, 🏭 factory,
     🏢 office building? skyscraper, 🏛 museum university college, ⛪ church, 🕌 mosque, 🛕 temple, 🕍 synagogue, 🏟 stadium, 🎪 circus,
-    🎡 ferris_wheel, 🎢 roller_coaster rollercoaster, 🎠 carousel merry_go_round, lighthouse lighthouse, 🌪 tornado hurricane, 🏗 crane?, 🌋 volcano lava`,
+    🎡 ferris_wheel, 🎢 roller_coaster rollercoaster, 🎠 carousel merry_go_round, lighthouse lighthouse, 🌪 tornado hurricane, 🏗 crane?, 🗽 statue_of_liberty, 🗼 eiffel_tower, 🏯 pagoda, 🏤 post_office, ⛰ mountain, 🌋 volcano lava`,
   ),
   ...things(
     { habitat: 'ground', size: 330, sort: 'vehicle', home: 'road' },
@@ -22,11 +22,11 @@ export const MADE_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 200, sort: 'vehicle' },
-    `🚲 bike bicycle, 🏍 motorbike motorcycle, 🛴 scooter, 🛷 sledge sled sleigh, 🛒 trolley cart`,
+    `🚲 bike bicycle, 🏍 motorbike motorcycle, 🛴 scooter, 🛵 moped, 🛷 sledge sled sleigh, 🛒 trolley cart`,
   ),
   ...things(
     { habitat: 'air', size: 270, sort: 'vehicle' },
-    `✈️ plane aeroplane airplane jet, 🚁 helicopter, 🪂 parachute`,
+    `✈️ plane aeroplane airplane jet, 🚁 helicopter, 🪂 parachute, 🚡 cable_car`,
   ),
   ...things(
     { habitat: 'air', size: 270, sort: 'vehicle', home: 'space' },
@@ -56,7 +56,8 @@ export const MADE_THINGS: ThingEntry[] = [
   ...things(
     { habitat: 'ground', size: 110 },
     `📦 box parcel package, 🪵 log wood firewood stick?, 🕳 hole pit burrow, 🎃 pumpkin halloween, 🏺 pot vase jug calabash, 🗑 bin rubbish trash garbage,
-    🛞 wheel tyre tire?, 🧳 suitcase luggage, ⚓ anchor, 🧱 brick, 🥁 drum, 🛹 skateboard, 🪤 trap?, 🔬 microscope, 📻 radio, 🖼 picture painting? photo drawing?, 🪅 pinata, 🎯 target`,
+    🛞 wheel tyre tire?, 🧳 suitcase luggage, ⚓ anchor, 🧱 brick, 🥁 drum, 🛹 skateboard, 🪤 trap?, 🔬 microscope, 📻 radio, 🖼 picture painting? photo drawing?, 🪅 pinata, 🎯 target,
+    🚏 bus_stop, 🎳 bowling skittles, 🧰 toolbox, 📡 radar aerial, 🖨 printer, 🔊 loudspeaker, ⚖️ scales?, 🧯 extinguisher, ⛽ petrol, 🚧 roadworks, ⛳ golf, 💩 poo poop dung`,
   ),
   ...things(
     { habitat: 'hand', size: 70, sort: 'ball' },
@@ -83,6 +84,7 @@ export const MADE_THINGS: ThingEntry[] = [
     🔨 hammer tool, 🪚 saw?, 🔧 spanner wrench, 🪛 screwdriver, ⚙️ machine cog invention, 🧲 magnet, 🔋 battery, 🧪 potion experiment science, 💊 medicine pill, 🩹 plaster bandage,
     🩺 stethoscope, 🌡 thermometer, 💉 injection, 🧼 soap, 🧽 sponge, 🪥 toothbrush, 🪮 comb, 🧴 shampoo, 🧶 wool yarn, 🧵 thread string, 🪡 needle, 🪢 rope knot, ⛓ chain, 🎀 ribbon,
     👒 hat, 🧢 cap, 🎩 top_hat, ⛑ helmet, 👓 glasses spectacles, 🕶 sunglasses, 🥽 goggles, 🎭 mask, 🧣 scarf, 🧤 glove mitten, 🧦 sock, 👟 shoe trainer sneaker,
-    🥾 boot wellies, 🩴 sandal slipper, ⛸ skate?, 🪇 rattle maraca, 💧 water?`,
+    🥾 boot wellies, 🩴 sandal slipper, ⛸ skate?, 🪇 rattle maraca, 🩰 ballet_shoes, 🛼 roller_skate, 🥊 boxing, 🏓 ping_pong table_tennis, 🤿 snorkel, 🩱 swimsuit, 👔 tie?, 🥋 karate judo, 👘 kimono,
+    💄 lipstick, 📅 calendar, 📎 paperclip, 📌 pin?, 📣 megaphone, 🧻 toilet_paper tissue, 🔌 plug?, 🔩 bolt? screw? nail?, 💿 cd dvd, 🕹 joystick, 🃏 playing_cards, 💌 valentine, eraser eraser, 💧 water?`,
   ),
 ];

@@ -1,0 +1,104 @@
+// Chooses a shot, and stands the leading pieces in it at different depths.
+import type { Random } from '@storytelling/art/draw/random';
+import { HEIGHT, WIDTH } from '@storytelling/art/scenery/places';
+import { WATER_BAND, groundBand, type Piece, type Placed, type Stage } from './piece';
+
+interface Shot {
+  /** The size of a piece at the front of the stage. */
+  scale: number;
+  /** How far the backdrop is enlarged. */
+  zoom: number;
+  /** How many of the leads come so close that the frame cuts off their legs. */
+  cropped: number;
+}
+
+const SHOTS = {
+  wide: { scale: 1.4, zoom: 1, cropped: 0 },
+  full: { scale: 1.8, zoom: 1.08, cropped: 0 },
+  heroInFront: { scale: 1.5, zoom: 1.1, cropped: 1 },
+  close: { scale: 1.6, zoom: 1.22, cropped: 2 },
+} satisfies Record<string, Shot>;
+
+/** How near each lead is, from 0 at the back of the stage to 1 at the front. */
+const DEPTHS = [
+  [1, 0.5, 0.85, 0.3],
+  [0.55, 1, 0.3, 0.8],
+  [1, 0.65, 0.35, 0.1],
+  [0.95, 0.35, 0.45, 1],
+];
+const MARGIN = 44;
+const CLOSE_SCALE = 2.45;
+/** The share of a cropped piece that stays in the frame. */
+const IN_FRAME = 0.8;
+
+function chooseShot(leads: readonly Piece[], dressing: number, random: Random): Shot {
+  const { wide, full, heroInFront, close } = SHOTS;
+  const shots = dressing > 4 ? [wide] : [wide, full, full];
+  const isSnug = leads.reduce((sum, { width }) => sum + width, 0) < 480 && dressing <= 3;
+  if (isSnug && leads[0]?.canBeCropped) shots.push(heroInFront);
+  if (isSnug && dressing <= 1 && leads.every(({ canBeCropped }) => canBeCropped)) shots.push(close);
+  return random.pick(shots);
+}
+
+function footing(piece: Piece, depth: number, height: number, { place }: Stage): number {
+  if (piece.zone === 'air') return Math.max(height + 40, 280 + depth * 110 + height / 2);
+  const [top, bottom] = (piece.zone === 'water' && WATER_BAND[place]) || groundBand(place);
+  return top + (bottom - top) * depth;
+}
+
+export function blockLeads(
+  leads: readonly Piece[],
+  dressing: number,
+  stage: Stage,
+): { placed: Placed[]; zoom: number } {
+  const { random } = stage;
+  const shot = chooseShot(leads, dressing, random);
+  const depths = random.pick(DEPTHS);
+  const wanted = leads.map((piece, at) => {
+    const isCropped = at < shot.cropped;
+    const depth = shot.cropped > 0 ? 0.5 - at * 0.12 : (depths[at] ?? 0.5);
+    return {
+      piece,
+      depth,
+      isCropped,
+      scale: isCropped ? CLOSE_SCALE - at * 0.2 : shot.scale * (0.72 + 0.28 * depth),
+    };
+  });
+
+  // Everyone shrinks together until the tallest and the whole line fit, so sizes stay in proportion.
+  const across = wanted.reduce((sum, { piece, scale }) => sum + piece.width * scale, 0);
+  const headroom = wanted.map(({ piece, depth, isCropped, scale }) => {
+    const room = isCropped
+      ? (HEIGHT - 110) / IN_FRAME
+      : piece.zone === 'air'
+        ? 480
+        : footing(piece, depth, 0, stage) - 90;
+    return room / (piece.height * scale);
+  });
+  const span = WIDTH - 2 * MARGIN;
+  const fit = Math.min(1, (leads.length === 1 ? span * 0.74 : span) / across, ...headroom);
+  const slack = span - across * fit;
+  const gap = Math.min(slack / (leads.length + 0.5), 120);
+  const spare = slack - gap * (leads.length - 1);
+  // With other things to show, the leads keep to one side and leave them the other.
+  let left =
+    MARGIN + spare * (dressing > 0 ? random.between(0.1, 0.32) : random.between(0.25, 0.55));
+
+  const isMirrored = random.chance(0.4);
+  const placed = wanted.map(({ piece, depth, isCropped, scale: full }, at): Placed => {
+    const scale = full * fit;
+    const x = left + (piece.width * scale) / 2;
+    left += piece.width * scale + gap;
+    const height = piece.height * scale;
+    const looksBack = piece.faces === 'inward' && at > 0 && at >= leads.length / 2;
+    return {
+      piece,
+      scale,
+      x: isMirrored ? WIDTH - x : x,
+      y: isCropped ? HEIGHT + height * (1 - IN_FRAME) : footing(piece, depth, height, stage),
+      flip: piece.faces !== 'fixed' && looksBack !== isMirrored,
+    };
+  });
+  // Enlarging the backdrop would move its shoreline away from whatever floats there.
+  return { placed, zoom: WATER_BAND[stage.place] ? 1 : shot.zoom };
+}

@@ -1,0 +1,105 @@
+// Sorts a scene's players and things into the pieces that lead the picture and those that dress it.
+import { LEXICON } from '@storytelling/art/reader/lexicon';
+import type { SeenThing } from '@storytelling/art/reader/reading';
+import type { Player } from '../scene';
+import { soloPiece } from './acting';
+import type { Piece, Stage } from './piece';
+import { ridePiece, seatsOn } from './rides';
+import { TABLEAUX, type Tableau } from './tableaux';
+import { isOutOfPlace, thingPiece, thoughtPiece } from './thing-pieces';
+
+export interface Company {
+  leads: Piece[];
+  dressing: Piece[];
+  usesCentrepiece: boolean;
+}
+
+const MOST_LEADS = 4;
+const MOST_DRESSING = 14;
+
+/** Nobody stands on the open sea: whoever is not swimming or flying is given a boat. */
+function mountOf(player: Player, boat: SeenThing | undefined): Player['mount'] {
+  return player.mount ?? (player.action === 'swim' || player.action === 'fly' ? undefined : boat);
+}
+
+function boatFor({ place, things }: Stage): SeenThing | undefined {
+  const plain = LEXICON.get('boat')?.thing;
+  if (place !== 'sea' || !plain) return undefined;
+  return (
+    things.find(({ habitat, sort }) => habitat === 'afloat' && sort === 'vehicle') ?? {
+      ...plain,
+      count: 1,
+    }
+  );
+}
+
+function arrangePlayers(stage: Stage): Tableau[] {
+  const boat = boatFor(stage);
+  const tableaux: Tableau[] = [];
+  const isFree = (one: Player | SeenThing): boolean =>
+    !tableaux.some(({ shows }) => shows.includes(one));
+  // Whoever needs a partner chooses first.
+  const needsOthers = ({ mount, action }: Player): number =>
+    Number(mount !== undefined || action === 'hug');
+  for (const player of [...stage.players].sort((a, b) => needsOthers(b) - needsOthers(a))) {
+    if (!isFree(player)) continue;
+    const others = stage.players.filter((other) => other !== player && isFree(other));
+    const mount = mountOf(player, boat);
+    if (mount && (mount === boat || isFree(mount))) {
+      const riders = [player, ...others.filter((other) => mountOf(other, boat) === mount)].slice(
+        0,
+        seatsOn(mount),
+      );
+      tableaux.push({ piece: ridePiece(mount, riders, stage), shows: [...riders, mount] });
+      continue;
+    }
+    const tableau = (player.action && TABLEAUX[player.action]?.(player, others, stage)) ?? {
+      piece: soloPiece(player, stage),
+      shows: [player],
+    };
+    tableaux.push(tableau);
+  }
+  return tableaux;
+}
+
+export function companyOf(stage: Stage): Company {
+  const drawn: unknown[] = [];
+  const tableaux = arrangePlayers({
+    ...stage,
+    drawProp: (thing, size) => {
+      drawn.push(thing);
+      return stage.drawProp(thing, size);
+    },
+  });
+  const shown = new Set([...drawn, ...tableaux.flatMap(({ shows }) => shows)]);
+  const leads = tableaux.slice(0, MOST_LEADS).map(({ piece }) => piece);
+  const dressing = tableaux.slice(MOST_LEADS).map(({ piece }) => piece);
+
+  const isDreaming = stage.players[0]?.action === 'sleep' && stage.place === 'bedroom';
+  const imagined = stage.things.filter(
+    (thing) =>
+      !shown.has(thing) && (isOutOfPlace(thing, stage) || (isDreaming && thing.size > 150)),
+  );
+  if (imagined.length > 0) dressing.push(thoughtPiece(imagined, stage));
+
+  for (const thing of stage.things.filter((one) => !imagined.includes(one))) {
+    const count = Math.min(thing.count, thing.size > 200 ? 3 : 10) - Number(shown.has(thing));
+    for (let copy = 0; copy < count; copy += 1) {
+      const isStar = stage.players.length === 0 && copy === 0 && leads.length < 3;
+      const piece = thingPiece(thing, isStar ? Math.max(thing.size, 170) : thing.size, stage);
+      const isImposing =
+        copy === 0 &&
+        leads.length < 3 &&
+        piece.zone === 'ground' &&
+        (thing.size >= 130 || leads.length < 2);
+      (isStar || isImposing ? leads : dressing).push(
+        isStar && piece.zone === 'distance' ? { ...piece, zone: 'ground' } : piece,
+      );
+    }
+  }
+  return {
+    leads,
+    dressing: dressing.slice(0, MOST_DRESSING),
+    usesCentrepiece: tableaux.some((tableau) => tableau.usesCentrepiece),
+  };
+}

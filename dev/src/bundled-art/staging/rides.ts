@@ -1,0 +1,114 @@
+// Players aboard a vehicle, astride an animal or a bicycle, or on a dragon's back.
+import { box } from '@storytelling/art/draw/geometry';
+import { place } from '@storytelling/art/draw/svg';
+import { drawHead } from '@storytelling/art/puppet/head';
+import type { SeenThing } from '@storytelling/art/reader/reading';
+import { COLORS } from '@storytelling/art/reader/vocabulary/qualities';
+import type { Player } from '../scene';
+import { expressionOf, figureOf } from './acting';
+import type { Piece, Stage } from './piece';
+import { VEHICLES, type Vehicle } from './vehicles';
+
+/** Keeps what is above `y`. */
+export function above(drawing: string, y: number): string {
+  const id = `above${Math.round(y)}`;
+  return `<clipPath id="${id}"><path d="${box(-900, y - 1200, 1800, 1200)}"/></clipPath><g clip-path="url(#${id})">${drawing}</g>`;
+}
+
+/** A player from the waist up, with the head's centre at the origin. */
+export function bustOf(
+  player: Player,
+  stage: Stage,
+  acting: Parameters<typeof figureOf>[2],
+): string {
+  const { drawing, head } = figureOf(
+    {
+      ...player,
+      look: {
+        ...player.look,
+        extras: player.look.extras.filter((extra) => extra !== 'wheelchair'),
+      },
+    },
+    stage,
+    acting,
+  );
+  return above(place(drawing, { x: -head[0], y: -head[1] }), 128);
+}
+
+function aboard(vehicle: Vehicle, riders: readonly Player[], stage: Stage): Piece {
+  const { back, front, seats, passengerScale, isClosed, climb = 0, width, height, zone } = vehicle;
+  const passengers = seats.map(([x, y], seat) => {
+    const rider = riders[seat];
+    if (!rider) return '';
+    const drawing = isClosed
+      ? drawHead(rider.look, expressionOf(rider, stage))
+      : bustOf(rider, stage, { pose: seat === 0 ? 'point' : 'wave' });
+    return place(drawing, { x, y, scale: passengerScale });
+  });
+  return {
+    drawing: place(back + passengers.reverse().join('') + front, { rotate: -climb }),
+    width,
+    height,
+    zone,
+    faces: 'onward',
+  };
+}
+
+/** Riders one behind another, with the first one's hips at the origin. */
+const inSaddle = (riders: readonly Player[], stage: Stage, scale: number): string =>
+  riders
+    .map((rider, seat) => {
+      const { drawing, hips } = figureOf(rider, stage, { pose: 'ride' });
+      return place(drawing, { x: -seat * 78 * scale, y: -hips[1] * scale, scale });
+    })
+    .reverse()
+    .join('');
+
+function onCreature(mount: Player, riders: readonly Player[], stage: Stage): Piece {
+  const isFlying =
+    /dragon|bird|owl/.test(mount.look.kind) ||
+    [mount, ...riders].some(({ action }) => action === 'fly');
+  const { drawing } = figureOf(mount, stage, { pose: isFlying ? 'soar' : 'crawl' });
+  const saddle = isFlying ? { x: -34, y: -152 } : { x: -34, y: -150 };
+  return {
+    drawing: place(drawing, { x: -70, scale: 1.5 }) + place(inSaddle(riders, stage, 0.78), saddle),
+    width: 440,
+    height: 340,
+    zone: isFlying ? 'air' : 'ground',
+    faces: 'onward',
+  };
+}
+
+function astride(mount: SeenThing, riders: readonly Player[], stage: Stage): Piece {
+  const size = mount.sort === 'animal' ? Math.max(mount.size, 310) : Math.max(mount.size, 230);
+  const isBroom = mount.name === 'broom';
+  const prop = stage.drawProp(mount, size);
+  const seat =
+    size * (isBroom ? 0.5 : mount.sort === 'animal' && mount.habitat === 'ground' ? 0.62 : 0.56);
+  const level = isBroom
+    ? place(place(prop, { y: size * 0.45 }), { y: -size * 0.45, rotate: 36 })
+    : prop;
+  const isAloft = isBroom || mount.habitat === 'air' || stage.place === 'underwater';
+  return {
+    drawing:
+      level + place(inSaddle(riders, stage, 0.85), { x: isBroom ? 20 : -size * 0.13, y: -seat }),
+    width: size,
+    height: seat + 190,
+    faces: 'onward',
+    zone: isAloft ? 'air' : mount.habitat === 'water' ? 'water' : 'ground',
+  };
+}
+
+export function ridePiece(
+  mount: SeenThing | Player,
+  riders: readonly Player[],
+  stage: Stage,
+): Piece {
+  if ('look' in mount) return onCreature(mount, riders, stage);
+  const vehicle = VEHICLES.get(mount.name)?.(mount.color && COLORS[mount.color].paint);
+  return vehicle ? aboard(vehicle, riders, stage) : astride(mount, riders, stage);
+}
+
+/** How many can ride at once. */
+export const seatsOn = (mount: SeenThing | Player): number =>
+  ('name' in mount && VEHICLES.get(mount.name)?.().seats.length) || 2;
