@@ -21,7 +21,7 @@ interface DevPainterOptions {
 
 export interface DevPainter {
   /** The server's settings that point it at this painter. */
-  settings: { PAINTER_URLS: string; PAINTER_SECRET: string };
+  settings: Record<string, string>;
   /** Holds for the pictures asked for from now on. */
   control(next: PainterControl): void;
   stop(): Promise<void>;
@@ -66,7 +66,13 @@ export async function startDevPainter(options: DevPainterOptions): Promise<DevPa
     },
   });
   return {
-    settings: { PAINTER_URLS: painter.url, PAINTER_SECRET: secret },
+    settings: {
+      PAINTER_URLS: painter.url,
+      PAINTER_SECRET: secret,
+      ...(chosenEngine(env) === 'openai' && {
+        OUTSIDE_PAINTER_NAME: env.OUTSIDE_PAINTER_NAME ?? 'OpenAI',
+      }),
+    },
     control: (next) => void (control = next),
     stop() {
       stopping.abort();

@@ -16,6 +16,7 @@ CREATE TABLE illustrations (
 ) STRICT;
 
 CREATE INDEX illustrations_by_story ON illustrations (story_id, status, id, page_id, source, undecided);
+CREATE INDEX illustrations_by_time ON illustrations (story_id, created_at, id);
 
 -- A trigger, so that deleting a story, a child or an account needs no code of its own for this.
 CREATE TRIGGER remove_picture_files AFTER DELETE ON illustrations WHEN old.status = 'ready'

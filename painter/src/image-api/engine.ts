@@ -1,7 +1,7 @@
 // Paints through a hosted or self-hosted service that speaks the OpenAI Images protocol.
 import { z } from 'zod';
 import type { Engine } from '../engine';
-import { castOnPage, referencePicture } from '../puppets';
+import { figuresOnPage, referencePicture } from '../puppets';
 import type { PaintRequest } from '../request';
 import type { ImageApiSettings } from '../settings';
 import { imageApi } from './client';
@@ -13,15 +13,18 @@ const pictures = z.object({ data: z.tuple([z.object({ b64_json: z.string().min(1
 
 export function imageApiEngine(settings: ImageApiSettings): Engine {
   const call = imageApi(settings);
-  const wording = (request: PaintRequest) => promptFor(request, settings.IMAGE_REFERENCES);
+  const referenced = (request: PaintRequest) =>
+    figuresOnPage(request)
+      .filter(({ inCast }) => inCast)
+      .slice(0, settings.IMAGE_REFERENCES);
+  const wording = (request: PaintRequest) => promptFor(request, referenced(request));
   return {
     name: `${settings.PAINTER} (${settings.IMAGE_MODEL})`,
     source: 'ai',
     wording,
     async paint(request, signal) {
       // Always the puppets themselves, never an earlier page, so that no drift builds up.
-      const shown = castOnPage(request).slice(0, settings.IMAGE_REFERENCES);
-      const references = await Promise.all(shown.map(referencePicture));
+      const references = await Promise.all(referenced(request).map(referencePicture));
       const order = { prompt: wording(request), references, seed: request.seed };
       const reply = await call(signal, (api) => askForPicture(api, settings, order));
       const picture = pictures.safeParse(reply).data?.data[0];

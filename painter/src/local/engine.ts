@@ -2,10 +2,11 @@
 // children, so the model paints scenery alone and the cast's own puppets stand in front of it.
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { readPage } from '@storytelling/art/reader/read-page';
 import PQueue from 'p-queue';
 import sharp from 'sharp';
 import { type Engine, type Loading, PICTURE } from '../engine';
-import { castOnPage, puppetPicture } from '../puppets';
+import { figuresOnPage, puppetPicture } from '../puppets';
 import type { PaintRequest } from '../request';
 import type { LocalSettings } from '../settings';
 import { STYLE_WORDS } from '../styles';
@@ -16,6 +17,7 @@ import { loadTokenizer } from './tokenizer';
 
 const PUPPET_SIDE = 400;
 const MOST_PUPPETS = 4;
+const MOST_THINGS = 2;
 const GROUND_MARGIN = 32;
 
 export async function localEngine(settings: LocalSettings, loading: Loading): Promise<Engine> {
@@ -45,12 +47,16 @@ export async function localEngine(settings: LocalSettings, loading: Loading): Pr
   };
 }
 
-function sceneryWords({ style, text }: PaintRequest): string {
-  return `${STYLE_WORDS[style]}, ${text}`;
+/** The model reads only 77 tokens and refuses nothing, so it gets the page reader's own few words. */
+function sceneryWords({ style, text, cast, genre }: PaintRequest): string {
+  const { place, time, weather, things } = readPage(text, cast);
+  const props = things.slice(0, MOST_THINGS).map(({ name }) => name);
+  const words = [`${place ?? genre} scenery`, time, weather, ...props, STYLE_WORDS[style]];
+  return words.filter(Boolean).join(', ').replaceAll('_', ' ');
 }
 
 async function withPuppets(scenery: Uint8ClampedArray, request: PaintRequest): Promise<Buffer> {
-  const cast = castOnPage(request).slice(0, MOST_PUPPETS);
+  const cast = figuresOnPage(request).slice(0, MOST_PUPPETS);
   const puppets = cast.map(async (character, at) => ({
     input: await puppetPicture(character, PUPPET_SIDE),
     left: Math.round((PICTURE.width * (at + 1)) / (cast.length + 1) - PUPPET_SIDE / 2),

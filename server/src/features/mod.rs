@@ -40,6 +40,7 @@ pub fn registry() -> Registry {
     accounts::register(&mut r);
     children::register(&mut r);
     dashboard::register(&mut r);
+    illustrations::register(&mut r);
     notices::register(&mut r);
     premium::register(&mut r);
     public_pages::register(&mut r);
@@ -65,6 +66,8 @@ pub struct Settings {
     pub filter: FilterSettings,
     #[command(flatten)]
     pub outside: outside::Settings,
+    #[command(flatten)]
+    pub illustrations: illustrations::Settings,
     #[command(flatten)]
     pub web_app: web_app::Settings,
     #[command(flatten)]
@@ -106,7 +109,8 @@ impl App {
     pub async fn open(settings: Settings, store: impl Store) -> Result<Self> {
         let outside = Outside::new(settings.outside, &settings.base)?;
         let base = Base::open(settings.base, store).await?;
-        let illustrations = illustrations::Illustrations::new(&base);
+        let illustrations =
+            illustrations::Illustrations::new(&settings.illustrations, &base, &outside);
         let parts = Parts {
             filter: Filter::new(&settings.filter),
             web_app: settings.web_app,
