@@ -1,4 +1,5 @@
-// Ids that the app makes for stories, pages, batches and the like.
-import { randomUUID } from 'expo-crypto';
+// Ids that the app makes. They sort by age, which keeps a story's characters in the order made.
+import { getRandomValues } from 'expo-crypto';
+import { v7 } from 'uuid';
 
-export const newId = (): string => randomUUID();
+export const newId = (): string => v7({ random: getRandomValues(new Uint8Array(16)) });

@@ -1,4 +1,4 @@
-// Ids that the app makes. Over plain HTTP a browser has no `crypto.randomUUID`.
-import { v4 } from 'uuid';
+// Ids that the app makes, from the browser's own randomness.
+import { v7 } from 'uuid';
 
-export const newId = (): string => v4();
+export const newId = (): string => v7();

@@ -5,6 +5,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { buildAppAssets } from './app-assets';
 import { expo } from './expo';
+import { buildServiceWorker } from './service-worker';
 
 const encodings = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
@@ -18,6 +19,7 @@ async function compress(file: string): Promise<void> {
 export async function exportWeb(webDir: string): Promise<void> {
   await buildAppAssets();
   await expo(['export', '--platform', 'web', '--output-dir', webDir]);
+  await buildServiceWorker(webDir);
   const files = await glob('**/*.{html,js,css,json,svg,ttf}', { cwd: webDir, absolute: true });
   await Promise.all(files.map(compress));
 }

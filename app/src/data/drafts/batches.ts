@@ -1,0 +1,51 @@
+// Cuts changes into requests. Each drawing travels alone, so that no request outgrows the limit.
+import { parseCellKey, pickCells, type Cells, type Changes } from './cells';
+
+export interface Batch {
+  batchId: string;
+  create?: boolean;
+  reopen?: string;
+  changes: Changes;
+  /** Values that go straight to saved words. */
+  rescue?: Cells;
+}
+
+const isDrawingKey = (key: string): boolean => parseCellKey(key).kind === 'drawing';
+
+function allButDrawings<Value>(cells: Record<string, Value>): Record<string, Value>[] {
+  const rest = pickCells(cells, (key) => !isDrawingKey(key));
+  return Object.keys(rest).length > 0 ? [rest] : [];
+}
+
+function eachDrawing<Value>(cells: Record<string, Value>): Record<string, Value>[] {
+  return Object.entries(cells)
+    .filter(([key]) => isDrawingKey(key))
+    .map(([key, value]) => ({ [key]: value }));
+}
+
+export function batchesOfChanges(
+  changes: Changes,
+  { create, reopen }: Pick<Batch, 'create' | 'reopen'>,
+  newId: () => string,
+): Batch[] {
+  // A drawing leaves before its page does, and arrives after it.
+  const parts = [
+    ...eachDrawing(pickCells(changes, (_key, { now }) => now === null)),
+    ...allButDrawings(changes),
+    ...eachDrawing(pickCells(changes, (_key, { now }) => now !== null)),
+  ];
+  return parts.map((part, index) => ({
+    batchId: newId(),
+    ...(create && index === 0 && { create }),
+    ...(reopen && { reopen }),
+    changes: part,
+  }));
+}
+
+export function batchesOfRescue(cells: Cells, newId: () => string): Batch[] {
+  return [...allButDrawings(cells), ...eachDrawing(cells)].map((rescue) => ({
+    batchId: newId(),
+    changes: {},
+    rescue,
+  }));
+}

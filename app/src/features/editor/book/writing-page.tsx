@@ -1,0 +1,173 @@
+// The writing side of a page: the ruled text box, undo and redo, the counter and the writing tools.
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Animated, Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useDraftPart, useDrafts } from '../../../data/draft-hooks';
+import { parseCellKey } from '../../../data/drafts/cells';
+import { scrollOffsetOf } from '../../../platform/text-scroll';
+import { directionOf, INTERFACE_LANGUAGE } from '../../../text/languages';
+import { lengthOf } from '../../../text/length';
+import { t } from '../../../text/t';
+import { Button } from '../../../ui/button';
+import { useIsPhone } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { color, font, space } from '../../../ui/tokens';
+import { pageOrderOf, usePagePart, type OpenPage } from '../open-page';
+import { PAGE_LENGTH } from '../story-limits';
+import { RuledLines } from './ruled-lines';
+import { usePageWriter, type PageWriter } from './use-page-writer';
+
+type PageAddress = Pick<OpenPage, 'storyId' | 'pageId'>;
+
+function TextBox({
+  storyId,
+  pageId,
+  write,
+  ...input
+}: PageAddress & TextInputProps & { write: PageWriter }): ReactNode {
+  const text = usePagePart(storyId, pageId, (page) => page.text) ?? '';
+  // Keys can come faster than renders, and the store can hear from another tablet between the two.
+  const shown = useRef(text);
+  useLayoutEffect(() => {
+    shown.current = text;
+  }, [text]);
+  const type = (next: string): void => {
+    if (write(next, shown.current)) shown.current = next;
+  };
+  return <TextInput {...input} value={text} onChangeText={type} />;
+}
+
+function Counter({ storyId, pageId }: PageAddress): ReactNode {
+  const used = usePagePart(storyId, pageId, (page) => lengthOf(page.text)) ?? 0;
+  return (
+    <Text variant="hint" tone={used < PAGE_LENGTH ? 'soft' : 'berry'} style={styles.counter}>
+      {t.common.counter(used, PAGE_LENGTH)}
+    </Text>
+  );
+}
+
+function UndoAndRedo({
+  storyId,
+  onTurn,
+}: {
+  storyId: string;
+  onTurn: (pageId: string) => void;
+}): ReactNode {
+  const drafts = useDrafts();
+  const can = useDraftPart(storyId, ({ canUndo, canRedo }) => ({ undo: canUndo, redo: canRedo }));
+  const travel = (direction: 'undo' | 'redo'): void => {
+    const changed = drafts
+      .story(storyId)
+      .travel(direction)
+      .map((key) => parseCellKey(key).id);
+    const pageId = pageOrderOf(drafts.draft(storyId)).find((id) => changed.includes(id));
+    if (pageId) onTurn(pageId);
+  };
+  return (['undo', 'redo'] as const).map((direction) => (
+    <Button
+      key={direction}
+      label={t.editor[direction]}
+      icon={direction === 'undo' ? 'ph:arrow-counter-clockwise' : 'ph:arrow-clockwise'}
+      iconOnly={direction === 'redo'}
+      tone="quiet"
+      size="small"
+      disabled={!can?.[direction]}
+      onPress={() => travel(direction)}
+      style={[styles.history, !can?.[direction] && styles.faded]}
+    />
+  ));
+}
+
+interface WritingPageProps extends OpenPage {
+  typing: boolean;
+  onTurn: (pageId: string) => void;
+}
+
+export function WritingPage({
+  storyId,
+  pageId,
+  number,
+  editable,
+  typing,
+  onTurn,
+}: WritingPageProps): ReactNode {
+  const drafts = useDrafts();
+  const write = usePageWriter(storyId, pageId);
+  const language = useDraftPart(storyId, (draft) => draft.language) ?? INTERFACE_LANGUAGE;
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const [focused, setFocused] = useState(false);
+  const letters = useIsPhone()
+    ? { fontSize: 20, lineHeight: 34 }
+    : { fontSize: 26, lineHeight: 50 };
+  const { firstPrompt, nextPrompt, label } = t.editor.writing;
+  const prompt = number === 1 ? firstPrompt : nextPrompt;
+
+  return (
+    <>
+      <View style={[styles.sheet, { minHeight: letters.lineHeight * (typing ? 2 : 3) }]}>
+        <RuledLines
+          lineHeight={letters.lineHeight}
+          scrolled={scrolled}
+          active={focused && editable}
+        />
+        <TextBox
+          storyId={storyId}
+          pageId={pageId}
+          write={write}
+          multiline
+          aria-label={label(number)}
+          readOnly={!editable}
+          placeholder={editable ? prompt : undefined}
+          placeholderTextColor={color.soft}
+          cursorColor={color.grape}
+          // The child is the author: no red lines, and no silent correction.
+          autoCorrect={false}
+          autoComplete="off"
+          spellCheck={false}
+          onScroll={(event) => scrolled.setValue(scrollOffsetOf(event))}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            void drafts.sync(storyId);
+          }}
+          style={[styles.input, letters, styles[directionOf(language)]]}
+        />
+      </View>
+      {editable && (
+        <View style={styles.foot}>
+          <UndoAndRedo storyId={storyId} onTurn={onTurn} />
+          <Counter storyId={storyId} pageId={pageId} />
+          {typing && (
+            <Button
+              label={t.common.done}
+              icon="ph:check"
+              tone="mint"
+              size="small"
+              onPress={Keyboard.dismiss}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flexGrow: 1 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    padding: 0,
+    fontFamily: font.body,
+    color: color.ink,
+    textAlignVertical: 'top',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  ltr: {},
+  rtl: { writingDirection: 'rtl', textAlign: 'right' },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  history: { paddingHorizontal: space.xs },
+  faded: { opacity: 0.45 },
+  counter: { flex: 1, textAlign: 'right' },
+});

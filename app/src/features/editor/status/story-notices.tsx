@@ -1,0 +1,128 @@
+// What the child should know about this story, above the book. Each notice can be heard.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDraftPart } from '../../../data/draft-hooks';
+import { t } from '../../../text/t';
+import { Button } from '../../../ui/button';
+import { StatusChip } from '../../../ui/chip';
+import { Icon } from '../../../ui/icon';
+import { useIsPhone } from '../../../ui/layout';
+import { ReadAloudButton } from '../../../ui/read-aloud-button';
+import { useAppNavigation } from '../../../ui/routes';
+import { Text } from '../../../ui/text';
+import { radius, raised, space } from '../../../ui/tokens';
+
+interface SlipProps {
+  mark: ReactNode;
+  title?: string;
+  text: string;
+  action?: ReactNode;
+}
+
+function Slip({ mark, title, text, action }: SlipProps): ReactNode {
+  const isPhone = useIsPhone();
+  return (
+    <View role="status" style={styles.slip}>
+      {mark}
+      <View style={styles.words}>
+        {title !== undefined && (
+          <Text variant="tile" tone="onBlush">
+            {title}
+          </Text>
+        )}
+        <Text variant={isPhone ? 'hint' : 'lead'} tone="ink">
+          {text}
+        </Text>
+      </View>
+      <ReadAloudButton text={text} iconOnly size="small" />
+      {action ? <View style={isPhone && styles.ownRow}>{action}</View> : null}
+    </View>
+  );
+}
+
+export function StoryNotices({ storyId }: { storyId: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const story = useDraftPart(
+    storyId,
+    ({ status, editable, finishQueued, declineNote, overLimit, savedCount }) => ({
+      status,
+      editable,
+      finishQueued,
+      declineNote,
+      overLimit,
+      savedCount,
+    }),
+  );
+  if (!story) return null;
+  const { waiting, approved, declined, overLimit, saved } = t.editor;
+  return (
+    <>
+      {story.status === 'pending' && (
+        <Slip
+          mark={<StatusChip status="pending" />}
+          text={story.finishQueued ? waiting.queued : waiting.sent}
+        />
+      )}
+      {story.status === 'approved' && (
+        <Slip
+          mark={<StatusChip status="approved" />}
+          text={story.editable ? approved.warning : approved.news}
+        />
+      )}
+      {story.declineNote !== null && (
+        <Slip
+          mark={<Icon name="noto:love-letter" size={36} />}
+          title={declined.title}
+          text={story.declineNote || declined.withoutNote}
+        />
+      )}
+      {story.overLimit && (
+        <Slip
+          mark={<Icon name="noto:key" size={32} />}
+          text={overLimit.text}
+          action={
+            <Button
+              label={overLimit.action}
+              icon="ph:lock-simple"
+              tone="butter"
+              size="small"
+              onPress={() => navigation.navigate('PremiumPrompt', { reason: 'stories' })}
+            />
+          }
+        />
+      )}
+      {story.savedCount > 0 && (
+        <Slip
+          mark={<Icon name="noto:scroll" size={32} />}
+          text={saved.notice}
+          action={
+            <Button
+              label={saved.title}
+              icon="ph:archive"
+              tone="lilac"
+              size="small"
+              onPress={() => navigation.navigate('SavedWords', { storyId })}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  slip: {
+    ...raised('paper'),
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+    marginBottom: space.xs,
+    paddingTop: 6,
+    paddingBottom: 10,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.tile,
+  },
+  words: { flex: 1 },
+  ownRow: { width: '100%' },
+});

@@ -1,0 +1,5 @@
+// How far a text box has scrolled.
+import type { TextInputScrollEvent } from 'react-native';
+
+export const scrollOffsetOf = (event: TextInputScrollEvent): number =>
+  event.nativeEvent.contentOffset.y;
