@@ -1,16 +1,20 @@
 // The app's root.
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DataProvider } from '../data/provider';
 import { ConfirmHost } from '../ui/confirm';
-import { ToastHost } from '../ui/toast';
+import { showToast, ToastHost } from '../ui/toast';
+import { Banners } from './banners';
 import { useFontsSettled } from './fonts';
 import { Navigator } from './navigator';
 
 export function App(): ReactNode {
-  if (!useFontsSettled()) return null;
+  const hasFonts = useFontsSettled();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Navigator />
+      <DataProvider toast={showToast}>
+        <Banners>{hasFonts && <Navigator />}</Banners>
+      </DataProvider>
       <ConfirmHost />
       <ToastHost />
     </SafeAreaProvider>

@@ -1,21 +1,30 @@
-// Moves between the screens, and keeps a browser's address in step.
-import { NavigationContainer } from '@react-navigation/native';
+// Moves between the screens that the session allows, and ends a visit when its area is left.
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { useSession, useSessionActions } from '../data/session-hooks';
 import type { Routes } from '../ui/routes';
-import { Loading } from '../ui/states';
-import type { ScreenEntry } from './screen-entry';
-import { screens } from './screens';
+import { addresses } from './addresses';
+import { ChildTabs } from './child-tabs';
+import { CrashGuard } from './crash-guard';
+import { ChildGate, ParentGate } from './gates';
+import type { Area } from './screen-entry';
+import { entries, entryOf } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
-const entries = Object.entries(screens) as [keyof Routes, ScreenEntry<object>][];
 
-const linking = {
-  prefixes: [],
-  config: {
-    path: 'app',
-    screens: Object.fromEntries(entries.map(([name, { path }]) => [name, path])),
-  },
+const stages = {
+  signedOut: { areas: ['signedOut'], home: 'Welcome' },
+  setup: { areas: ['setup'], home: 'ParentSetup' },
+  ready: { areas: ['family', 'child', 'parent'], home: 'ProfilePicker' },
+} satisfies Record<string, { areas: Area[]; home: keyof Routes }>;
+
+const gates = {
+  signedOut: Fragment,
+  setup: Fragment,
+  family: Fragment,
+  child: ChildGate,
+  parent: ParentGate,
 };
 
 const presentations = {
@@ -23,21 +32,57 @@ const presentations = {
   sheet: { animation: 'none', presentation: 'containedTransparentModal' },
 } as const;
 
-export function Navigator(): ReactNode {
+function frame({ route, children }: { route: { name: string }; children: ReactNode }) {
+  const { area, kind } = entryOf(route.name);
+  const Gate = gates[area];
+  const screen = <CrashGuard>{children}</CrashGuard>;
   return (
-    <NavigationContainer linking={linking}>
+    <Gate>{kind === 'tab' ? <ChildTabs current={route.name}>{screen}</ChildTabs> : screen}</Gate>
+  );
+}
+
+export function Navigator(): ReactNode {
+  const navigation = useNavigationContainerRef<Routes>();
+  const { account, childId, parentUnlocked } = useSession();
+  const { lockParent, pickChild } = useSessionActions();
+  const { areas, home }: { areas: Area[]; home: keyof Routes } = account
+    ? stages[account.needsSetup ? 'setup' : 'ready']
+    : stages.signedOut;
+
+  const endVisits = (): void => {
+    const name = navigation.getCurrentRoute()?.name;
+    if (name && entryOf(name).area !== 'parent') lockParent();
+    if (name === 'ProfilePicker' && childId) pickChild(null);
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={addresses}
+      documentTitle={{ enabled: false }}
+      onReady={endVisits}
+      onStateChange={endVisits}
+      onUnhandledAction={({ type }) =>
+        type === 'GO_BACK' && navigation.reset({ routes: [{ name: home }] })
+      }
+    >
       <Stack.Navigator
+        key={`${account?.id} ${home}`}
+        // Only Parent Setup opens a stage with the parent already in.
+        initialRouteName={home === 'ProfilePicker' && parentUnlocked ? 'AddChild' : home}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <Suspense fallback={<Loading />}>{children}</Suspense>}
+        screenLayout={frame}
       >
-        {entries.map(([name, { component, kind }]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={kind && presentations[kind]}
-          />
-        ))}
+        {entries
+          .filter(([, { area }]) => areas.includes(area))
+          .map(([name, { component, kind }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={kind && presentations[kind]}
+            />
+          ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,11 +1,35 @@
 // The screen behind each route.
+import { MyStoriesScreen } from '../features/my-stories/my-stories-screen';
+import { ProfilePickerScreen } from '../features/profile-picker/profile-picker-screen';
+import { WelcomeScreen } from '../features/welcome/welcome-screen';
 import type { Routes, ScreenProps } from '../ui/routes';
 import { lazyScreen, type ScreenEntry } from './screen-entry';
 
-export const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
+const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
   // Signing in
+  Welcome: { area: 'signedOut', path: 'welcome', component: WelcomeScreen },
+  EmailSignIn: lazyScreen(
+    'signedOut',
+    'welcome/email',
+    () => import('../features/welcome/email-sign-in-screen'),
+    'EmailSignInScreen',
+  ),
+  ParentSetup: lazyScreen(
+    'setup',
+    'setup',
+    () => import('../features/parent-setup/parent-setup-screen'),
+    'ParentSetupScreen',
+  ),
+  ProfilePicker: { area: 'family', path: 'family', component: ProfilePickerScreen },
 
   // Writing
+  MyStories: { area: 'child', path: 'stories', component: MyStoriesScreen, kind: 'tab' },
+  NewStory: lazyScreen(
+    'child',
+    'stories/new',
+    () => import('../features/new-story/new-story-screen'),
+    'NewStoryScreen',
+  ),
   StoryEditor: lazyScreen(
     'child',
     'write/:storyId',
@@ -23,4 +47,27 @@ export const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> 
   // Reading and friends
 
   // Behind the PIN
+  ParentDashboard: lazyScreen(
+    'parent',
+    'parent',
+    () => import('./dashboard/dashboard-screen'),
+    'DashboardScreen',
+  ),
+  AddChild: lazyScreen(
+    'parent',
+    'parent/add-child',
+    () => import('../features/children/child-screens'),
+    'AddChildScreen',
+  ),
+  EditChild: lazyScreen(
+    'parent',
+    'parent/edit-child/:childId',
+    () => import('../features/children/child-screens'),
+    'EditChildScreen',
+  ),
 };
+
+export const entries = Object.entries(screens) as [keyof Routes, ScreenEntry<object>][];
+
+export const entryOf = (name: string): ScreenEntry<never> =>
+  screens[name as keyof Routes] as ScreenEntry<never>;

@@ -1,20 +1,28 @@
 // The message catalogue: every sentence that the app shows, one file for each feature.
-import { common } from './en/common';
-import { editor } from './en/editor';
-import { sync } from './en/sync';
 import { book } from './en/book';
+import { children } from './en/children';
+import { common } from './en/common';
 import { drawing } from './en/drawing';
+import { editor } from './en/editor';
+import { family } from './en/family';
 import { reader } from './en/reader';
+import { stories } from './en/stories';
+import { sync } from './en/sync';
 import { voice } from './en/voice';
+import { welcome } from './en/welcome';
 import { writingHelp } from './en/writing-help';
 
 export const t = {
-  common,
-  editor,
-  sync,
   book,
+  children,
+  common,
   drawing,
+  editor,
+  family,
   reader,
+  stories,
+  sync,
   voice,
+  welcome,
   writingHelp,
 };

@@ -1,7 +1,10 @@
 // The scenes behind the screens, drawn to the window's size.
+import { box, oval, path, repeat, sparkle } from '@storytelling/art/draw/geometry';
+import { shaded } from '@storytelling/art/draw/light';
+import { seededRandom } from '@storytelling/art/draw/random';
+import { line, patch, place, shape, svgDocument } from '@storytelling/art/draw/svg';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { cloud, gradient, repeat, stars, svgDocument } from './scenery';
 import { SvgView } from './svg-view';
 import { color } from './tokens';
 
@@ -12,10 +15,28 @@ export interface Backdrop {
   draw?: (width: number, height: number) => string;
 }
 
-const stripes = (ground: string, stripe: string): Backdrop => ({
+export const puff = (x: number, y: number, scale: number, fill: string = color.white): string =>
+  place(shape(box(-80, -6, 160, 40, 20) + oval(-28, -6, 30) + oval(20, -12, 40), fill), {
+    x,
+    y,
+    scale,
+  });
+
+export function starField(width: number, height: number, opacity: number): string {
+  const { between } = seededRandom('stars');
+  const star = (index: number): string =>
+    sparkle(between(0, width), between(0, height), index % 6 ? between(2, 5) : between(7, 11));
+  return patch(repeat((width * height) / 9000, star), '#FFF3BD', opacity);
+}
+
+const stripes = (ground: string, stripe: string) => ({
   color: ground,
-  draw: (width, height) =>
-    `<path d="${repeat(width / 72, (index) => `M${14 + index * 72} 0V${height}`)}" stroke="${stripe}" stroke-width="36"/>`,
+  draw: (width: number, height: number): string =>
+    line(
+      repeat(width / 72 + 1, (index) => path`M${14 + index * 72} 0V${height}`),
+      stripe,
+      36,
+    ),
 });
 
 export const backdrops = {
@@ -23,34 +44,41 @@ export const backdrops = {
   stage: stripes('#FFDDD2', '#FFE5DC'),
   desk: {
     color: color.desk,
-    draw: (width, height) =>
-      `<path d="M0 ${height * 0.6}Q${width / 2} ${height / 2} ${width} ${height * 0.6}V${height}H0Z" fill="#9FDCCF"/>`,
+    draw: (width, height): string =>
+      shape(
+        path`M0 ${height * 0.6}Q${width / 2} ${height / 2} ${width} ${height * 0.6}V${height}H0Z`,
+        '#9FDCCF',
+      ),
   },
   rays: {
     color: '#D9CCFF',
-    draw: (width, height) =>
-      repeat(
-        12,
-        (index) =>
-          `<path transform="translate(${width * 0.16} ${height * 0.48}) rotate(${index * 30})" d="M0 0L-360-3000H360Z" fill="#E5DCFF"/>`,
+    draw: (width, height): string =>
+      repeat(12, (index) =>
+        place(shape('M0 0L-360-3000H360Z', '#E5DCFF'), {
+          x: width * 0.16,
+          y: height * 0.48,
+          rotate: index * 30,
+        }),
       ) +
-      cloud(80, height - 20, 2, '#F3EEFF') +
-      cloud(250, height + 6, 1.4, '#F3EEFF'),
+      puff(80, height - 20, 2, '#F3EEFF') +
+      puff(250, height + 6, 1.4, '#F3EEFF'),
   },
   sky: {
     color: color.sky,
-    draw: (width, height) =>
-      gradient('sky', ['#A5DDF9', '#DDF4FB', '#FFF6D8']) +
-      `<rect width="${width}" height="${height}" fill="url(#sky)"/>` +
-      cloud(width * 0.52, 64, 0.7) +
-      cloud(width * 0.95, height * 0.34, 0.9) +
-      cloud(width * 0.2, height * 0.55, 0.6) +
-      `<path d="M0 ${height - 70}Q${width * 0.3} ${height - 150} ${width * 0.6} ${height - 80}T${width} ${height - 110}V${height}H0Z" fill="#B4E48C"/>`,
+    draw: (width, height): string =>
+      shaded(box(0, 0, width, height), '#A5DDF9', '#F4FAEA') +
+      puff(width * 0.52, 64, 0.7) +
+      puff(width * 0.95, height * 0.34, 0.9) +
+      puff(width * 0.2, height * 0.55, 0.6) +
+      shape(
+        path`M0 ${height - 70}Q${width * 0.3} ${height - 150} ${width * 0.6} ${height - 80}T${width} ${height - 110}V${height}H0Z`,
+        '#B4E48C',
+      ),
   },
   night: {
     color: color.night,
     dark: true,
-    draw: (width, height) => `<g opacity=".55">${stars(width, height)}</g>`,
+    draw: (width, height): string => starField(width, height, 0.55),
   },
   parent: { color: color.parent },
 } satisfies Record<string, Backdrop>;
@@ -58,7 +86,7 @@ export const backdrops = {
 export function Scene({ backdrop }: { backdrop: Backdrop }): ReactNode {
   const { width, height } = useWindowDimensions();
   if (!backdrop.draw) return null;
-  const svg = svgDocument(width, height, backdrop.draw(width, height));
+  const svg = svgDocument([0, 0, width, height], backdrop.draw(width, height));
   return <SvgView svg={svg} width={width} height={height} style={styles.scene} />;
 }
 

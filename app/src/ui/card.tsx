@@ -3,12 +3,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useAudience } from './audience';
 import { useIsPhone } from './layout';
+import { Text } from './text';
 import { color, radius, raised, space } from './tokens';
 
-export function Card({ style, ...rest }: ViewProps): ReactNode {
+export function Card({
+  title,
+  style,
+  children,
+  ...rest
+}: ViewProps & { title?: string }): ReactNode {
   const audience = useAudience();
   const isPhone = useIsPhone();
-  return <View {...rest} style={[styles[audience], isPhone && styles.phone, style]} />;
+  return (
+    <View {...rest} style={[styles[audience], isPhone && styles.phone, style]}>
+      {title !== undefined && (
+        <Text variant="large" level={2}>
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
-// Phosphor icons and Noto emoji. The build finds the names in the source, so write each whole.
+// Phosphor icons, Noto emoji and logos. The build finds the names in the source: write each whole.
 import type { ReactNode } from 'react';
 import { icons } from '../../generated/icons';
 import { Bitmap, Glyph } from '../platform/graphics';
 import { color, type ColorName } from './tokens';
 
-export type IconName = `ph:${string}` | `noto:${string}`;
+export type IconName = `${'ph' | 'noto' | 'logos'}:${string}`;
 
 interface IconProps {
   name: IconName;

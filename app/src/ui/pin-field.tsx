@@ -1,4 +1,5 @@
 // The PIN's boxes, which fill with dots, over an unseen input that takes the typing.
+import { limits } from '@storytelling/api/limits';
 import { useState, type ReactNode, type Ref } from 'react';
 import {
   Platform,
@@ -14,7 +15,7 @@ import { Label } from './label';
 import { ErrorText } from './notice';
 import { color, radius, space } from './tokens';
 
-export const PIN_LENGTH = 4;
+export const PIN_LENGTH = limits.Pin.max;
 
 interface PinFieldProps extends Pick<
   TextInputProps,

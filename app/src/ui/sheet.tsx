@@ -1,6 +1,6 @@
 // A panel that rises over the screen. Render it to open it, as a route or inside a screen.
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../text/t';
@@ -90,12 +90,16 @@ function Panel({ title, icon, onClose, wide, footer, children }: SheetProps): Re
   );
 }
 
+/** True behind the PIN pad, which cannot cover a sheet as it covers a screen. */
+export const LockedContext = createContext(false);
+
 export function Sheet(props: SheetProps): ReactNode {
+  const isLocked = use(LockedContext);
   return (
     <Modal
       transparent
       statusBarTranslucent
-      visible={useIsFocused()}
+      visible={useIsFocused() && !isLocked}
       aria-label={props.title}
       supportedOrientations={ANY_ORIENTATION}
       onRequestClose={props.onClose}

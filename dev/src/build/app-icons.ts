@@ -1,12 +1,13 @@
 // Takes the icons that the app's source names out of the Iconify sets, so that only those ship.
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { icons as logos } from '@iconify-json/logos';
 import { icons as noto } from '@iconify-json/noto';
 import { icons as phosphor } from '@iconify-json/ph';
 import sharp from 'sharp';
 
-const ICON_NAME = /(?<=['"])(?:ph|noto):[a-z0-9-]+(?=['"])/g;
-const EMOJI_PIXELS = 216;
+const ICON_NAME = /(?<=['"])(?:ph|noto|logos):[a-z0-9-]+(?=['"])/g;
+const PIXELS = 216;
 
 async function namesUsedIn(sourceDir: string): Promise<string[]> {
   const files = await readdir(sourceDir, { recursive: true });
@@ -27,12 +28,16 @@ function outlineOf(name: string): string {
   return outline;
 }
 
-/** Emoji become picture files: as SVG they would swell the first script and paint slowly. */
-async function writeEmoji(name: string, outDir: string): Promise<string> {
-  const id = name.slice('noto:'.length);
-  const body = noto.icons[noto.aliases?.[id]?.parent ?? id]?.body;
-  if (!body) throw new Error(`The app uses ${name}, which Noto Emoji does not have.`);
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 128 128" width="${EMOJI_PIXELS}" height="${EMOJI_PIXELS}">${body}</svg>`;
+/** Emoji and logos become files: as SVG they would swell the first script and paint slowly. */
+async function writePicture(name: string, outDir: string): Promise<string> {
+  const [prefix, id = ''] = name.split(':');
+  const set = prefix === 'noto' ? noto : logos;
+  const icon = set.icons[set.aliases?.[id]?.parent ?? id];
+  if (!icon) throw new Error(`The app uses ${name}, which is not in that set.`);
+  const { width = set.width, height = set.height } = icon;
+  // Apple's mark has no colour of its own, and sits on a black button.
+  const fill = name === 'logos:apple' ? '#fff' : '#000';
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" width="${PIXELS}" height="${PIXELS}" fill="${fill}">${icon.body}</svg>`;
   const file = `./emoji/${id}.webp`;
   await sharp(Buffer.from(svg)).webp({ quality: 85 }).toFile(path.join(outDir, file));
   return file;
@@ -45,7 +50,7 @@ export async function buildIcons(sourceDir: string, outDir: string): Promise<voi
     (await namesUsedIn(sourceDir)).map(async (name) =>
       name.startsWith('ph:')
         ? `  '${name}': '${outlineOf(name)}',`
-        : `  '${name}': { picture: require('${await writeEmoji(name, outDir)}') },`,
+        : `  '${name}': { picture: require('${await writePicture(name, outDir)}') },`,
     ),
   );
   await writeFile(

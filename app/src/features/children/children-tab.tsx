@@ -1,0 +1,95 @@
+// The dashboard's list of children, and the way to add one.
+import type { Schemas } from '@storytelling/api';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { failureText } from '../../data/server-hooks';
+import { useChildren } from '../../data/session-hooks';
+import { refusalText } from '../../text/refusals';
+import { t } from '../../text/t';
+import { Avatar } from '../../ui/avatar';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { useLayout } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { useAppNavigation } from '../../ui/routes';
+import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+
+const words = t.children;
+
+function ChildRow({ child }: { child: Schemas['ChildProfile'] }): ReactNode {
+  const navigation = useAppNavigation();
+  const { id: childId, nickname } = child;
+  return (
+    <Card style={[styles.row, styles.wrapping]}>
+      <View style={[styles.row, styles.who]}>
+        <Avatar child={child} size={64} />
+        <View style={styles.rest}>
+          <Text variant="large" level={3}>
+            {nickname}
+          </Text>
+          <Text variant="hint">{words.summary(child.handle, child.birthYear)}</Text>
+        </View>
+      </View>
+      <View style={[styles.row, styles.growing]}>
+        <Button
+          label={words.overview}
+          spokenLabel={words.overviewOf(nickname)}
+          icon="ph:books"
+          size="small"
+          onPress={() => navigation.navigate('ChildOverview', { childId })}
+          style={styles.growing}
+        />
+        <Button
+          label={words.editShort}
+          spokenLabel={words.editChild(nickname)}
+          icon="ph:pencil-simple"
+          size="small"
+          onPress={() => navigation.navigate('EditChild', { childId })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function ChildrenTab(): ReactNode {
+  const navigation = useAppNavigation();
+  const { margin } = useLayout();
+  const { data, error, refetch } = useChildren();
+  const [wasRefused, setWasRefused] = useState(false);
+  if (!data)
+    return error ? <ErrorState message={failureText(error)} onRetry={refetch} /> : <Loading />;
+
+  const isFull = data.items.length >= 5;
+  const add = (): void => {
+    setWasRefused(isFull);
+    if (!isFull) navigation.navigate('AddChild');
+  };
+  return (
+    <ScrollView contentContainerStyle={[styles.list, { padding: margin }]}>
+      <View style={styles.row}>
+        <Text variant="label" level={2} style={styles.rest}>
+          {words.count(data.items.length, 5)}
+        </Text>
+        <Button label={words.add} icon="ph:plus" tone="parent" size="small" onPress={add} />
+      </View>
+      {wasRefused && isFull && <Notice kind="error" text={refusalText('child_limit')} />}
+      {data.items.length === 0 && (
+        <EmptyState title={words.none} message={words.noneHint} icon="ph:users-three" />
+      )}
+      {data.items.map((child) => (
+        <ChildRow key={child.id} child={child} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, width: '100%', maxWidth: 900, marginHorizontal: 'auto', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wrapping: { flexWrap: 'wrap', padding: space.lg },
+  who: { flexGrow: 99, flexShrink: 1, flexBasis: 260 },
+  rest: { flex: 1 },
+  growing: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,90 @@
+// The Parent Dashboard: a frame around tabs that come from several features.
+import type { FunctionComponent, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChildrenTab } from '../../features/children/children-tab';
+import { t } from '../../text/t';
+import { Button } from '../../ui/button';
+import { useLayout } from '../../ui/layout';
+import { Owl } from '../../ui/owl';
+import type { DashboardTab, ScreenProps } from '../../ui/routes';
+import { Text } from '../../ui/text';
+import { color, radius, space } from '../../ui/tokens';
+import { TabBar } from './tab-bar';
+
+const words = t.family.dashboard;
+
+const panels: Partial<Record<DashboardTab, FunctionComponent>> = {
+  children: ChildrenTab,
+};
+
+export function DashboardScreen({ navigation, route }: ScreenProps<'ParentDashboard'>): ReactNode {
+  const { isPhone, margin } = useLayout();
+  const insets = useSafeAreaInsets();
+  const current = route.params?.tab && route.params.tab in panels ? route.params.tab : 'approvals';
+  const Panel = panels[current];
+  const tabBar = <TabBar current={current} onSelect={(tab) => navigation.setParams({ tab })} />;
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <View
+        style={[{ paddingTop: insets.top, paddingHorizontal: margin }, !isPhone && styles.topBar]}
+      >
+        <View style={styles.header}>
+          {!isPhone && (
+            <View style={styles.mark}>
+              <Owl size={34} />
+            </View>
+          )}
+          <Text variant="heading" level={1} style={styles.rest}>
+            {isPhone ? words.tabs[current] : words.title}
+          </Text>
+          <Button
+            label={words.settings}
+            icon="ph:gear-six"
+            iconOnly={isPhone}
+            tone="quiet"
+            size="small"
+            onPress={() => navigation.navigate('AccountSettings')}
+          />
+          <Button
+            label={isPhone ? words.lock : words.leave}
+            spokenLabel={words.leave}
+            icon="ph:lock-key"
+            size="small"
+            onPress={navigation.goBack}
+          />
+        </View>
+        {!isPhone && tabBar}
+      </View>
+      <View
+        role="tabpanel"
+        aria-label={words.tabs[current]}
+        style={[styles.rest, !isPhone && { marginBottom: insets.bottom }]}
+      >
+        {Panel && <Panel />}
+      </View>
+      {isPhone && (
+        <View style={[styles.bottomBar, { paddingBottom: insets.bottom }]}>{tabBar}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: color.parent },
+  topBar: { borderBottomWidth: 1, borderColor: color.border, backgroundColor: color.white },
+  bottomBar: { borderTopWidth: 1, borderColor: color.border, backgroundColor: color.white },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+  },
+  mark: { padding: 5, borderRadius: radius.thumbnail, backgroundColor: color.sun },
+  rest: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+// What stands between a route and its screen: a picked child, or the PIN.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../data/session-hooks';
+import { PinPad } from '../features/pin/pin-pad';
+import { AudienceContext } from '../ui/audience';
+import { useAppNavigation } from '../ui/routes';
+import { LockedContext } from '../ui/sheet';
+
+export function ChildGate({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useAppNavigation();
+  const { childId } = useSession();
+  const isStranded = useIsFocused() && childId === null;
+  useEffect(() => {
+    if (isStranded) navigation.popTo('ProfilePicker');
+  }, [isStranded, navigation]);
+  return childId !== null && children;
+}
+
+/** A screen that locks while open is hidden rather than dropped, so that nothing typed is lost. */
+export function ParentGate({ children }: { children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
+  const { parentUnlocked } = useSession();
+  const [hasOpened, setHasOpened] = useState(parentUnlocked);
+  if (parentUnlocked && !hasOpened) setHasOpened(true);
+  return (
+    <AudienceContext value="parent">
+      <LockedContext value={!parentUnlocked}>
+        {hasOpened && <View style={parentUnlocked ? styles.open : styles.locked}>{children}</View>}
+      </LockedContext>
+      {!parentUnlocked && isFocused && <PinPad />}
+    </AudienceContext>
+  );
+}
+
+const styles = StyleSheet.create({ open: { flex: 1 }, locked: { display: 'none' } });
