@@ -43,10 +43,34 @@ const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
     'SavedWordsScreen',
     'sheet',
   ),
+  Drawing: lazyScreen(
+    'child',
+    'write/:storyId/draw/:pageId',
+    () => import('../features/drawing/drawing-screen'),
+    'DrawingScreen',
+  ),
 
   // Reading and friends
+  StoryReader: lazyScreen(
+    'child',
+    'read/:storyId',
+    () => import('../features/reader/story-reader-screen'),
+    'StoryReaderScreen',
+  ),
 
   // Behind the PIN
+  ParentReader: lazyScreen(
+    'parent',
+    'parent/read/:storyId',
+    () => import('../features/reader/story-reader-screen'),
+    'ParentReaderScreen',
+  ),
+  BookExport: lazyScreen(
+    'parent',
+    'parent/book/:storyId',
+    () => import('../features/book/book-export-screen'),
+    'BookExportScreen',
+  ),
   ParentDashboard: lazyScreen(
     'parent',
     'parent',

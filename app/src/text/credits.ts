@@ -3,7 +3,7 @@ import { t } from './t';
 
 interface CreditedStory {
   author: { nickname: string };
-  pages: readonly { image?: unknown; drawing?: unknown }[];
+  pages: readonly { image?: { id: string; source?: string } | null; drawing?: unknown }[];
 }
 
 export interface Credit {
@@ -14,8 +14,10 @@ export interface Credit {
 export function creditsOf({ author: { nickname }, pages }: CreditedStory): Credit[] {
   const generated = pages.flatMap((page, index) => (page.image ? [index + 1] : []));
   const drawn = pages.flatMap((page, index) => (page.drawing && !page.image ? [index + 1] : []));
+  const usedAi = pages.some(({ image }) => image?.source === 'ai');
   const credits: Credit[] = [{ kind: 'written', text: t.reader.writtenBy(nickname) }];
   if (drawn.length) credits.push({ kind: 'drawn', text: t.reader.drawnBy(nickname, drawn) });
-  if (generated.length) credits.push({ kind: 'generated', text: t.reader.generated(generated) });
+  if (generated.length)
+    credits.push({ kind: 'generated', text: t.reader.generated(generated, usedAi) });
   return credits;
 }

@@ -25,8 +25,8 @@ export const reader = {
   starring: 'Starring',
   writtenBy: (nickname: string): string => `${nickname} wrote every word.`,
   drawnBy: (nickname: string, pages: number[]): string => `${nickname} drew ${picturesOn(pages)}.`,
-  generated: (pages: number[]): string =>
-    `A computer generated ${picturesOn(pages)} from the story’s words.`,
+  generated: (pages: number[], usedAi: boolean): string =>
+    `A computer generated ${picturesOn(pages)} from the story’s words${usedAi ? ', using AI' : ''}.`,
   look: {
     open: 'My page',
     size: 'Letter size',

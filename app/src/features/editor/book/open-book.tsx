@@ -1,6 +1,7 @@
 // The book on the desk: two pages side by side where there is room, one tall page elsewhere.
 import { useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useReadingPreferences } from '../../../data/reading-hooks';
 import { useLayout } from '../../../ui/layout';
 import { useEntrance } from '../../../ui/motion';
 import { SvgView } from '../../../ui/svg-view';
@@ -30,7 +31,8 @@ function Spread({ typing, picture, writing }: OpenBookProps): ReactNode {
 export function OpenBook(props: OpenBookProps): ReactNode {
   const { isWide } = useLayout();
   const [frame, setFrame] = useState<LayoutRectangle>();
-  const paper = color.paper;
+  const [{ tint }] = useReadingPreferences();
+  const paper = color[tint];
   return (
     <View
       onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}

@@ -3,9 +3,11 @@ import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useDraftPart, useDrafts } from '../../../data/draft-hooks';
 import { parseCellKey } from '../../../data/drafts/cells';
+import { useReadingPreferences } from '../../../data/reading-hooks';
 import { scrollOffsetOf } from '../../../platform/text-scroll';
 import { directionOf, INTERFACE_LANGUAGE } from '../../../text/languages';
 import { lengthOf } from '../../../text/length';
+import { preferredMetrics } from '../../../text/reading-preferences';
 import { t } from '../../../text/t';
 import { Button } from '../../../ui/button';
 import { useIsPhone } from '../../../ui/layout';
@@ -13,6 +15,10 @@ import { Text } from '../../../ui/text';
 import { color, font, space } from '../../../ui/tokens';
 import { pageOrderOf, usePagePart, type OpenPage } from '../open-page';
 import { PAGE_LENGTH } from '../story-limits';
+import { MarkedPage } from '../tools/marked-page';
+import { PageSettingsButton } from '../tools/page-settings-button';
+import { useWritingHelp } from '../tools/use-writing-help';
+import { WritingTools } from '../tools/writing-tools';
 import { RuledLines } from './ruled-lines';
 import { usePageWriter, type PageWriter } from './use-page-writer';
 
@@ -95,9 +101,10 @@ export function WritingPage({
   const language = useDraftPart(storyId, (draft) => draft.language) ?? INTERFACE_LANGUAGE;
   const [scrolled] = useState(() => new Animated.Value(0));
   const [focused, setFocused] = useState(false);
-  const letters = useIsPhone()
-    ? { fontSize: 20, lineHeight: 34 }
-    : { fontSize: 26, lineHeight: 50 };
+  const help = useWritingHelp(storyId, pageId, write);
+  const [preferences] = useReadingPreferences();
+  const usual = useIsPhone() ? { fontSize: 20, lineHeight: 34 } : { fontSize: 26, lineHeight: 50 };
+  const letters = preferredMetrics(usual, preferences, language);
   const { firstPrompt, nextPrompt, label } = t.editor.writing;
   const prompt = number === 1 ? firstPrompt : nextPrompt;
 
@@ -109,32 +116,37 @@ export function WritingPage({
           scrolled={scrolled}
           active={focused && editable}
         />
-        <TextBox
-          storyId={storyId}
-          pageId={pageId}
-          write={write}
-          multiline
-          aria-label={label(number)}
-          readOnly={!editable}
-          placeholder={editable ? prompt : undefined}
-          placeholderTextColor={color.soft}
-          cursorColor={color.grape}
-          // The child is the author: no red lines, and no silent correction.
-          autoCorrect={false}
-          autoComplete="off"
-          spellCheck={false}
-          onScroll={(event) => scrolled.setValue(scrollOffsetOf(event))}
-          onFocus={() => setFocused(true)}
-          onBlur={() => {
-            setFocused(false);
-            void drafts.sync(storyId);
-          }}
-          style={[styles.input, letters, styles[directionOf(language)]]}
-        />
+        {help.marked ? (
+          <MarkedPage {...help.marked} language={language} letters={letters} scrolled={scrolled} />
+        ) : (
+          <TextBox
+            storyId={storyId}
+            pageId={pageId}
+            write={write}
+            multiline
+            aria-label={label(number)}
+            readOnly={!editable}
+            placeholder={editable ? prompt : undefined}
+            placeholderTextColor={color.soft}
+            cursorColor={color.grape}
+            // The child is the author: no red lines, and no silent correction.
+            autoCorrect={false}
+            autoComplete="off"
+            spellCheck={false}
+            onScroll={(event) => scrolled.setValue(scrollOffsetOf(event))}
+            onFocus={() => setFocused(true)}
+            onBlur={() => {
+              setFocused(false);
+              void drafts.sync(storyId);
+            }}
+            style={[styles.input, letters, styles[directionOf(language)]]}
+          />
+        )}
       </View>
       {editable && (
         <View style={styles.foot}>
           <UndoAndRedo storyId={storyId} onTurn={onTurn} />
+          {!typing && <PageSettingsButton storyId={storyId} />}
           <Counter storyId={storyId} pageId={pageId} />
           {typing && (
             <Button
@@ -147,6 +159,7 @@ export function WritingPage({
           )}
         </View>
       )}
+      <WritingTools help={help} editable={editable} docked={typing} />
     </>
   );
 }

@@ -1,0 +1,88 @@
+// The leaves in a carousel, which turns by a swipe and follows `index`.
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Direction } from '../../text/languages';
+import { useReducedMotion } from '../../ui/motion';
+import type { LeafSize, Size } from './leaf-size';
+import type { Leaf } from './leaves';
+import { leafPose } from './page-turn';
+
+interface LeafCarouselProps {
+  leaves: Leaf[];
+  index: number;
+  direction: Direction;
+  stage: Size;
+  size: LeafSize;
+  onTurn: (index: number) => void;
+  renderLeaf: (leaf: Leaf, isOpen: boolean) => ReactNode;
+}
+
+const TURN = { type: 'timing', duration: 500 } as const;
+
+/** A small hand's swipe. Left to itself, the carousel wants half of the screen or a quick flick. */
+const SHORTEST_SWIPE = 48;
+
+export function LeafCarousel(props: LeafCarouselProps): ReactNode {
+  const { leaves, index, direction, stage, size, onTurn, renderLeaf } = props;
+  const carousel = useRef<CarouselRef>(null);
+  const reducedMotion = useReducedMotion();
+  // The carousel takes its direction from the device, so a right-to-left story goes in backwards.
+  const backwards = direction === 'rtl';
+  const mirrored = (at: number): number => (backwards ? leaves.length - 1 - at : at);
+  const slot = mirrored(index);
+  const [firstSlot] = useState(slot);
+
+  useEffect(() => {
+    carousel.current?.scrollTo({ index: slot, animated: !reducedMotion });
+  }, [slot, reducedMotion]);
+
+  const binding = { width: size.width, peek: size.peek, side: backwards ? -1 : 1, reducedMotion };
+  const pose = (progress: number): ViewStyle => {
+    'worklet';
+    return leafPose(progress * binding.side, binding);
+  };
+
+  const configureSwipe = (gesture: CarouselPanGesture): void => {
+    // An upward drag is left to the words, which may need to scroll.
+    gesture.activeOffsetX([-12, 12]).config.touchAction = 'pan-y';
+    gesture.onEnd(({ translationX }) => {
+      'worklet';
+      if (Math.abs(translationX) < SHORTEST_SWIPE) return;
+      scheduleOnRN(onTurn, index - Math.sign(translationX) * binding.side);
+    });
+  };
+
+  return (
+    <Carousel
+      ref={carousel}
+      data={backwards ? [...leaves].reverse() : leaves}
+      keyExtractor={(leaf) => leaf.key}
+      defaultIndex={firstSlot}
+      loop={false}
+      overscrollEnabled={false}
+      snapMode="nearest"
+      snapMomentum={0.05}
+      renderWindowSize={5}
+      animation={TURN}
+      itemAnimation={pose}
+      style={[stage, styles.unclipped]}
+      contentContainerStyle={styles.unclipped}
+      onConfigurePanGesture={configureSwipe}
+      onSnapToItem={(at) => at !== slot && carousel.current?.scrollTo({ index: slot })}
+      renderItem={({ item, index: at }) => (
+        <View style={[stage, styles.slot]}>{renderLeaf(item, at === slot)}</View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unclipped: { overflow: 'visible' },
+  slot: { alignItems: 'center', justifyContent: 'center' },
+});

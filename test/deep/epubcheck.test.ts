@@ -1,0 +1,32 @@
+// The e-books against the W3C's own checker (Debian: apt-get install epubcheck).
+import { mkdtemp, realpath, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { execa } from 'execa';
+import { expect, onTestFinished, test } from 'vitest';
+import which from 'which';
+import { composeBook } from '../../app/src/features/book/book';
+import { epubOf } from '../../app/src/features/book/epub';
+import { suppliesFor } from '../support/book-supplies';
+import { asServed, sampleBooks } from '../support/sample-books';
+
+const epubcheck = which.sync('epubcheck', { nothrow: true });
+if (!epubcheck) console.warn('Skipped: epubcheck is not installed.');
+
+test.skipIf(!epubcheck).each(Object.keys(sampleBooks))(
+  'epubcheck has no warning for the %s book',
+  async (name) => {
+    const folder = await mkdtemp(join(tmpdir(), 'storytelling-'));
+    onTestFinished(() => rm(folder, { recursive: true }));
+    const file = join(folder, 'book.epub');
+    const story = asServed(sampleBooks[name]);
+    await writeFile(file, epubOf(composeBook(story, await suppliesFor(story)), new Date()));
+
+    // Debian's command is a bare link to the jar.
+    const [command, ...start] = (await realpath(epubcheck)).endsWith('.jar')
+      ? ['java', '-jar', epubcheck]
+      : [epubcheck];
+    const { all } = await execa(command, [...start, '--failonwarnings', file], { all: true });
+    expect(all).toContain('0 fatals / 0 errors / 0 warnings');
+  },
+);
