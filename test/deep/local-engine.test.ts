@@ -1,7 +1,7 @@
 // The CPU engine from download to screened picture, on ONNX Runtime and a model that this test makes.
 import { root } from '@storytelling/dev/checkout';
-import { RUNTIME } from '@storytelling/painter/local/networks';
-import { execa } from 'execa';
+import { INSTALL_RUNTIME, RUNTIME } from '@storytelling/painter/local/networks';
+import { execaCommand } from 'execa';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { hubWith } from '../painter/hub';
@@ -9,8 +9,7 @@ import { askPainter, pageRequest, painterProcess, PIP } from '../painter/painter
 import { smallModel } from '../painter/small-model';
 
 beforeAll(async () => {
-  const install = ['install', '--no-save', `${RUNTIME.name}@${RUNTIME.version}`];
-  await import(RUNTIME.name).catch(() => execa('npm', install, { cwd: root }));
+  await import(RUNTIME).catch(() => execaCommand(INSTALL_RUNTIME, { cwd: root }));
 }, 600_000);
 
 async function colorAt({ png }, left, top) {

@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { drawing } from './en/drawing';
 import { editor } from './en/editor';
 import { family } from './en/family';
+import { illustrate } from './en/illustrate';
 import { reader } from './en/reader';
 import { stories } from './en/stories';
 import { sync } from './en/sync';
@@ -19,6 +20,7 @@ export const t = {
   drawing,
   editor,
   family,
+  illustrate,
   reader,
   stories,
   sync,

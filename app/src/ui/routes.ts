@@ -35,6 +35,7 @@ export type Routes = {
   EditChild: { childId: string };
   ChildOverview: { childId: string };
   ParentReader: { storyId: string };
+  PictureLog: { storyId: string };
   BookExport: { storyId: string };
   AccountSettings: undefined;
   PinChange: undefined;

@@ -5,12 +5,14 @@ import { buildIcons } from './app-icons';
 import { buildStickers } from './app-stickers';
 import { buildSpellingWords } from './spelling/word-list';
 import { buildStoreArt } from './store-art';
+import { buildStyleExamples } from './style-examples';
 
 export async function buildAppAssets(): Promise<void> {
   const outDir = path.join(appDir, 'generated');
   await buildIcons(path.join(appDir, 'src'), outDir);
   await buildSpellingWords(outDir);
   await buildStickers(outDir);
+  await buildStyleExamples(outDir);
   await buildStoreArt(appDir);
 }
 

@@ -36,7 +36,7 @@ async function serve(onnx: typeof Onnx): Promise<void> {
 }
 
 // The runtime is large and only this engine needs it, so it is not installed by default.
-await import(RUNTIME.name).then(serve, (error: NodeJS.ErrnoException) => {
+await import(RUNTIME).then(serve, (error: NodeJS.ErrnoException) => {
   if (error.code !== 'ERR_MODULE_NOT_FOUND') throw error;
   tell('noRuntime');
 });

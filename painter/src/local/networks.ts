@@ -23,7 +23,9 @@ export interface Networks {
 /** The child process's first message is `ready` or `noRuntime`. */
 export type Message = 'ready' | 'noRuntime' | Numbers;
 
-export const RUNTIME = { name: 'onnxruntime-node', version: '1.31.1' };
+export const RUNTIME = 'onnxruntime-node';
+// Its install script only fetches GPU libraries.
+export const INSTALL_RUNTIME = `npm install --no-save --ignore-scripts ${RUNTIME}@1.31.1`;
 
 export async function startNetworks(
   folder: string,
@@ -40,8 +42,9 @@ export async function startNetworks(
 
   if ((await nextMessage()) === 'noRuntime') {
     child.kill();
-    const cure = `npm install --no-save ${RUNTIME.name}@${RUNTIME.version}`;
-    throw new BadSettings(`PAINTER: local needs ONNX Runtime (300 MB). Run \`${cure}\`.`);
+    throw new BadSettings(
+      `PAINTER: local needs ONNX Runtime (300 MB). Run \`${INSTALL_RUNTIME}\`.`,
+    );
   }
   return {
     alive: () => child.connected,

@@ -65,7 +65,14 @@ async fn store(app: App, story: Uuid, id: Uuid, png: Vec<u8>) -> anyhow::Result<
     let files = tokio::task::spawn_blocking(|| renditions::make(png)).await??;
     // Every write ends before any failure is reported, so that none lands after the clean-up.
     let writes = files.map(|(which, bytes)| app.outside.pictures.put(story, id, which, bytes));
-    join_all(writes).await.into_iter().collect()
+    let written: anyhow::Result<()> = join_all(writes).await.into_iter().collect();
+    if written.is_err() {
+        // A bucket that timed out may still carry the write out, so clean up a second time, later.
+        app.write(move |tx| tx.enqueue_at(&RemovePicture { story, id }, tx.now() + MINUTE / 2))
+            .await
+            .ok();
+    }
+    written
 }
 
 pub async fn fail_unfinished(app: App) -> Result<()> {
