@@ -36,6 +36,12 @@ const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
     () => import('../features/editor/story-editor-screen'),
     'StoryEditorScreen',
   ),
+  CharacterEditor: lazyScreen(
+    'child',
+    'write/:storyId/character',
+    () => import('../features/character/character-editor-screen'),
+    'CharacterEditorScreen',
+  ),
   SavedWords: lazyScreen(
     'child',
     'write/:storyId/saved',

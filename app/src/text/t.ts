@@ -1,6 +1,7 @@
 // The message catalogue: every sentence that the app shows, one file for each feature.
 import { book } from './en/book';
 import { children } from './en/children';
+import { character } from './en/character';
 import { common } from './en/common';
 import { drawing } from './en/drawing';
 import { editor } from './en/editor';
@@ -14,6 +15,7 @@ import { welcome } from './en/welcome';
 import { writingHelp } from './en/writing-help';
 
 export const t = {
+  character,
   book,
   children,
   common,

@@ -62,7 +62,9 @@ export function dress(role: Partial<Role>, random: Random): Look {
   const skin = role.skin ?? (isPerson(kind) ? tone : USUAL_FUR[kind]);
   const isFair = skin === 'ivory' || skin === 'peach';
   const hairColor = random.pick(isFair ? HAIR_COLORS.slice(0, 4) : HAIR_COLORS.slice(0, 1));
-  const hair = random.pick(isGrown ? hairs.filter((style) => style !== 'puffs') : hairs);
+  const hair = random.pick(
+    isGrown ? hairs.filter((style) => style !== 'puffs' && style !== 'spiky') : hairs,
+  );
   const outfit = kind === 'baby' ? 'pyjamas' : random.pick(isGrown ? grown : young);
   return {
     kind,
@@ -91,7 +93,10 @@ export function roleOf({ name, trait }: Pick<Character, 'name' | 'trait'>): Part
 const known = <Id extends string>(ids: readonly Id[], id: unknown): Id | undefined =>
   isOneOf(ids, id) ? id : undefined;
 
-export function lookOf(character: Omit<Character, 'emotion'>): Look {
+export function lookOf(
+  character: Omit<Character, 'emotion'>,
+  seed = character.name.trim().toLowerCase(),
+): Look {
   const role = roleOf(character);
   const picked = character.look ?? {};
   return dress(
@@ -104,6 +109,6 @@ export function lookOf(character: Omit<Character, 'emotion'>): Look {
       outfit: known(OUTFITS, picked.outfit) ?? role.outfit,
       extras: picked.extras?.filter((id) => isOneOf(EXTRAS, id)) ?? role.extras,
     },
-    seededRandom(character.name.trim().toLowerCase()),
+    seededRandom(seed),
   );
 }

@@ -37,7 +37,6 @@ export const EXTRAS = [
   'glasses', 'wheelchair', 'hearing_aid', 'cape', 'wings', ...HEADWEAR, 'bow', 'scarf', 'freckles',
   'beard',
 ] as const;
-export const MAX_EXTRAS = 4;
 
 export const EMOTIONS = ['happy', 'sad', 'brave', 'scared', 'angry', 'curious', 'silly'] as const;
 

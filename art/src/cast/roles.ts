@@ -93,7 +93,7 @@ const ROLES: Record<string, Traits> = {
   'boar warthog': { kind: 'pig', skin: 'brown' },
   santa: { kind: 'grandparent', gender: 'he', outfit: 'stripes', extras: ['beard', 'cape'] },
   unicorn: { kind: 'unicorn' },
-  'robot bot android': { kind: 'robot' },
+  'robot android': { kind: 'robot' },
   'lion lioness': { kind: 'lion' },
   'monkey ape chimp chimpanzee baboon': { kind: 'monkey' },
   'dinosaur dino': { kind: 'dinosaur' },

@@ -16,6 +16,10 @@ export interface Anatomy {
   eyesY?: number;
   /** Behind the body, with the neck at the origin and the hips at y = 78. */
   tail?: string;
+  /** The right one of a pair, measured like the tail. */
+  wing?: string;
+  /** Markings along the side, seen when it is on all fours. */
+  flank?: string;
   /** Replaces the usual round body with its pale tummy. */
   torso?: string;
   limbs?: string;

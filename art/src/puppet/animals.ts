@@ -77,6 +77,7 @@ export const ANIMALS = {
     markings:
       MUZZLE + line('M-13-42h22M-8-33h14M-57-8l13 4M-58 5l11 1M48-8l-8 3M48 5h-7', SOOT, 4.5),
     nose: buttonNose('#d9596c') + WHISKERS,
+    flank: line('M-70-122l6 20M-42-131l4 28M-12-134v30M18-132l-3 24', SOOT, 7),
     tail: thinTail(fur, 14) + line('M-85 28h10M-83 52l10-3M-62 76l4-9', SOOT, 5),
     torso: plainTorso(fur) + paired(line('M40 46l-9 2M41 62l-8-1M35 79l-7-4', SOOT, 4.5)),
     paws: lighten(fur, 0.45),

@@ -112,6 +112,7 @@ const wear =
       .map(([extra, draw]) => (extras.includes(extra) ? draw(...context) : ''))
       .join('');
 
+export const isWornOnHead = (extra: Extra): boolean => extra in ON_HEAD;
 export const wornOnHead = wear(ON_HEAD);
 export const wornBehindBody = wear(BEHIND_BODY);
 export const wornOnBody = wear(ON_BODY);

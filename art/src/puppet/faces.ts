@@ -125,7 +125,7 @@ export function drawFace(expression: Expression, { lid, eyesY = -1, nose = '' }:
     return place(eye(inward, lid) + line(brow, INK, 3), { x: -EYE_GAP * inward, y: eyesY });
   };
   return place(
-    patch(oval(-34, 18, 10, 7) + oval(33, 18, 9, 7), '#ff6b78', 0.36) +
+    patch(oval(-34, 18, 10, 7) + oval(33, 18, 9, 7), '#ff8391', 0.46) +
       mouth +
       nose +
       side(eyes[0], 1, brows[0], brows[1]) +

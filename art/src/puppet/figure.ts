@@ -2,7 +2,7 @@
 import { isPerson, type Look, type Person } from '../cast/look';
 import { INK, darken } from '../draw/color';
 import { around, oval, tube, type Curve, type Point } from '../draw/geometry';
-import { patch, place, shape } from '../draw/svg';
+import { paired, patch, place, shape } from '../draw/svg';
 import { plainTorso } from './anatomy';
 import { WHEELCHAIR_SEAT, drawWheelchair, wornBehindBody, wornOnBody } from './extras';
 import type { Expression } from './faces';
@@ -31,7 +31,7 @@ const HIPS_BELOW_NECK = 76;
 const HEAD_ABOVE_NECK = 45;
 const SOLE = 8;
 /** Poses that take a character out of a wheelchair. */
-const OFF_THE_GROUND: readonly PoseName[] = ['sleep', 'swim', 'ride', 'soar', 'crawl'];
+const OFF_THE_GROUND: readonly PoseName[] = ['sleep', 'swim', 'ride'];
 
 const buildOf = ({ kind }: Look): Build => BUILDS[isPerson(kind) ? kind : 'creature'];
 
@@ -62,7 +62,7 @@ function limbPainter(look: Look): {
   return {
     arm: (curve) =>
       (winged
-        ? shape(tube(curve, 32, 10), darken(skin, 0.16))
+        ? shape(tube(curve, 25, 12), darken(skin, 0.16))
         : shape(tube(curve, 17, 14), limbs) + shape(oval(...curve[2], 10.5), paws ?? skin)) +
       (garment
         ? shape(tube(curve, 20, 18, garment.shortSleeves ? 0.32 : 0.78), sleeveColor(garment))
@@ -119,7 +119,7 @@ export function drawFigure(look: Look, acting: Acting): Figure {
     y * (y > 0 ? build.tall : build.wide),
   ];
   const arm = ([bendX, bendY, x, y]: Limb, side: number): string =>
-    paint.arm([onBody(side * 25, 12), onBody(bendX, bendY), onBody(x, y)]);
+    paint.arm([onBody(side * 25, 15), onBody(bendX, bendY), onBody(x, y)]);
   const spread = (build.wide + legLength) / 2;
   const leg = ([bendX, bendY, x, y]: Limb, side: number, toe = 0): string =>
     paint.leg(
@@ -132,11 +132,11 @@ export function drawFigure(look: Look, acting: Acting): Figure {
     );
   const legs = place(
     leg(stance.legs[0], -1, stance.toes?.[0]) + leg(stance.legs[1], 1, stance.toes?.[1]),
-    { y: hipsY, rotate: Math.abs(lean) > 30 && pose !== 'crawl' ? lean : 0 },
+    { y: hipsY, rotate: Math.abs(lean) > 30 ? lean : 0 },
   );
 
   const garment = garmentOf(look);
-  const { tail = '', torso = plainTorso(SKIN_PAINT[look.skin]) } = anatomyOf(look);
+  const { tail = '', wing = '', torso = plainTorso(SKIN_PAINT[look.skin]) } = anatomyOf(look);
   // A long skirt would hang through the floor or the seat, so sitting gathers it up.
   const gather = garment?.cut === 'long' && stance.hips < 60 ? 0.74 : 1;
   const stretched = (content: string): string =>
@@ -147,7 +147,7 @@ export function drawFigure(look: Look, acting: Acting): Figure {
   const chair = isWheeling ? drawWheelchair() : { behind: '', front: '' };
 
   const drawing =
-    fromNeck(stretched(wornBehindBody(look.extras) + tail)) +
+    fromNeck(stretched(wornBehindBody(look.extras) + tail + paired(wing))) +
     place(chair.behind, { scale: chairScale }) +
     legs +
     fromNeck(

@@ -22,13 +22,10 @@ export const MAKE_BELIEVE = {
       snout(lighten(hide, 0.45)) +
       patch(oval(-2, -38, 5, 4) + oval(-13, -33, 3) + oval(9, -33, 3), darken(hide, 0.16)),
     nose: NOSTRILS,
-    tail:
-      shape(leaf(-116, 50, 40, -18, 52), WING) +
-      shape(THICK_TAIL, hide) +
-      paired(
-        shape('M24 18Q66-66 128-40Q108-24 116 0Q92-4 86 22Q62 14 40 44Z', WING) +
-          line('M34 18Q70-30 112-2M34 20Q62-4 84 18', darken(WING, 0.2), 2.2),
-      ),
+    tail: shape(leaf(-116, 50, 40, -18, 52), WING) + shape(THICK_TAIL, hide),
+    wing:
+      shape('M24 18Q66-66 128-40Q108-24 116 0Q92-4 86 22Q62 14 40 44Z', WING) +
+      line('M34 18Q70-30 112-2M34 20Q62-4 84 18', darken(WING, 0.2), 2.2),
     torso: scalyTorso(hide),
   }),
   dinosaur: (hide) => ({

@@ -70,8 +70,6 @@ const DOING = {
   ride:  { arms: [[0, 58, 56, 48], [54, 36, 78, 40]], stance: 'seated', tilt: -5, lean: 5 },
   swim:  { arms: [[-56, 24, -66, 60], [70, 2, 82, -42]], stance: 'trailing', tilt: -36, lean: 58 },
   fly:   { arms: [[-62, 14, -96, 22], [68, 2, 84, -42]], stance: 'trailing', tilt: -26, lean: 42 },
-  soar:  { arms: [[10, 50, 56, 44], [66, 20, 88, -6]], stance: 'trailing', tilt: -52, lean: 68 },
-  crawl: { arms: [[24, 30, 66, 28], [48, 6, 72, 6]], stance: 'apart', tilt: -62, lean: 72 },
   tumble: { arms: [[-66, 20, -84, 58], [66, 6, 82, -34]], stance: 'floor', tilt: 12, lean: -31 },
   sleep: { arms: [[-38, 50, 4, 48], [48, 44, 22, 30]], stance: 'together', tilt: 14, lean: -86 },
 } satisfies Record<string, Pose>;

@@ -4,6 +4,8 @@ import type { Word } from './words';
 
 export interface Qualities {
   count: number;
+  /** The page gives the number. A bare plural is only taken to mean a few. */
+  isCounted?: boolean;
   color?: ColorName;
   size?: Size;
 }
@@ -42,11 +44,13 @@ export const linkIn = (lead: readonly Word[], links: ReadonlySet<string>): strin
 export function qualitiesOf({ means }: Word, lead: readonly Word[]): Qualities {
   const opening = lead.findIndex((word) => DETERMINERS.has(word.text) || word.means.action);
   const own = lead.slice(0, opening < 0 ? undefined : opening).map((word) => word.means);
-  const count = own.find((word) => word.count)?.count;
-  const isCounted =
+
+  const isCountable =
     means.isPlural || /^(fish|sheep|deer)$/.test(means.lemma ?? '') || own[0]?.count;
+  const count = isCountable ? own.find((word) => word.count)?.count : undefined;
   return {
-    count: (isCounted ? count : undefined) ?? (means.isPlural ? SOME : 1),
+    count: count ?? (means.isPlural ? SOME : 1),
+    isCounted: count !== undefined,
     color: own.find((word) => word.color)?.color,
     size: own.find((word) => word.size)?.size,
   };

@@ -56,6 +56,9 @@ export function followActions(
     else if (slot === 'object' && (before.clause !== word.clause || JOINS.has(word.text)))
       slot = 'new';
 
+    // In "Dad drove us", everyone is aboard.
+    if (verb === 'ride' && /^(us|me)$/.test(word.text))
+      subjects = [...subjects, ...(actorsAt.get(word) ?? [])];
     const actors = NOT_SUBJECTS.has(word.text) ? undefined : actorsAt.get(word);
     const thing = thingAt.get(word);
     const target = thing ?? actors?.[0];

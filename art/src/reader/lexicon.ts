@@ -94,12 +94,19 @@ export const stemsOf = (word: string): string[] => [
 const firstKnown = (words: readonly string[]): Meaning | undefined =>
   words.map((word) => LEXICON.get(word)).find(Boolean);
 
-export function lookUp(word: string): Meaning | undefined {
+function inflected(word: string): Meaning | undefined {
   const irregular = IRREGULAR_PLURALS.get(word);
-  if (!irregular && LEXICON.has(word)) return LEXICON.get(word);
   const singular = firstKnown(irregular ? [irregular] : without(PLURAL_ENDINGS, word));
   if (singular) return { ...singular, isPlural: true };
   // "Rained" is weather and "hopped" an action, but "trained" is no train.
   const { lemma, action, feeling, weather } = firstKnown(without(VERB_ENDINGS, word)) ?? {};
   return action || feeling || weather ? { lemma, action, feeling, weather } : undefined;
+}
+
+/** An entry of its own adds to what a word's stem means: "snowing" is weather, and suggests a place. */
+export function lookUp(word: string): Meaning | undefined {
+  const [own, inherited] = [LEXICON.get(word), inflected(word)];
+  return own && inherited && (!own.thing || own.thing === inherited.thing)
+    ? { ...inherited, ...own }
+    : (own ?? inherited);
 }

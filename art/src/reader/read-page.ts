@@ -86,7 +86,9 @@ export function readPage(text: string, cast: readonly Character[]): PageReading 
   const { place, naming } = findWhere(words, actors);
 
   // The castle that is the setting is not also a thing standing in it.
-  const scenery = naming.map((word) => thingAt.get(word));
+  const scenery = naming
+    .filter(({ means }) => means.place === place)
+    .map((word) => thingAt.get(word));
   const things = [...new Set(thingAt.values())].filter((thing) => !scenery.includes(thing));
   for (const actor of actors)
     if (scenery.some((thing) => thing === actor.mount)) delete actor.mount;

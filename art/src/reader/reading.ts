@@ -18,6 +18,8 @@ export interface Actor extends Qualities {
   /** Only what this page says; the character's own emotion applies otherwise. */
   feeling?: Emotion;
   action?: Action;
+  /** The page treats them as an animal, not as someone who talks. */
+  isWild?: boolean;
   /** What they ride, and what they hold, eat or play with. Both are among the page's own. */
   mount?: SeenThing | Actor;
   object?: SeenThing;

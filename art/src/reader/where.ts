@@ -1,5 +1,6 @@
 // Chooses a page's place from those that it names and those that its words suggest.
-import type { Place } from '../scenery/places';
+import { isOneOf } from '../cast/look';
+import { INDOORS, type Place } from '../scenery/places';
 import { isAbsent, leadUpTo, linkIn } from './context';
 import type { Actor } from './reading';
 import type { Action } from './vocabulary/doings';
@@ -7,7 +8,7 @@ import { INTO, TOWARDS, wordSet } from './vocabulary/qualities';
 import { INTERIORS } from './vocabulary/settings';
 import type { Word } from './words';
 
-const LEAVING = wordSet('from left out');
+const LEAVING = wordSet('from left out after before near');
 const WEIGHT = { suggested: 1, left: 2, named: 4, entered: 6 };
 
 /** What someone does narrows a place down: at home, sleepers are in the bedroom. */
@@ -18,11 +19,9 @@ const NARROWER: Partial<Record<Place, Partial<Record<Action, Place>>>> = {
     cook: 'kitchen',
     eat: 'kitchen',
     wash: 'bathroom',
-    walk: 'garden',
-    run: 'garden',
-    fly: 'garden',
     ride: 'garden',
   },
+  garden: { sleep: 'bedroom' },
   sea: {
     swim: 'underwater',
     walk: 'beach',
@@ -36,6 +35,9 @@ const NARROWER: Partial<Record<Place, Partial<Record<Action, Place>>>> = {
 
 function namedBy({ means }: Word, lead: readonly Word[]): Place | undefined {
   const link = linkIn(lead, INTO);
+  const isOnTheWay =
+    lead[0]?.text === 'way' || /walk|run|fly|ride/.test(lead[0]?.means.action ?? '');
+  if (means.lemma === 'home' && isOnTheWay) return 'garden';
   if (means.place === 'castle' && link && link !== 'in') return 'castle_hall';
   return (link && INTERIORS.get(means.lemma ?? '')) || means.place;
 }
@@ -65,17 +67,24 @@ export function findWhere(
     // A place that is only talked about counts for less, and of two equals the later one wins.
     scores.set(
       place,
-      (scores.get(place) ?? 0) + WEIGHT[how] * (word.isSpoken ? 0.5 : 1) + at / 1e4,
+      (scores.get(place) ?? 0) +
+        WEIGHT[how] * (word.isSpoken || (own && word.means.isPlural) ? 0.6 : 1) +
+        at / 1e4,
     );
   });
 
   const [best] = [...scores].sort((a, b) => b[1] - a[1])[0] ?? [];
   if (!best) return { place: null, naming: [] };
+  const naming = words.filter((word) => named.get(word) === best);
+  // A bus to school is on its way there, not in the classroom.
+  const ride = actors.map(({ mount }) => mount).find(Boolean);
+  if (ride && isOneOf(INDOORS, best))
+    return { place: ('home' in ride && ride.home) || 'road', naming };
   const narrowed = actors.map(({ action }) => action && NARROWER[best]?.[action]).find(Boolean);
   const isAfloat = words.some(
     ({ means }) => means.thing?.habitat === 'afloat' || means.action === 'ride',
   );
   const isDeep = best === 'sea' && scores.has('underwater');
   const place = best === 'sea' && isAfloat ? best : (narrowed ?? (isDeep ? 'underwater' : best));
-  return { place, naming: words.filter((word) => named.get(word) === best) };
+  return { place, naming };
 }

@@ -12,7 +12,7 @@ const PRONOUNS = {
   she: wordSet('she her herself'),
   he: wordSet('he him his himself'),
   i: wordSet('i me my myself'),
-  we: wordSet('we us our they'),
+  we: wordSet('we us they everyone everybody'),
 };
 const RELATIVES = wordSet('mother father parent sister brother baby grandma grandpa aunt uncle');
 /** What may stand between two words for one person: "Ember the dragon", "a girl called Pip". */
@@ -51,6 +51,9 @@ function castMember(company: Company, castIndex: number): Actor | undefined {
   );
 }
 
+const wholeCast = (company: Company): Actor[] =>
+  company.cast.flatMap((_, index) => castMember(company, index) ?? []);
+
 /** Their look comes from their label alone, so "Mum" is the same on every page, and takes after the hero. */
 function newcomer(
   company: Company,
@@ -58,9 +61,10 @@ function newcomer(
   role: Partial<Role>,
   qualities: Qualities = { count: 1 },
 ): Actor {
-  const hero = [...company.cast.map(lookOf), ...company.actors.map(({ look }) => look)].find(
-    ({ kind }) => isPerson(kind),
-  );
+  const hero = [
+    ...company.cast.map((member) => lookOf(member)),
+    ...company.actors.map(({ look }) => look),
+  ].find(({ kind }) => isPerson(kind));
   const isCreature = role.kind && !isPerson(role.kind);
   const fur = isCreature && qualities.color ? COLORS[qualities.color].fur : role.skin;
   const skin = RELATIVES.has(role.name ?? '') ? hero?.skin : fur;
@@ -156,14 +160,22 @@ function byRole(company: Company, word: Word, at: number, role: Role): Actor[] {
   const { isPlural, thing } = word.means;
   const next = words[at + 1];
   const isTitle =
-    next?.clause === word.clause && next.means.role && !word.isPossessive && !isPlural;
+    next?.clause === word.clause &&
+    (next.means.role || next.means.thing?.sort === 'animal') &&
+    !isPlural;
+  // "Mum's hat" and "Where is Mum?" do not put her in the picture.
+  const isElsewhere =
+    (word.isPossessive || word.isSpoken) &&
+    company.actors.length > 0 &&
+    company.actors.every(({ label }) => label !== role.name);
   const isSaidOfSomeone =
     linkIn(lead, BEING) &&
     company.actors.length > 0 &&
     !lead.some(({ text }) => /^(there|it|this|here|where)$/.test(text));
   if (
     isAbsent(lead) ||
-    isTitle ||
+    (isTitle && !word.isPossessive) ||
+    (isElsewhere && isPerson(role.kind ?? 'child')) ||
     (isSaidOfSomeone && isPerson(role.kind ?? 'child')) ||
     (!isPlural && otherHalf(words, at, isNamed))
   )
@@ -179,7 +191,10 @@ function byRole(company: Company, word: Word, at: number, role: Role): Actor[] {
   const member = isPlural ? undefined : castMember(company, player);
   if (member) return [member];
   if (thing && !actsHuman(words, word)) return [];
+  if (role.name === 'friend' && isPlural && cast.length > 1) return wholeCast(company);
   if (role.name === 'parent' && isPlural) {
+    const kin = company.actors[0]?.look.kind;
+    if (kin && !isPerson(kin)) return [newcomer(company, 'family', { kind: kin }, { count: 2 })];
     return [
       newcomer(company, 'mother', { ...role, gender: 'she' }),
       newcomer(company, 'father', { ...role, gender: 'he' }),
@@ -189,8 +204,14 @@ function byRole(company: Company, word: Word, at: number, role: Role): Actor[] {
   const title =
     before?.clause === word.clause && !before.isPossessive ? before.means.role : undefined;
   const isOld = role.kind === 'grown_up' && lead[0]?.text === 'old';
-  const kind = isOld ? 'grandparent' : title?.kind === 'baby' ? 'baby' : role.kind;
-  return [newcomer(company, role.name, { ...title, ...role, kind }, qualitiesOf(word, lead))];
+  const kind = isOld
+    ? 'grandparent'
+    : title?.kind && (title.kind === 'baby' || !isPerson(title.kind))
+      ? title.kind
+      : role.kind;
+  const actor = newcomer(company, role.name, { ...title, ...role, kind }, qualitiesOf(word, lead));
+  actor.isWild = !title && !actsHuman(words, word);
+  return [actor];
 }
 
 function byPronoun(company: Company, { text }: Word): Actor[] {
@@ -205,7 +226,7 @@ function byPronoun(company: Company, { text }: Word): Actor[] {
     if (earlier) return [earlier];
     if (
       words.some((word) => isNamed(word) || word.means.thing?.sort === 'animal') &&
-      text !== gender
+      (text !== gender || cast.length === 0)
     )
       return [];
     return [
@@ -220,6 +241,11 @@ function byPronoun(company: Company, { text }: Word): Actor[] {
     return [castMember(company, narrator) ?? newcomer(company, 'me', {})];
   }
   if (!PRONOUNS.we.has(text)) return [];
+  const needsMore =
+    text !== 'they' ||
+    (actors.length === 1 && actors[0]?.count === 1 && !words.some(({ means }) => means.isPlural));
+  if (actors.length > 0 && needsMore && actors.every(({ castIndex }) => castIndex === undefined))
+    wholeCast(company);
   if (actors.length > 0) return [...actors];
   if (
     text === 'they' &&
@@ -228,7 +254,7 @@ function byPronoun(company: Company, { text }: Word): Actor[] {
   )
     return [];
   if (cast.length === 0) return [newcomer(company, 'friend', {}, { count: 2 })];
-  return cast.flatMap((_, index) => castMember(company, index) ?? []);
+  return wholeCast(company);
 }
 
 export function findWho(

@@ -1,8 +1,8 @@
 // Splits a page into words, and finds what each one means.
 import { LEXICON, lookUp, type Meaning } from './lexicon';
-import { isRealWord, respell } from './respell';
+import { isCommonWord, isRealWord, respell } from './respell';
 import { findCastNames } from './cast-names';
-import { DETERMINERS, MANY } from './vocabulary/qualities';
+import { DETERMINERS, MANY, NEGATIONS } from './vocabulary/qualities';
 
 export interface Word {
   /** In lower case, without apostrophes or a possessive ending, and respelt if it had to be. */
@@ -30,10 +30,11 @@ function split(page: string): Word[] {
   const words: Word[] = [];
   let [sentence, clause, isSpoken] = [0, 0, false];
   for (const { 0: piece, index: start } of page.matchAll(PIECES)) {
+    if (piece === '.' && /^(mr|mrs|ms|dr)$/.test(words.at(-1)?.text ?? '')) continue;
     if (/^[.!?\n,;:"“”]/.test(piece)) {
       clause += 1;
       if (/[.!?\n]/.test(piece)) sentence += 1;
-      if (/["“”]/.test(piece)) isSpoken = piece === '"' ? !isSpoken : piece === '“';
+      if (/["“”]/.test(piece)) isSpoken = piece === '“' || !isSpoken;
       continue;
     }
     const lower = piece.normalize('NFKC').toLowerCase();
@@ -64,7 +65,21 @@ function withCast(words: readonly Word[], page: string, names: readonly string[]
   });
 }
 
-function understand(word: Word): Word {
+/** "Jack" and "Tom" are in the dictionary, so only their place in the sentence shows that they are names. */
+function isUsedAsName(word: Word, before?: Word, after?: Word): boolean {
+  if (isCommonWord(word.text) || /(ly|day)$/.test(word.text) || NEGATIONS.has(word.text))
+    return false;
+  const acts =
+    after?.clause === word.clause &&
+    (/^(is|was|and|likes?|lived|wanted)$/.test(after.text) ||
+      lookUp(after.text)?.action !== undefined);
+  return (
+    !DETERMINERS.has(before?.text ?? '') &&
+    (acts || word.isPossessive || /^(called|named|said)$/.test(before?.text ?? ''))
+  );
+}
+
+function understand(word: Word, at: number, words: readonly Word[]): Word {
   if (word.castIndex !== undefined) return word;
   if (/^\d+$/.test(word.text))
     return { ...word, means: { count: Number(word.text) > 10 ? MANY : Number(word.text) } };
@@ -73,7 +88,11 @@ function understand(word: Word): Word {
   const text = respell(word.text) ?? word.text;
   const meant = lookUp(text);
   // "Bella" is a name, not a bell, though "Wuns" is still "once".
-  if (word.isCapital && (meant || !isRealWord(text))) return { ...word, isName: true };
+  if (
+    word.isCapital &&
+    (meant || !isRealWord(text) || isUsedAsName(word, words[at - 1], words[at + 1]))
+  )
+    return { ...word, isName: true };
   return { ...word, text, means: meant ?? {} };
 }
 

@@ -53,13 +53,24 @@ export function exposureOf(place: Place): number {
   return isOneOf(INDOORS, place) ? 0.62 : 0;
 }
 
+/** Whitens everything green, the lighter greens most. */
+const snowedOn = (drawing: string): string =>
+  recolor(drawing, (color) => {
+    const [red = 0, green = 0, blue = 0] = channels(color);
+    return green > red && green > blue
+      ? mix(color, '#f0f5ff', Math.min(0.94, (green / 185) ** 2))
+      : color;
+  });
+
 const FIREFLY_HAUNTS: readonly Place[] = ['forest', 'meadow', 'garden', 'jungle', 'river'];
 
 export function drawBackdrop(place: Place, conditions: Conditions): Layers {
-  const { time, random } = conditions;
+  const { time, weather, random } = conditions;
+  const cover = (layer: string): string =>
+    weather === 'snow' && place !== 'snow' && isOneOf(OUTDOORS, place) ? snowedOn(layer) : layer;
   const layers = SETTINGS[place](conditions);
-  const back = relight(layers.back, time, exposureOf(place));
-  const front = relight(layers.front, time, exposureOf(place));
+  const back = relight(cover(layers.back), time, exposureOf(place));
+  const front = relight(cover(layers.front), time, exposureOf(place));
   if (!isOneOf(OUTDOORS, place)) return { back, front };
   const fireflyCount = time === 'night' && FIREFLY_HAUNTS.includes(place) ? 14 : 0;
   const fireflies = scatter(

@@ -93,7 +93,11 @@ function sunOrMoon({ time, random }: Conditions): string {
 
 export function drawSky(conditions: Conditions): string {
   const { time, weather, random } = conditions;
-  const [high, low] = skyColors(conditions);
+  const [usualHigh, usualLow] = skyColors(conditions);
+  const [high, low] = [
+    mix(usualHigh, random.pick(['#3fd0d8', '#5f9cf5', '#9fa8f5']), time === 'day' ? 0.3 : 0),
+    mix(usualLow, random.pick(['#fff0b8', '#ffe0e6', '#e0faff']), time === 'day' ? 0.5 : 0),
+  ];
   const gloom = GLOOM[weather] ?? 0;
   const cloudColor =
     time === 'night'

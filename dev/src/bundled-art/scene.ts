@@ -8,6 +8,8 @@ import {
 } from '@storytelling/art/cast/look';
 import { dress, lookOf } from '@storytelling/art/cast/look-of';
 import { seededRandom, type Random } from '@storytelling/art/draw/random';
+import { THINGS } from '@storytelling/art/reader/lexicon';
+import type { Thing } from '@storytelling/art/reader/vocabulary/thing';
 import { readPage } from '@storytelling/art/reader/read-page';
 import type { Actor, PageReading, SeenThing } from '@storytelling/art/reader/reading';
 import type { Action } from '@storytelling/art/reader/vocabulary/doings';
@@ -115,14 +117,12 @@ function companionsOf(actor: Actor): Player[] {
 function playersOf({ who, things }: PageReading, cast: readonly Character[]): Player[] {
   const isEmpty = who.length === 0 && !things.some(({ sort }) => sort === 'animal');
   const actors: Player[] = isEmpty
-    ? cast
-        .slice(0, 3)
-        .map((character, castIndex) => ({
-          label: character.name,
-          castIndex,
-          look: lookOf(character),
-          count: 1,
-        }))
+    ? cast.slice(0, 3).map((character, castIndex) => ({
+        label: character.name,
+        castIndex,
+        look: lookOf(character),
+        count: 1,
+      }))
     : who;
   for (const actor of actors) {
     const character = cast[actor.castIndex ?? -1];
@@ -134,6 +134,18 @@ function playersOf({ who, things }: PageReading, cast: readonly Character[]): Pl
   ];
   const crowd = billed.flatMap(companionsOf).slice(0, Math.max(0, 6 - billed.length));
   return [...billed, ...crowd].slice(0, MOST_PLAYERS);
+}
+
+/** "The animals" are whichever live in that place. */
+function animalsOf(place: Place, count: number, random: Random): SeenThing[] {
+  const livingIn = (where: Place): Thing[] =>
+    THINGS.filter(({ sort, home }) => sort === 'animal' && home === where);
+  const locals =
+    livingIn(place).length > 2 ? livingIn(place) : livingIn(place === 'zoo' ? 'savanna' : 'forest');
+  const first = Math.floor(random.between(0, locals.length - 2));
+  return locals
+    .slice(first, first + (count > 1 ? 3 : 0))
+    .map((animal) => ({ ...animal, count: 1 }));
 }
 
 export function sceneOf({ text, genre, cast }: PictureRequest, random: Random): Scene {
@@ -153,7 +165,9 @@ export function sceneOf({ text, genre, cast }: PictureRequest, random: Random): 
   const time =
     reading.time ??
     (isBedtime || mentions('moon', 'star') ? 'night' : isDaylit ? 'day' : random.pick(times));
+  const isSung = players.some(({ action }) => action === 'sing');
   const shown = [
+    ...(isSung ? ['music'] : []),
     ...(ALREADY_THERE[place] ?? []),
     ...(place === 'space' ? [] : [time === 'night' ? 'moon' : 'sun']),
   ];
@@ -162,6 +176,7 @@ export function sceneOf({ text, genre, cast }: PictureRequest, random: Random): 
   const rank = (thing: SeenThing): number =>
     Number(isUsed(thing)) * 2 + Number(thing.sort === 'animal');
   const things = reading.things
+    .flatMap((thing) => (thing.name === 'animal' ? animalsOf(place, thing.count, random) : thing))
     .filter(({ name }) => !shown.includes(name))
     .sort((a, b) => rank(b) - rank(a))
     .slice(0, MOST_THINGS);

@@ -41,6 +41,7 @@ export const LIVING_THINGS: ThingEntry[] = [
     { habitat: 'ground', size: 105, sort, home: 'forest' },
     `🐿 squirrel chipmunk, 🦔 hedgehog porcupine, 🦡 badger mongoose mole, 🦨 skunk, 🦝 raccoon`,
   ),
+  ...things({ habitat: 'ground', size: 170, sort }, `🐾 animal`),
   ...things({ habitat: 'ground', size: 290, sort, home: 'desert' }, `🐪 camel`),
   ...things(
     { habitat: 'ground', size: 350, sort },

@@ -50,7 +50,7 @@ export const MADE_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 150 },
-    `🪑 chair stool bench, 📺 television tv telly movie film, 🪞 mirror, 🔭 telescope, 🎹 piano, 🔥 fire campfire bonfire flame, 🪨 rock? stone boulder,
+    `🏖 sandcastle sand_castle, 🪑 chair stool bench, 📺 television tv telly movie film, 🪞 mirror, 🔭 telescope, 🎹 piano, 🔥 fire campfire bonfire flame, 🪨 rock? stone boulder,
     treasure-chest treasure treasure_chest, 🚦 traffic_light, 🪧 sign? signpost, 📮 postbox mailbox, 🚽 toilet, 🖥 computer, 🛢 barrel oil, 🎿 ski`,
   ),
   ...things(

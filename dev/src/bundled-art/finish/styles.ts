@@ -16,6 +16,9 @@ interface Style extends Brush {
   finish(flat: Pixels): Promise<Pixels>;
 }
 
+const saturated = (flat: Pixels, saturation: number): Promise<Pixels> =>
+  imageOf(flat).modulate({ saturation }).raw().toBuffer();
+
 const PENCIL = '#5b4150';
 
 /** A shadow inside a piece's lower edge and a light inside its upper one, which make it look round. */
@@ -29,7 +32,7 @@ const ROUNDING = `<filter id="round" x="-5%" y="-5%" width="110%" height="110%" 
 const storybook: Style = {
   outline: 0,
   scenery: (drawing) => drawing,
-  piece: (drawing) => `<g filter="url(#round)">${drawing}</g>`,
+  piece: (drawing) => `<g filter="url(#round)">${outlined(drawing, glowing(INK), 0.9, 0.16)}</g>`,
   overlay: ROUNDING,
   finish: gouache,
 };
@@ -43,7 +46,7 @@ const STYLES = new Map<string, Style>([
       scenery: (drawing) => outlined(drawing, WHITE, 1, 0.55),
       piece: (drawing) => outlined(drawing, glowing(PENCIL), 1, 0.8),
       overlay: '',
-      finish: watercolour,
+      finish: async (flat) => watercolour(await saturated(flat, 1.2)),
     },
   ],
   [
@@ -55,7 +58,7 @@ const STYLES = new Map<string, Style>([
       overlay:
         line(box(0, 0, WIDTH, HEIGHT, 30), WHITE, 26) +
         line(box(14, 14, WIDTH - 28, HEIGHT - 28, 22), INK, 7),
-      finish: (flat) => imageOf(flat).modulate({ saturation: 1.22 }).raw().toBuffer(),
+      finish: (flat) => saturated(flat, 1.2),
     },
   ],
 ]);

@@ -52,8 +52,8 @@ export async function gouache(flat: Pixels): Promise<Pixels> {
   const painted = new Uint8ClampedArray(AREA * 3);
   for (let at = 0; at < AREA; at += 1) {
     const fromCentre = ((at % WIDTH) / WIDTH - 0.5) ** 2 + (at / AREA - 0.5) ** 2;
-    const density = (grain[at] ?? 0) * 0.13 + (strokes[at] ?? 0) * 0.12 + fromCentre * 0.9 - 0.03;
-    const shade = 1 - fromCentre * fromCentre * 0.5;
+    const density = (grain[at] ?? 0) * 0.13 + (strokes[at] ?? 0) * 0.12 + fromCentre * 0.7 - 0.05;
+    const shade = 1 - fromCentre * fromCentre * 0.3;
     for (let channel = 0; channel < 3; channel += 1) {
       painted[at * 3 + channel] =
         255 *

@@ -3,12 +3,14 @@ import { isPerson } from '@storytelling/art/cast/look';
 import { WHITE } from '@storytelling/art/draw/color';
 import { oval } from '@storytelling/art/draw/geometry';
 import { line, patch, place } from '@storytelling/art/draw/svg';
+import { drawOnAllFours } from '@storytelling/art/puppet/all-fours';
 import type { Expression } from '@storytelling/art/puppet/faces';
 import { drawFigure, heightOf, type Acting, type Figure } from '@storytelling/art/puppet/figure';
 import type { PoseName } from '@storytelling/art/puppet/poses';
 import type { Action } from '@storytelling/art/reader/vocabulary/doings';
 import type { Player } from '../scene';
 import type { Piece, Stage, Zone } from './piece';
+import { drawThing } from './thing-pieces';
 
 /** The poses that can show an action, and the thing that it is done with if the page names none. */
 const PERFORMANCES: Record<
@@ -60,6 +62,7 @@ const WIDTHS: Partial<Record<PoseName, number>> = {
   kick: 200,
   tumble: 230,
 };
+const FOUR_LEGGED = /lion|tiger|wolf|fox|bear|panda|unicorn|dragon/;
 const NEEDS_NO_AIR = /alien|robot/;
 const AT_HOME_IN_WATER = /frog|penguin/;
 
@@ -120,14 +123,35 @@ function poseOf(player: Player, stage: Stage, isHolding: boolean): PoseName {
 
 function heldBy(
   { object, action }: Player,
-  { drawProp }: Stage,
+  stage: Stage,
 ): { drawing: string; size: number } | undefined {
+  const { drawProp } = stage;
   const [picture, size] = (action && PERFORMANCES[action].tool) ?? [];
-  if (object) return { drawing: drawProp(object, object.size), size: object.size };
+  if (object?.name === 'umbrella')
+    return { drawing: place(drawProp(object, 215), { x: -8, y: 14, rotate: -14 }), size: 0 };
+  if (object) return { drawing: drawThing(object, object.size, stage), size: object.size };
   return picture && size ? { drawing: drawProp({ picture }, size), size } : undefined;
 }
 
+function wildPiece(player: Player, stage: Stage): Piece {
+  const { look, action } = player;
+  const isMoving = action === 'run' || action === 'jump' || action === 'fly';
+  const scale = sizeOf(player) * (look.kind === 'fox' ? 0.72 : 1);
+  return {
+    drawing: place(
+      drawOnAllFours(look, expressionOf(player, stage), isMoving ? 'bounding' : 'standing'),
+      { scale },
+    ),
+    width: 320 * scale,
+    height: 235 * scale,
+    zone: action === 'fly' ? 'air' : 'ground',
+    faces: isMoving ? 'onward' : 'inward',
+  };
+}
+
 export function soloPiece(player: Player, stage: Stage): Piece {
+  if (player.isWild && FOUR_LEGGED.test(player.look.kind) && !player.object)
+    return wildPiece(player, stage);
   const held = heldBy(player, stage);
   const pose = poseOf(player, stage, held !== undefined);
   const centred = held ? place(held.drawing, { y: held.size * 0.45 }) : '';
@@ -144,9 +168,11 @@ export function soloPiece(player: Player, stage: Stage): Piece {
   const scale = sizeOf(player);
   const zone: Zone = pose === 'fly' || pose === 'swim' ? 'air' : 'ground';
   const spread =
-    /dragon|dinosaur|fox|wolf/.test(player.look.kind) || player.look.extras.includes('wings')
-      ? 40
-      : 0;
+    player.look.kind === 'dragon'
+      ? 80
+      : /dinosaur|fox|wolf/.test(player.look.kind) || player.look.extras.includes('wings')
+        ? 40
+        : 0;
   const standing = heightOf(player.look);
   const lying = pose === 'sleep' ? -figure.hips[1] - 44 : 0;
   return {

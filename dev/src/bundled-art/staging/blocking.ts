@@ -21,12 +21,12 @@ const SHOTS = {
 
 /** How near each lead is, from 0 at the back of the stage to 1 at the front. */
 const DEPTHS = [
-  [1, 0.5, 0.85, 0.3],
-  [0.55, 1, 0.3, 0.8],
-  [1, 0.65, 0.35, 0.1],
-  [0.95, 0.35, 0.45, 1],
+  [1, 0.4, 0.85, 0.1, 0.7],
+  [0.5, 1, 0.15, 0.8, 0.2],
+  [1, 0.6, 0.25, 0, 0.8],
+  [0.95, 0.15, 0.35, 1, 0.2],
 ];
-const MARGIN = 44;
+const MARGIN = 60;
 const CLOSE_SCALE = 2.45;
 /** The share of a cropped piece that stays in the frame. */
 const IN_FRAME = 0.8;
@@ -41,18 +41,20 @@ function chooseShot(leads: readonly Piece[], dressing: number, random: Random): 
 }
 
 function footing(piece: Piece, depth: number, height: number, { place }: Stage): number {
-  if (piece.zone === 'air') return Math.max(height + 40, 280 + depth * 110 + height / 2);
+  if (piece.zone === 'air') return Math.max(height + 40, 250 + depth * 90 + height / 2);
   const [top, bottom] = (piece.zone === 'water' && WATER_BAND[place]) || groundBand(place);
   return top + (bottom - top) * depth;
 }
 
 export function blockLeads(
-  leads: readonly Piece[],
-  dressing: number,
+  cast: readonly Piece[],
+  dressing: readonly Piece[],
   stage: Stage,
 ): { placed: Placed[]; zoom: number } {
   const { random } = stage;
-  const shot = chooseShot(leads, dressing, random);
+  // When everyone is on the move, the hero goes in front.
+  const leads = cast.every(({ faces }) => faces === 'onward') ? [...cast].reverse() : cast;
+  const shot = chooseShot(leads, dressing.length, random);
   const depths = random.pick(DEPTHS);
   const wanted = leads.map((piece, at) => {
     const isCropped = at < shot.cropped;
@@ -61,7 +63,7 @@ export function blockLeads(
       piece,
       depth,
       isCropped,
-      scale: isCropped ? CLOSE_SCALE - at * 0.2 : shot.scale * (0.72 + 0.28 * depth),
+      scale: isCropped ? CLOSE_SCALE - at * 0.2 : shot.scale * (0.68 + 0.32 * depth),
     };
   });
 
@@ -76,13 +78,23 @@ export function blockLeads(
     return room / (piece.height * scale);
   });
   const span = WIDTH - 2 * MARGIN;
-  const fit = Math.min(1, (leads.length === 1 ? span * 0.74 : span) / across, ...headroom);
+  const bulky = dressing.filter(({ zone, height }) => zone !== 'air' && height > 120);
+  const kept = Math.min(
+    leads.length > 2 ? 120 : 340,
+    bulky.length * 170 + (stage.place === 'castle' ? 340 : 0),
+  );
+  const fit = Math.min(
+    1,
+    Math.min(span - kept, leads.length === 1 ? span * 0.74 : span) / across,
+    ...headroom,
+  );
   const slack = span - across * fit;
   const gap = Math.min(slack / (leads.length + 0.5), 120);
   const spare = slack - gap * (leads.length - 1);
   // With other things to show, the leads keep to one side and leave them the other.
   let left =
-    MARGIN + spare * (dressing > 0 ? random.between(0.1, 0.32) : random.between(0.25, 0.55));
+    MARGIN +
+    spare * (dressing.length + kept > 0 ? random.between(0.04, 0.26) : random.between(0.25, 0.55));
 
   const isMirrored = random.chance(0.4);
   const placed = wanted.map(({ piece, depth, isCropped, scale: full }, at): Placed => {

@@ -1,4 +1,6 @@
 // Sorts a scene's players and things into the pieces that lead the picture and those that dress it.
+import { isOneOf } from '@storytelling/art/cast/look';
+import { INDOORS } from '@storytelling/art/scenery/places';
 import { LEXICON } from '@storytelling/art/reader/lexicon';
 import type { SeenThing } from '@storytelling/art/reader/reading';
 import type { Player } from '../scene';
@@ -6,7 +8,14 @@ import { soloPiece } from './acting';
 import type { Piece, Stage } from './piece';
 import { ridePiece, seatsOn } from './rides';
 import { TABLEAUX, type Tableau } from './tableaux';
-import { isOutOfPlace, thingPiece, thoughtPiece } from './thing-pieces';
+import {
+  isOutOfPlace,
+  isPerching,
+  perchPiece,
+  spreadPiece,
+  thingPiece,
+  thoughtPiece,
+} from './thing-pieces';
 
 export interface Company {
   leads: Piece[];
@@ -62,6 +71,35 @@ function arrangePlayers(stage: Stage): Tableau[] {
   return tableaux;
 }
 
+/** The first of each kind of thing is worth a place among the leads. */
+function loosePieces(
+  loose: readonly SeenThing[],
+  stage: Stage,
+): { piece: Piece; isWorthy: boolean }[] {
+  const isIndoors = isOneOf(INDOORS, stage.place);
+  const small = loose.filter(
+    ({ habitat, sort }) =>
+      habitat === 'hand' && (sort === 'food' || (isIndoors && sort !== 'ball')),
+  );
+  const spread =
+    small.length > (isIndoors ? 0 : 1) && !/sea|sky|underwater/.test(stage.place) ? small : [];
+  const singles = loose.flatMap((thing, at) => {
+    if (spread.includes(thing)) return [];
+    const isWorthy = loose.indexOf(thing) === at;
+    const size = isWorthy && stage.players.length === 0 ? Math.max(thing.size, 170) : thing.size;
+    return {
+      piece:
+        isWorthy && isPerching(thing, stage)
+          ? perchPiece(thing, stage)
+          : thingPiece(thing, size, stage),
+      isWorthy,
+    };
+  });
+  return spread.length > 0
+    ? [...singles, { piece: spreadPiece(spread.slice(0, 10), stage), isWorthy: true }]
+    : singles;
+}
+
 export function companyOf(stage: Stage): Company {
   const drawn: unknown[] = [];
   const tableaux = arrangePlayers({
@@ -82,20 +120,30 @@ export function companyOf(stage: Stage): Company {
   );
   if (imagined.length > 0) dressing.push(thoughtPiece(imagined, stage));
 
-  for (const thing of stage.things.filter((one) => !imagined.includes(one))) {
-    const count = Math.min(thing.count, thing.size > 200 ? 3 : 10) - Number(shown.has(thing));
-    for (let copy = 0; copy < count; copy += 1) {
-      const isStar = stage.players.length === 0 && copy === 0 && leads.length < 3;
-      const piece = thingPiece(thing, isStar ? Math.max(thing.size, 170) : thing.size, stage);
-      const isImposing =
-        copy === 0 &&
-        leads.length < 3 &&
-        piece.zone === 'ground' &&
-        (thing.size >= 130 || leads.length < 2);
-      (isStar || isImposing ? leads : dressing).push(
-        isStar && piece.zone === 'distance' ? { ...piece, zone: 'ground' } : piece,
+  const loose = stage.things
+    .filter((thing) => !imagined.includes(thing))
+    .flatMap((thing) => {
+      // One apple in the hand stands for "apples", but "five apples" are all shown.
+      const wanted =
+        shown.has(thing) && !thing.isCounted && thing.habitat === 'hand'
+          ? 1
+          : Math.min(thing.count, thing.size > 200 ? 3 : 10);
+      return Array.from(
+        {
+          length:
+            wanted -
+            Math.max(Number(shown.has(thing)), drawn.filter((one) => one === thing).length),
+        },
+        () => thing,
       );
-    }
+    });
+  for (const { piece, isWorthy } of loosePieces(loose, stage)) {
+    const hasRoom =
+      leads.length <= MOST_LEADS &&
+      leads.reduce((sum, { width }) => sum + width, piece.width) <
+        (piece.height > 160 ? 1000 : 760);
+    const isStar = stage.players.length === 0 && piece.zone !== 'distance';
+    (hasRoom && isWorthy && (piece.zone === 'ground' || isStar) ? leads : dressing).push(piece);
   }
   return {
     leads,

@@ -75,7 +75,7 @@ function isBackdropMirrored({ place: where, random }: Stage, leads: readonly Pla
 export function compose(stage: Stage, decor: Random, brush: Brush): string {
   const { place: where, time, weather, random } = stage;
   const { leads, dressing, usesCentrepiece } = companyOf(stage);
-  const { placed, zoom } = blockLeads(leads, dressing.length, stage);
+  const { placed, zoom } = blockLeads(leads, dressing, stage);
   const exposure = exposureOf(where);
 
   const { back, front } = drawBackdrop(where, { time, weather, random: decor });

@@ -1,6 +1,7 @@
 // Players aboard a vehicle, astride an animal or a bicycle, or on a dragon's back.
 import { box } from '@storytelling/art/draw/geometry';
 import { place } from '@storytelling/art/draw/svg';
+import { SADDLE, drawOnAllFours } from '@storytelling/art/puppet/all-fours';
 import { drawHead } from '@storytelling/art/puppet/head';
 import type { SeenThing } from '@storytelling/art/reader/reading';
 import { COLORS } from '@storytelling/art/reader/vocabulary/qualities';
@@ -46,7 +47,11 @@ function aboard(vehicle: Vehicle, riders: readonly Player[], stage: Stage): Piec
     return place(drawing, { x, y, scale: passengerScale });
   });
   return {
-    drawing: place(back + passengers.reverse().join('') + front, { rotate: -climb }),
+    drawing: place(back + passengers.reverse().join('') + front, {
+      rotate: -climb,
+      x: climb * 3,
+      y: -climb * 3,
+    }),
     width,
     height,
     zone,
@@ -68,12 +73,15 @@ function onCreature(mount: Player, riders: readonly Player[], stage: Stage): Pie
   const isFlying =
     /dragon|bird|owl/.test(mount.look.kind) ||
     [mount, ...riders].some(({ action }) => action === 'fly');
-  const { drawing } = figureOf(mount, stage, { pose: isFlying ? 'soar' : 'crawl' });
-  const saddle = isFlying ? { x: -34, y: -152 } : { x: -34, y: -150 };
+  const scale = 1.35;
+  const steed = place(drawOnAllFours(mount.look, expressionOf(mount, stage), 'bounding'), {
+    scale,
+  });
   return {
-    drawing: place(drawing, { x: -70, scale: 1.5 }) + place(inSaddle(riders, stage, 0.78), saddle),
-    width: 440,
-    height: 340,
+    drawing:
+      steed + place(inSaddle(riders, stage, 0.8), { x: SADDLE[0] * scale, y: SADDLE[1] * scale }),
+    width: 470,
+    height: 350,
     zone: isFlying ? 'air' : 'ground',
     faces: 'onward',
   };

@@ -1,7 +1,7 @@
 // Actions that take furniture, scenery or a partner: each makes one piece of its players.
 import { isOneOf } from '@storytelling/art/cast/look';
 import { GOLD, WHITE } from '@storytelling/art/draw/color';
-import { box, heart, oval, path, repeat } from '@storytelling/art/draw/geometry';
+import { around, box, heart, oval, path, repeat } from '@storytelling/art/draw/geometry';
 import { glowing } from '@storytelling/art/draw/light';
 import { line, patch, place, shape } from '@storytelling/art/draw/svg';
 import { heightOf } from '@storytelling/art/puppet/figure';
@@ -163,6 +163,13 @@ const upHigh: Arrange = (player, _, stage) => {
   const isRocky =
     trees.length === 0 && /mountains|snow|cave|space|desert|beach|meadow/.test(stage.place);
   const { drawing } = figureOf(player, stage, { pose: 'climb' });
+  const fruit = isRocky ? undefined : stage.things.find(({ sort }) => sort === 'food');
+  const crop = fruit
+    ? repeat(fruit.count, (at) => {
+        const [x, y] = around(34, -312, 70 + (at * 360) / fruit.count, 100, 72);
+        return place(stage.drawProp(fruit, 48), { x, y });
+      })
+    : '';
   const piece = isRocky
     ? grounded(
         rock(70, 0, 330) + place(drawing, { x: -70, y: -74, scale: 0.9 }) + rock(-110, 4, 150),
@@ -170,7 +177,7 @@ const upHigh: Arrange = (player, _, stage) => {
         330,
       )
     : grounded(
-        tree(stage.random, 30, 0, 470) + place(drawing, { x: -34, y: -56, scale: 0.82 }),
+        tree(stage.random, 30, 0, 470) + crop + place(drawing, { x: -34, y: -56, scale: 0.82 }),
         350,
         470,
       );

@@ -1,12 +1,14 @@
 // Makes pieces of the things that nobody holds or rides, each in a spot that suits it.
 import { isOneOf } from '@storytelling/art/cast/look';
-import { WHITE } from '@storytelling/art/draw/color';
-import { oval, ring } from '@storytelling/art/draw/geometry';
-import { glow } from '@storytelling/art/draw/light';
+import { WHITE, mix } from '@storytelling/art/draw/color';
+import { leaf, oval, path, ring } from '@storytelling/art/draw/geometry';
+import { glow, recolor } from '@storytelling/art/draw/light';
 import { line, patch, place, shape } from '@storytelling/art/draw/svg';
 import type { SeenThing } from '@storytelling/art/reader/reading';
 import { COLORS } from '@storytelling/art/reader/vocabulary/qualities';
 import { bigTop, castle, cottage, hut } from '@storytelling/art/scenery/parts/buildings';
+import { mountain } from '@storytelling/art/scenery/parts/land';
+import { table } from '@storytelling/art/scenery/parts/furniture';
 import { bush, palm, pine, tree } from '@storytelling/art/scenery/parts/trees';
 import { INDOORS } from '@storytelling/art/scenery/places';
 import { WATER_BAND, type Piece, type Stage, type Zone } from './piece';
@@ -20,13 +22,18 @@ const DRAWN_HERE = new Map<string, (stage: Stage, size: number, paint?: string) 
   ['house', ({ time }, size, paint) => cottage(0, 0, size / 240, time, paint)],
   ['hut', (_, size) => hut(0, 0, size / 240)],
   ['castle', ({ time }, size, paint) => castle(0, 0, size / 350, time, paint)],
+  [
+    'sandcastle',
+    (_, size) => recolor(castle(0, 0, size / 370, 'day'), (color) => mix(color, '#e3b263', 0.78)),
+  ],
+  ['mountain', (_, size) => mountain(0, 0, size * 0.8, '#8d8fd8')],
   ['circus', (_, size) => bigTop(0, 0, size / 310)],
 ]);
 
 const SHINING =
   /^(fire|treasure|gem|star|magic|wand|key|lantern|lamp|candle|crystal ball|crown|potion|ring)$/;
 
-function drawThing(thing: SeenThing, size: number, stage: Stage): string {
+export function drawThing(thing: SeenThing, size: number, stage: Stage): string {
   const own = DRAWN_HERE.get(thing.name)?.(stage, size, thing.color && COLORS[thing.color].paint);
   const shine = SHINING.test(thing.name) ? glow(0, -size / 2, size * 1.1, '#ffe9a0', 0.7) : '';
   return own ?? shine + stage.drawProp(thing, size);
@@ -69,6 +76,53 @@ export function thingPiece(thing: SeenThing, size: number, stage: Stage): Piece 
   const inBowl =
     patch(bowl, '#a9e4f7', 0.85) + place(drawing, { y: -size * 0.2 }) + line(bowl, WHITE, 4);
   return { ...piece, drawing: inBowl, width: size * 1.5, height: size * 1.35, zone: 'ground' };
+}
+
+const PERCH =
+  shape('M-34 0Q-14-30-18-120L-58-150-52-160-12-140H64V-128H8Q4-30 26 0Z', '#87593c') +
+  shape(
+    leaf(-54, -154, 40, -40) +
+      leaf(-48, -150, 36, -110) +
+      leaf(60, -134, 38, 60) +
+      leaf(58, -132, 32, 130),
+    '#5cae55',
+  );
+
+/** Noto draws these with their wings folded, so they need something to sit on. */
+export const isPerching = ({ name }: SeenThing, { place: where }: Stage): boolean =>
+  /^(owl|parrot|bird|crow)$/.test(name) && where !== 'sky' && where !== 'sea';
+
+export function perchPiece(bird: SeenThing, stage: Stage): Piece {
+  const drawing = PERCH + place(drawThing(bird, bird.size, stage), { x: 14, y: -138 });
+  return { drawing, width: 170, height: 140 + bird.size, zone: 'ground', faces: 'inward' };
+}
+
+/** Small things set out together: on a table indoors, and on a cloth outside. */
+export function spreadPiece(things: readonly SeenThing[], stage: Stage): Piece {
+  const rows = things.length > 4 ? 2 : 1;
+  const across = Math.ceil(things.length / rows);
+  const width = across * 80 + 70;
+  const isRaised = isOneOf(INDOORS, stage.place) || stage.place === 'market';
+  const cloth =
+    shape(
+      path`M${30 - width / 2} -34H${width / 2 - 30}L${width / 2} 12H${-width / 2}Z`,
+      '#ef7d7d',
+    ) + line(path`M${22 - width / 2} 2H${width / 2 - 22}`, WHITE, 4);
+  const laid = things.map((thing, at) => {
+    const isBehind = rows > 1 && at < across;
+    const x = ((at % across) - (across - 1) / 2) * 80 + (rows - 1) * (isBehind ? -16 : 16);
+    return place(drawThing(thing, Math.min(thing.size, 92), stage), {
+      x,
+      y: (isRaised ? -104 : -6) - (isBehind ? 24 : 0),
+    });
+  });
+  return {
+    drawing: (isRaised ? table(0, 0, width, 104, '#7fc4d8') : cloth) + laid.join(''),
+    width,
+    height: isRaised ? 200 : 110,
+    zone: 'ground',
+    faces: 'fixed',
+  };
 }
 
 export function thoughtPiece(things: readonly SeenThing[], stage: Stage): Piece {

@@ -169,8 +169,8 @@ const rocket = (paint = RED): Vehicle => ({
   ],
   passengerScale: 0.6,
   isClosed: true,
-  width: 560,
-  height: 330,
+  width: 600,
+  height: 350,
   zone: 'air',
   climb: 20,
 });

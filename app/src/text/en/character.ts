@@ -1,0 +1,103 @@
+// The Character Editor.
+import type {
+  Emotion,
+  Extra,
+  Hair,
+  HairColor,
+  Kind,
+  Outfit,
+  Skin,
+} from '@storytelling/art/cast/look';
+
+// prettier-ignore
+const choices = {
+  kind: {
+    child: 'Child', grown_up: 'Grown-up', grandparent: 'Elder', baby: 'Baby', fox: 'Fox', dragon: 'Dragon',
+    rabbit: 'Rabbit', bear: 'Bear', cat: 'Cat', dog: 'Dog', unicorn: 'Unicorn', robot: 'Robot', lion: 'Lion',
+    monkey: 'Monkey', dinosaur: 'Dinosaur', mouse: 'Mouse', elephant: 'Elephant', panda: 'Panda',
+    tiger: 'Tiger', frog: 'Frog', pig: 'Pig', wolf: 'Wolf', bird: 'Bird', owl: 'Owl', penguin: 'Penguin',
+    alien: 'Alien', monster: 'Monster',
+  } satisfies Record<Kind, string>,
+  skin: {
+    ivory: 'Ivory', peach: 'Peach', honey: 'Tan', caramel: 'Light brown', cocoa: 'Warm brown',
+    ebony: 'Deep brown', orange: 'Orange', golden: 'Golden', brown: 'Chestnut', white: 'White', grey: 'Grey',
+    charcoal: 'Charcoal', pink: 'Pink', red: 'Red', green: 'Green', blue: 'Blue', purple: 'Purple',
+  } satisfies Record<Skin, string>,
+  hair: {
+    puffs: 'Puffs', short: 'Short', curls: 'Curls', long: 'Long', braids: 'Braids', cropped: 'Cropped',
+    ponytail: 'Ponytail', bob: 'Bob', bun: 'Bun', spiky: 'Spiky', bald: 'No hair',
+  } satisfies Record<Hair, string>,
+  hairColor: {
+    black: 'Black', brown: 'Brown', ginger: 'Ginger', blond: 'Blond', silver: 'Silver', pink: 'Pink', blue: 'Blue',
+  } satisfies Record<HairColor, string>,
+  outfit: {
+    none: 'Just me', raincoat: 'Raincoat', stripes: 'Stripes', star: 'Star', spots: 'Spots', heart: 'Heart',
+    bolt: 'Bolt', dungarees: 'Overalls', tunic: 'Tunic', football: 'Football', pyjamas: 'Pyjamas',
+    gown: 'Gown', sari: 'Sari', shirt: 'Shirt', apron: 'Apron', doctor: 'Doctor', robe: 'Robe',
+    armour: 'Armour', spacesuit: 'Space',
+  } satisfies Record<Outfit, string>,
+  extras: {
+    glasses: 'Glasses', wheelchair: 'Wheelchair', hearing_aid: 'Hearing aid', cape: 'Cape', wings: 'Wings',
+    headscarf: 'Headscarf', turban: 'Turban', crown: 'Crown', cap: 'Cap', sun_hat: 'Sun hat',
+    wizard_hat: 'Wizard hat', pirate_hat: 'Pirate hat', bow: 'Bow', scarf: 'Scarf', freckles: 'Freckles',
+    beard: 'Beard',
+  } satisfies Record<Extra, string>,
+};
+
+export const character = {
+  newTitle: 'Make a character',
+  editTitle: 'Change a character',
+  add: 'Add to my story',
+  surprise: 'Surprise me',
+  surpriseNames: [
+    'Pip',
+    'Fig',
+    'Ember',
+    'Juno',
+    'Biscuit',
+    'Momo',
+    'Ziggy',
+    'Clover',
+    'Kito',
+    'Noor',
+    'Pickle',
+    'Wren',
+  ],
+  name: 'Name',
+  nameRule: (most: number): string => `Give your character a name, up to ${most} letters.`,
+  age: 'Age',
+  ageRule: (least: number, most: number): string => `Use a number from ${least} to ${most}.`,
+  younger: 'Younger',
+  older: 'Older',
+  trait: 'Trait',
+  optional: 'optional',
+  traitExample: 'What makes them special?',
+  parts: {
+    kind: 'Kind',
+    skin: 'Colour',
+    hair: 'Hair',
+    hairColor: 'Hair colour',
+    outfit: 'Outfit',
+    extras: 'Extras',
+    emotion: 'Emotion',
+  },
+  choices,
+  emotions: {
+    happy: 'Happy',
+    sad: 'Sad',
+    brave: 'Brave',
+    scared: 'Scared',
+    angry: 'Angry',
+    curious: 'Curious',
+    silly: 'Silly',
+  } satisfies Record<Emotion, string>,
+  wardrobe: 'What to change',
+  onStage: (emotion: string, kind: string): string => `Your character: ${emotion}, ${kind}`,
+  remove: 'Remove',
+  removeQuestion: (name: string): string => `Take ${name} out of this story?`,
+  removeDetail: 'Your words and pictures stay as they are.',
+  oldFriends: 'Old friends',
+  oldFriendsHint: 'Bring in someone from another of your stories.',
+  locked: 'This story can’t be changed right now.',
+  gone: 'This character isn’t in the story any more.',
+};
