@@ -14,7 +14,8 @@ CREATE TABLE jobs (
   run_at  INTEGER NOT NULL DEFAULT 0,
   tries   INTEGER NOT NULL DEFAULT 0
 ) STRICT;
-CREATE INDEX jobs_due ON jobs (kind, run_at);
+CREATE INDEX jobs_by_kind ON jobs (kind, run_at);
+CREATE INDEX jobs_due ON jobs (run_at);
 CREATE INDEX jobs_retrying ON jobs (tries) WHERE tries > 0;
 
 CREATE TABLE schedules (
@@ -29,6 +30,7 @@ CREATE TABLE journal (
   kind   TEXT NOT NULL,
   change TEXT NOT NULL
 ) STRICT;
+INSERT INTO sqlite_sequence (name, seq) VALUES ('journal', 0);
 
 -- The ids of deleted accounts, children and stories, so that their owners are answered 410.
 CREATE TABLE tombstones (

@@ -89,13 +89,6 @@ CREATE TABLE story_requests (
   PRIMARY KEY (story_seq, request_id)
 ) STRICT, WITHOUT ROWID;
 
-CREATE TRIGGER child_tombstone AFTER DELETE ON children BEGIN
-  INSERT OR IGNORE INTO tombstones (id, owner_id) VALUES (old.id, old.account_id);
-END;
-CREATE TRIGGER account_tombstone AFTER DELETE ON accounts BEGIN
-  INSERT OR IGNORE INTO tombstones (id, owner_id) VALUES (old.id, old.id);
-END;
-
 -- Who may read what. Every route, list and picture asks this view, naming a viewer_id.
 CREATE VIEW readable_stories AS
 SELECT viewer.id AS viewer_id, story.*,

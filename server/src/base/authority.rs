@@ -64,13 +64,15 @@ impl Device {
             (child, self.session, Time::now()),
             |row| row.get(0),
         )?;
-        let was_deleted = |id: Option<Uuid>| {
-            db.exists("SELECT 1 FROM tombstones WHERE id = ? AND owner_id = ?", (id, self.account))
-        };
         match has_child {
-            Some(false) if child.is_some() && was_deleted(child)? => Err(CHILD_DELETED.into()),
+            Some(false)
+                if let Some(child) = child
+                    && db.was_deleted(child, self.account)? =>
+            {
+                Err(CHILD_DELETED.into())
+            }
             Some(has_child) => Ok(has_child),
-            None if was_deleted(Some(self.account))? => Err(ACCOUNT_DELETED.into()),
+            None if db.was_deleted(self.account, self.account)? => Err(ACCOUNT_DELETED.into()),
             None => Err(BAD_TOKEN.into()),
         }
     }

@@ -2,7 +2,6 @@
 //! audiences. They are kept by id, a file for each day, beside the backups.
 
 use std::{
-    collections::BTreeMap,
     fs::{self, File},
     io::Write,
     path::{Path, PathBuf},
@@ -39,7 +38,7 @@ impl Tx<'_> {
     }
 }
 
-#[derive(Serialize, Deserialize)]
+#[derive(PartialEq, Serialize, Deserialize)]
 pub struct Entry {
     pub seq: i64,
     pub kind: String,
@@ -58,14 +57,16 @@ impl Journal {
 
     /// In order, each once.
     pub fn entries_after(&self, seq: i64) -> Result<Vec<Entry>> {
-        let mut entries = BTreeMap::new();
+        let mut entries = Vec::new();
         for file in self.files()? {
             // A line cut short by a crash was never struck from the table, and was filed again.
             let text = fs::read_to_string(file)?;
             let whole = text.lines().flat_map(serde_json::from_str::<Entry>);
-            entries.extend(whole.filter(|entry| entry.seq > seq).map(|entry| (entry.seq, entry)));
+            entries.extend(whole.filter(|entry| entry.seq > seq));
         }
-        Ok(entries.into_values().collect())
+        entries.sort_by_key(|entry| entry.seq);
+        entries.dedup();
+        Ok(entries)
     }
 
     pub fn forget_days_before(&self, time: Time) -> Result<()> {

@@ -15,6 +15,7 @@ pub mod secrets;
 pub mod sessions;
 pub mod settings;
 pub mod time;
+mod tombstones;
 pub mod wire;
 
 use std::sync::Arc;
@@ -54,7 +55,7 @@ pub trait State: AsRef<Base> + Copy + Send + Sync + 'static {}
 
 impl Base {
     pub async fn open(settings: Settings, store: impl Store) -> Result<Self> {
-        let secrets = Secrets::load_or_make(&settings.data_dir)?;
+        let secrets = Secrets::load_or_make(&settings.folders.data_dir)?;
         let rooms = Arc::<Rooms>::default();
         let db = Arc::new(Database::open(store, rooms.clone())?);
         let epoch = db.write(|tx| {
@@ -64,7 +65,7 @@ impl Base {
         Ok(Self {
             epoch: epoch.await?,
             sessions: Sessions::new(&secrets)?,
-            journal: Arc::new(Journal::beside(&settings.backup_dir())),
+            journal: Arc::new(Journal::beside(&settings.folders.backup_dir())),
             stopping: CancellationToken::new(),
             limiters: Limiters::default(),
             tasks: TaskTracker::new(),
@@ -119,6 +120,6 @@ impl Base {
 
     /// Commits what is queued and folds the write-ahead log into the database file.
     pub async fn close(&self) -> Result<()> {
-        self.db.close().await
+        self.db.close().await.map(drop)
     }
 }

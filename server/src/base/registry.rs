@@ -21,7 +21,7 @@ use super::{
 };
 
 type Task<S, T> = Box<dyn FnOnce(S) -> BoxFuture<'static, T> + Send>;
-pub type Replay = fn(&Tx, Value) -> Result<()>;
+pub type Replays = HashMap<&'static str, fn(&Tx, Value) -> Result<()>>;
 pub type Site<S> = fn(S) -> (SocketAddr, Router);
 
 pub struct Registry<S> {
@@ -29,7 +29,7 @@ pub struct Registry<S> {
     pub document: Document,
     pub start_ups: Vec<Task<S, Result<()>>>,
     pub workers: Vec<Task<S, ()>>,
-    pub replays: HashMap<&'static str, Replay>,
+    pub replays: Replays,
     pub sites: Vec<(&'static str, Site<S>)>,
 }
 

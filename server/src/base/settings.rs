@@ -20,12 +20,8 @@ pub struct Settings {
     /// The address that families reach the server at, such as https://stories.example.com.
     #[arg(long, env, value_parser = origin)]
     pub public_url: String,
-    /// The folder of the database, the pictures and the server's secret key.
-    #[arg(long, env)]
-    pub data_dir: PathBuf,
-    /// The folder of the backups and the journal [default: DATA_DIR/backups].
-    #[arg(long, env)]
-    backup_dir: Option<PathBuf>,
+    #[command(flatten)]
+    pub folders: Folders,
     /// Proxies whose X-Forwarded-For is believed: addresses or networks, separated by commas.
     #[arg(long, env, value_delimiter = ',', value_parser = network)]
     pub trusted_proxies: Vec<IpNet>,
@@ -38,7 +34,20 @@ impl Settings {
     pub fn address(&self) -> SocketAddr {
         (self.host, self.port).into()
     }
+}
 
+#[derive(Clone, clap::Args)]
+#[group(skip)]
+pub struct Folders {
+    /// The folder of the database, the pictures and the server's secret key.
+    #[arg(long, env)]
+    pub data_dir: PathBuf,
+    /// The folder of the backups and the journal [default: DATA_DIR/backups].
+    #[arg(long, env)]
+    backup_dir: Option<PathBuf>,
+}
+
+impl Folders {
     pub fn backup_dir(&self) -> PathBuf {
         self.backup_dir.clone().unwrap_or_else(|| self.data_dir.join("backups"))
     }

@@ -12,7 +12,7 @@ use tokio::{
 use crate::{
     base::{
         db::{DiskStore, Store},
-        error::{Error, NOT_FOUND, Result},
+        error::Result,
         http::observe::observed,
     },
     features::{self, App, Settings, operations::METRICS},
@@ -30,8 +30,8 @@ pub async fn run(settings: Settings) -> Result<()> {
             _ = interrupt.recv() => {}
         }
     };
-    let _claim = DiskStore::claim_folder(&settings.base.data_dir)?;
-    let store = DiskStore::in_folder(&settings.base.data_dir);
+    let _claim = DiskStore::claim_folder(&settings.base.folders.data_dir)?;
+    let store = DiskStore::in_folder(&settings.base.folders.data_dir);
     serve(settings, store, signalled).await
 }
 
@@ -47,7 +47,7 @@ pub async fn serve(settings: Settings, store: impl Store, stop: impl Future) -> 
         let (address, router) = site(app);
         listen(app, name, address, router).await?;
     }
-    let api = registry.router.fallback(async || Error::from(NOT_FOUND)).with_state(app);
+    let api = registry.router.with_state(app);
     listen(app, "API", app.settings.address(), api).await?;
     for worker in registry.workers {
         app.spawn(worker(app));

@@ -1,6 +1,7 @@
 //! The product, feature by feature, and the state that the features share.
 
 pub mod accounts;
+pub mod backups;
 pub mod children;
 pub mod comments;
 pub mod console;
@@ -53,6 +54,7 @@ pub fn registry() -> Registry {
     comments::register(&mut r);
     reports::register(&mut r);
     console::register(&mut r);
+    backups::register(&mut r);
     operations::register(&mut r);
     r
 }
@@ -70,6 +72,8 @@ pub struct Settings {
     pub illustrations: illustrations::Settings,
     #[command(flatten)]
     pub web_app: web_app::Settings,
+    #[command(flatten)]
+    pub backups: backups::Settings,
     #[command(flatten)]
     pub operations: operations::Settings,
     #[command(flatten)]
@@ -92,6 +96,7 @@ pub struct Parts {
     pub outside: Outside,
     pub illustrations: illustrations::Illustrations,
     pub web_app: web_app::Settings,
+    pub backups: backups::Settings,
     pub operations: operations::Settings,
     pub accounts: accounts::Settings,
     pub notices: notices::Settings,
@@ -114,6 +119,7 @@ impl App {
         let parts = Parts {
             filter: Filter::new(&settings.filter),
             web_app: settings.web_app,
+            backups: settings.backups,
             operations: settings.operations,
             accounts: settings.accounts,
             notices: settings.notices,

@@ -57,7 +57,7 @@ impl Outside {
         let identities = Identities::new(&settings.identity, &http)?;
         Ok(Self {
             images: Box::new(Painters::new(&settings.images)?),
-            pictures: PictureStore::open(&settings.pictures, &base.data_dir)?,
+            pictures: PictureStore::open(&settings.pictures, &base.folders.data_dir)?,
             stores: Stores::new(&settings.purchases, &settings.identity, &identities, &http)?,
             mail: mail::mailer(&settings.mail)?,
             push: push::pusher(settings.push, http),

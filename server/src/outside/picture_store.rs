@@ -1,6 +1,7 @@
 //! Where picture files live: the data folder, or an S3-compatible bucket.
 
 use std::{
+    collections::HashSet,
     io::ErrorKind,
     path::{Path, PathBuf},
     time::Duration,
@@ -8,6 +9,7 @@ use std::{
 
 use anyhow::{Context, Result, ensure};
 use bytes::Bytes;
+use futures_util::TryStreamExt;
 use object_store::{
     ClientOptions, ObjectStore, ObjectStoreExt, RetryConfig, aws::AmazonS3Builder,
     local::LocalFileSystem, path::Path as Key,
@@ -106,6 +108,16 @@ impl PictureStore {
             Err(object_store::Error::NotFound { .. }) => Ok(None),
             found => Ok(Some(found?.bytes().await?)),
         }
+    }
+
+    /// The story and the id of every picture that has a file.
+    pub async fn all(&self) -> Result<HashSet<(Uuid, Uuid)>> {
+        let ids = |key: Key| {
+            let mut parts = key.as_ref().split(['/', '.']).skip(1).flat_map(Uuid::try_parse);
+            parts.next().zip(parts.next())
+        };
+        let files = self.files.list(Some(&"illustrations".into()));
+        Ok(files.try_filter_map(async |file| Ok(ids(file.location))).try_collect().await?)
     }
 
     /// Removes whatever exists of a picture, so it is safe to repeat.

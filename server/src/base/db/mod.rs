@@ -2,8 +2,12 @@
 
 mod checkpointer;
 pub mod migrations;
+#[cfg(test)]
+mod query_plans;
 mod sql;
 mod store;
+#[cfg(test)]
+mod tests;
 mod tx;
 mod writer;
 
@@ -62,9 +66,10 @@ impl Database {
         self.writer.write(write).await
     }
 
-    pub async fn close(&self) -> Result<()> {
+    /// Says whether the database file is now whole without its log.
+    pub async fn close(&self) -> Result<bool> {
         self.write(|_| Ok(())).await?;
-        self.checkpointer.empty_log().map(drop)
+        self.checkpointer.empty_log()
     }
 
     fn new_reader(&self) -> Result<Sql> {

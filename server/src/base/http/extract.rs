@@ -3,17 +3,20 @@
 use std::{borrow::Cow, fmt::Display, sync::LazyLock, time::Duration};
 
 use axum::{
-    body::{Body, Bytes, HttpBody},
+    body::Body,
     extract::{FromRequest, FromRequestParts, Request},
     http::{StatusCode, request::Parts},
 };
+use futures_util::TryStreamExt;
 use regex::bytes::{Captures, Regex};
 use serde::de::{DeserializeOwned, IntoDeserializer};
 use serde_json::{Map, Value};
+use tokio::time::timeout;
 
 use crate::base::error::{Error, NOT_FOUND, Refusal, Result};
 
 const BODY_PATIENCE: Duration = Duration::from_mins(1);
+const CUT_OFF_BYTES: usize = 64 * 1024 * 1024;
 const MALFORMED: Refusal =
     Refusal::malformed("malformed_body", "The body is not well-formed JSON.");
 const TOO_LARGE: Refusal =
@@ -53,17 +56,26 @@ pub struct Json<T, const MAX_BYTES: usize = { 64 * 1024 }>(pub T);
 impl<S: Sync, T: DeserializeOwned, const MAX_BYTES: usize> FromRequest<S> for Json<T, MAX_BYTES> {
     type Rejection = Error;
     async fn from_request(request: Request, _: &S) -> Result<Self> {
-        let body = read_body(request.into_body(), MAX_BYTES).await?;
+        let body = timeout(BODY_PATIENCE, read_body(request.into_body(), MAX_BYTES))
+            .await
+            .or(Err(TOO_SLOW))??;
         serde_json::from_slice(&body).or_else(|_| parse_with_care(&body)).map(Self)
     }
 }
 
-async fn read_body(body: Body, max_bytes: usize) -> Result<Bytes> {
-    if body.size_hint().lower() > max_bytes as u64 {
-        return Err(TOO_LARGE.into());
+/// An oversized body is read on and dropped: a client that is cut off while it is still sending
+/// sees a broken connection, not the refusal.
+async fn read_body(body: Body, max_bytes: usize) -> Result<Vec<u8>> {
+    let (mut chunks, mut kept, mut length) = (body.into_data_stream(), Vec::new(), 0);
+    while length <= CUT_OFF_BYTES
+        && let Some(chunk) = chunks.try_next().await.or(Err(MALFORMED))?
+    {
+        length += chunk.len();
+        if length <= max_bytes {
+            kept.extend_from_slice(&chunk);
+        }
     }
-    let read = tokio::time::timeout(BODY_PATIENCE, axum::body::to_bytes(body, max_bytes)).await;
-    Ok(read.or(Err(TOO_SLOW))?.or(Err(TOO_LARGE))?)
+    Ok((length <= max_bytes).then_some(kept).ok_or(TOO_LARGE)?)
 }
 
 /// The slower second reading of a body, which finds the field at fault.

@@ -17,7 +17,8 @@ impl Lasting for AccountDeleted {
     const KIND: &'static str = "account_deleted";
 
     fn apply(&self, tx: &Tx) -> Result<()> {
-        tx.run("DELETE FROM accounts WHERE id = ?", [self.account]).map(drop)
+        tx.run("DELETE FROM accounts WHERE id = ?", [self.account])?;
+        tx.leave_tombstone(self.account, self.account)
     }
 }
 

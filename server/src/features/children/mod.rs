@@ -169,19 +169,21 @@ fn finish_saving(
 #[derive(Serialize, Deserialize)]
 struct ChildDeleted {
     child: Uuid,
+    account: Uuid,
 }
 
 impl Lasting for ChildDeleted {
     const KIND: &'static str = "child_deleted";
 
     fn apply(&self, tx: &Tx) -> Result<()> {
-        tx.run("DELETE FROM children WHERE id = ?", [self.child]).map(drop)
+        tx.run("DELETE FROM children WHERE id = ?", [self.child])?;
+        tx.leave_tombstone(self.child, self.account)
     }
 }
 
 async fn delete(app: App, parent: Parent, Path(id): Path<Uuid>) -> Result<NoContent> {
     app.write(move |tx| {
-        tx.record(&ChildDeleted { child: parent.child(tx, id)?.id() })?;
+        tx.record(&ChildDeleted { child: parent.child(tx, id)?.id(), account: parent.account() })?;
         tx.publish(parent.account(), Event::AccountChanged, id);
         Ok(NoContent)
     })

@@ -13,7 +13,7 @@ mod renditions;
 
 use std::time::Duration;
 
-pub use self::files::{Picture, picture};
+pub use self::files::{Picture, RemovePicture, picture};
 use self::{pass::Passes, queue::PaintingQueue};
 use super::prelude::*;
 pub use crate::outside::images::PictureSource;

@@ -62,7 +62,14 @@ fn metrics_site(app: App) -> (SocketAddr, Router) {
 }
 
 async fn render_metrics(app: App) -> Result<String> {
-    let retrying: u32 = app.read(|db| db.value("SELECT count(*) FROM jobs WHERE tries > 0", []))?;
+    let (due, retrying): (u32, u32) = app.read(|db| {
+        db.one(
+            "SELECT (SELECT count(*) FROM jobs WHERE run_at <= ?), (SELECT count(*) FROM jobs WHERE tries > 0)",
+            [Time::now()],
+            |row| row.try_into(),
+        )
+    })?;
+    metrics::gauge!("jobs_due").set(due);
     metrics::gauge!("jobs_retrying").set(retrying);
     Ok(METRICS.render())
 }

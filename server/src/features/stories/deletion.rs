@@ -1,6 +1,6 @@
 //! Deleting a story. Its pages, pictures, likes and comments follow by their foreign keys.
 
-use super::{OwnStory, StoryStatus, free_plan, own_story::was_deleted};
+use super::{OwnStory, StoryStatus, free_plan};
 use crate::features::prelude::*;
 
 const STORY_WAITING: Refusal =
@@ -14,7 +14,7 @@ pub fn register(r: &mut Registry) {
 
 async fn delete_own(app: App, child: Child, Path(id): Path<Uuid>) -> Result<NoContent> {
     app.write(move |tx| {
-        if was_deleted(tx, child, id)? {
+        if tx.was_deleted(id, child.id())? {
             return Ok(NoContent);
         }
         if OwnStory::of_child(tx, child, id)?.status == StoryStatus::Pending {
@@ -46,10 +46,8 @@ impl Lasting for StoryDeleted {
     const KIND: &'static str = "story_deleted";
 
     fn apply(&self, tx: &Tx) -> Result<()> {
-        let ids = (self.story, self.child);
-        tx.run("DELETE FROM stories WHERE id = ? AND child_id = ?", ids)?;
-        // Also when a restored backup never had the story, or a tablet would upload it again.
-        tx.run("INSERT OR IGNORE INTO tombstones (id, owner_id) VALUES (?, ?)", ids)?;
+        tx.run("DELETE FROM stories WHERE id = ? AND child_id = ?", [self.story, self.child])?;
+        tx.leave_tombstone(self.story, self.child)?;
         tx.publish(self.account, Event::StoryChanged, self.story);
         free_plan::pass_on_free_place(tx, self.account, self.child)
     }

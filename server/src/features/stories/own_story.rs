@@ -50,7 +50,7 @@ impl OwnStory {
                 })
             },
         )?;
-        if story.is_none() && was_deleted(db, child, id)? {
+        if story.is_none() && db.was_deleted(id, child.id())? {
             return Err(STORY_DELETED.into());
         }
         Ok(story)
@@ -65,10 +65,6 @@ impl OwnStory {
         let note = "INSERT OR IGNORE INTO story_requests (story_seq, request_id) VALUES (?, ?)";
         Ok(tx.run(note, (self.seq(), request))? > 0)
     }
-}
-
-pub(super) fn was_deleted(db: &Sql, child: Child, id: Uuid) -> Result<bool> {
-    db.exists("SELECT 1 FROM tombstones WHERE id = ? AND owner_id = ?", (id, child.id()))
 }
 
 /// Tells the family's tablets that their copy of the story is out of date.
