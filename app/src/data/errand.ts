@@ -31,6 +31,7 @@ export class Errand {
 
   /** Says whether a run that began after this call succeeded. It never rejects. */
   run(): Promise<boolean> {
+    if (this.stopped) return Promise.resolve(false);
     if (!this.running) {
       this.running = Promise.resolve()
         .then(() => this.attempt())

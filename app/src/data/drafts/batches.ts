@@ -1,5 +1,5 @@
 // Cuts changes into requests. Each drawing travels alone, so that no request outgrows the limit.
-import { parseCellKey, pickCells, type Cells, type Changes } from './cells';
+import { isDrawingKey, pickCells, type Cells, type Changes } from './cells';
 
 export interface Batch {
   batchId: string;
@@ -9,8 +9,6 @@ export interface Batch {
   /** Values that go straight to saved words. */
   rescue?: Cells;
 }
-
-const isDrawingKey = (key: string): boolean => parseCellKey(key).kind === 'drawing';
 
 function allButDrawings<Value>(cells: Record<string, Value>): Record<string, Value>[] {
   const rest = pickCells(cells, (key) => !isDrawingKey(key));

@@ -27,6 +27,8 @@ export function parseCellKey(key: string): { kind: string; id: string } {
   return { kind, id };
 }
 
+export const isDrawingKey = (key: string): boolean => parseCellKey(key).kind === 'drawing';
+
 export function isDrawing(value: unknown): value is Drawing {
   return typeof value === 'object' && value !== null && 'items' in value;
 }

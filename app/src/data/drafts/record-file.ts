@@ -1,6 +1,6 @@
 // The stored form of one story's record. Drawings are large, so each is a file that the record names.
 import { subfolder, type Folder } from '../storage/folder';
-import { isDrawing, type Drawing } from './cells';
+import { isDrawing, isDrawingKey, type Drawing } from './cells';
 import { NO_STORY, exists, type StoryRecord } from './record';
 
 const FORMAT = 1;
@@ -102,10 +102,10 @@ export class RecordFile {
     this.drawingNames = new Map([...drawings].map(([name, drawing]) => [drawing, String(name)]));
     if (envelope.drawings.length === 0) return envelope;
 
-    const whole = JSON.parse(text, (_key, value: unknown) => {
+    const whole = JSON.parse(text, (key, value: unknown) => {
       if (has(value, 'file')) return drawings.get(value.file);
       // A change whose drawing has gone missing must not be read as a deletion.
-      return has(value, 'was') && !has(value, 'now') ? undefined : value;
+      return isDrawingKey(key) && !has(value, 'now') ? undefined : value;
     }) as Envelope;
     const { snapshot } = whole.record;
     // An outdated version has the story, and so the missing drawing, fetched again.
