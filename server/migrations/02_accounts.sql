@@ -42,7 +42,8 @@ CREATE TABLE devices (
   session_id BLOB PRIMARY KEY REFERENCES sessions (id) ON DELETE CASCADE,
   name TEXT,
   push_token TEXT UNIQUE,
-  signed_in_at INTEGER NOT NULL,
+  -- When the parent last signed in afresh here, in order to reset the PIN.
+  confirmed_at INTEGER NOT NULL DEFAULT 0,
   seen_at INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 

@@ -85,6 +85,13 @@ describe.each([
     await expect.poll(lapsing.status).toBe('expired');
   });
 
+  test('comes back with Restore, when it was taken up again unannounced', async () => {
+    const family = await shopper(store);
+    await (await family.buy('expired')).moveTo('active', { notify: false });
+    expect(await family.status()).toBe('expired');
+    expect(await ok(family.parent.post('/subscription/restore'))).toMatchObject({ status: 'active' });
+  });
+
   test('ignores a forged notification', async () => {
     const family = await shopper(store);
     const { path, body, bearer } = (await family.control({ state: 'active' })).notification;

@@ -21,6 +21,12 @@ const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
     'ParentSetupScreen',
   ),
   ProfilePicker: { area: 'family', path: 'family', component: ProfilePickerScreen },
+  PinReset: lazyScreen(
+    'family',
+    'reset-pin',
+    () => import('../features/settings/pin-reset-screen'),
+    'PinResetScreen',
+  ),
 
   // Writing
   MyStories: { area: 'child', path: 'stories', component: MyStoriesScreen, kind: 'tab' },
@@ -55,6 +61,13 @@ const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
     () => import('../features/drawing/drawing-screen'),
     'DrawingScreen',
   ),
+  PremiumPrompt: lazyScreen(
+    'child',
+    'premium/:reason',
+    () => import('../features/subscription/premium-prompt-screen'),
+    'PremiumPromptScreen',
+    'sheet',
+  ),
 
   // Reading and friends
   StoryReader: lazyScreen(
@@ -82,6 +95,18 @@ const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
     'parent',
     () => import('./dashboard/dashboard-screen'),
     'DashboardScreen',
+  ),
+  AccountSettings: lazyScreen(
+    'parent',
+    'parent/settings',
+    () => import('../features/settings/account-settings-screen'),
+    'AccountSettingsScreen',
+  ),
+  PinChange: lazyScreen(
+    'parent',
+    'parent/settings/pin',
+    () => import('../features/settings/pin-change-screen'),
+    'PinChangeScreen',
   ),
   AddChild: lazyScreen(
     'parent',

@@ -1,4 +1,5 @@
 // The message catalogue: every sentence that the app shows, one file for each feature.
+import { account } from './en/account';
 import { book } from './en/book';
 import { children } from './en/children';
 import { character } from './en/character';
@@ -9,12 +10,14 @@ import { family } from './en/family';
 import { illustrate } from './en/illustrate';
 import { reader } from './en/reader';
 import { stories } from './en/stories';
+import { subscription } from './en/subscription';
 import { sync } from './en/sync';
 import { voice } from './en/voice';
 import { welcome } from './en/welcome';
 import { writingHelp } from './en/writing-help';
 
 export const t = {
+  account,
   character,
   book,
   children,
@@ -25,6 +28,7 @@ export const t = {
   illustrate,
   reader,
   stories,
+  subscription,
   sync,
   voice,
   welcome,

@@ -21,7 +21,7 @@ export class Subscribers {
     const visits = await Promise.allSettled(
       this.parents.offered().map((parent) => this.visit(parent)),
     );
-    const named = visits.flatMap((visit) => (visit.status === 'fulfilled' ? [visit.value] : []));
+    const named = visits.flatMap((visit) => (visit.status === 'fulfilled' ? visit.value : []));
     const bought = this.purchases.byAccount();
     const unnamed = [...bought.keys()]
       .filter((id) => !named.some(({ accountId }) => accountId === id))
@@ -33,10 +33,10 @@ export class Subscribers {
     }));
   }
 
-  private async visit({ id: sub, provider, email, name }: Parent): Promise<Subscriber> {
+  private async visit({ id: sub, provider, email, name }: Parent): Promise<Subscriber[]> {
     const { serverUrl: url, url: standInsUrl } = this.surroundings;
     const { device, account } = await signIn({ url, standInsUrl }, { provider, sub, email });
     await device.post('/auth/sign-out');
-    return { accountId: account.id, name };
+    return account.needsSetup ? [] : [{ accountId: account.id, name }];
   }
 }

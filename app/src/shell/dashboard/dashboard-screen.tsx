@@ -3,6 +3,7 @@ import type { FunctionComponent, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChildrenTab } from '../../features/children/children-tab';
+import { SubscriptionTab } from '../../features/subscription/subscription-tab';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { useLayout } from '../../ui/layout';
@@ -16,6 +17,7 @@ const words = t.family.dashboard;
 
 const panels: Partial<Record<DashboardTab, FunctionComponent>> = {
   children: ChildrenTab,
+  subscription: SubscriptionTab,
 };
 
 export function DashboardScreen({ navigation, route }: ScreenProps<'ParentDashboard'>): ReactNode {

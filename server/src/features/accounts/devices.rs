@@ -44,7 +44,7 @@ impl SignedIn {
 pub fn add(app: App, tx: &Tx, account: Uuid, name: Option<DeviceName>) -> Result<SignedIn> {
     let session = app.sessions.open(tx, account)?;
     tx.run(
-        "INSERT INTO devices (session_id, name, signed_in_at, seen_at) VALUES (?1, ?2, ?3, ?3)",
+        "INSERT INTO devices (session_id, name, seen_at) VALUES (?, ?, ?)",
         (session.id, name, tx.now()),
     )?;
     tx.run(

@@ -1,4 +1,4 @@
-//! A parent's account: signing in, devices, Parent Setup, the PIN and deletion.
+//! A parent's account: signing in, devices, Parent Setup, the PIN, export and deletion.
 
 mod apple;
 mod browser;
@@ -6,10 +6,11 @@ pub mod codes;
 pub mod deletion;
 mod devices;
 mod email;
+mod export;
 mod pin;
 mod pin_hash;
 mod pin_reset;
-pub mod profile;
+mod profile;
 mod sign_in;
 pub mod tickets;
 
@@ -42,6 +43,7 @@ pub fn register(r: &mut Registry) {
     profile::register(r);
     pin::register(r);
     pin_reset::register(r);
+    export::register(r);
     deletion::register(r);
     r.every("forget_unfinished_sign_ins", HOUR, forget_unfinished_sign_ins);
 }

@@ -107,7 +107,7 @@ fn count_lock(tx: &Tx, account: Uuid) -> Result<()> {
             account,
             "Someone keeps trying your parent PIN",
             "Wrong PINs have locked your parent area three times in a day. If that was not you, \
-             you may want to choose a PIN that is harder to guess, under Account in the Parent Dashboard.",
+             you may want to choose a PIN that is harder to guess, under Settings in the Parent Dashboard.",
         )?;
     }
     Ok(())
@@ -138,7 +138,7 @@ pub async fn replace(app: App, device: Device, pin: Pin) -> Result<()> {
             account,
             "Your parent PIN was changed",
             "The PIN for your parent area has just been changed. If that was not you, \
-             reset it from the PIN screen, then check the devices listed under Account.",
+             reset it from the PIN screen, then check the devices listed under Settings.",
         )
     })
     .await

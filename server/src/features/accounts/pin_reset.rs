@@ -33,14 +33,14 @@ struct Standing {
 
 fn standing(db: &Sql, device: Device) -> Result<Standing> {
     let row = db.maybe(
-        "SELECT provider, email, signed_in_at FROM accounts, devices
+        "SELECT provider, email, confirmed_at FROM accounts, devices
          WHERE id = ? AND session_id = ? AND pin_hash IS NOT NULL",
         (device.account(), device.session()),
         |row| row.try_into(),
     )?;
-    let (provider, email, signed_in_at): (_, _, Time) = row.ok_or(SETUP_REQUIRED)?;
+    let (provider, email, confirmed_at): (_, _, Time) = row.ok_or(SETUP_REQUIRED)?;
     // For an account that signs in by mailed code, the reset code is itself a fresh sign-in.
-    let needs_sign_in = provider != Provider::Email && signed_in_at + FRESH_FOR < Time::now();
+    let needs_sign_in = provider != Provider::Email && confirmed_at + FRESH_FOR < Time::now();
     Ok(Standing { provider, email, needs_sign_in })
 }
 

@@ -141,7 +141,7 @@ async fn confirm(
             return Err(DIFFERENT_ACCOUNT.into());
         }
         tx.run(
-            "UPDATE devices SET signed_in_at = ? WHERE session_id = ?",
+            "UPDATE devices SET confirmed_at = ? WHERE session_id = ?",
             (tx.now(), device.session()),
         )?;
         Ok(NoContent)

@@ -14,7 +14,6 @@ const NOT_BORN_YET: Refusal =
 
 wire_text!(pub Nickname, 2..=20, tidy = one_line);
 wire_text!(pub Handle, 3..=15, tidy = as_handle, pattern = "^[a-z0-9_]+$");
-wire_text!(pub AvatarColor, 7..=7, pattern = "^#[0-9A-Fa-f]{6}$");
 wire_text!(pub AvatarKind, 1..=20, pattern = "^[a-z_]+$");
 wire_number!(pub BirthYear, 2000..=2100);
 

@@ -6,10 +6,10 @@ mod switches;
 
 pub use self::details::{Handle, one_line};
 use self::{
-    details::{AvatarColor, AvatarKind, BirthYear, Nickname},
+    details::{AvatarKind, BirthYear, Nickname},
     switches::{FriendRequestRule, Switches},
 };
-use super::prelude::*;
+use super::{prelude::*, stories::Color};
 
 const MOST_CHILDREN: u32 = 5;
 const CHILD_LIMIT: Refusal = Refusal::conflict("child_limit", "Maximum of 5 child profiles.");
@@ -39,7 +39,7 @@ pub struct ChildProfile {
     pub nickname: Nickname,
     pub handle: Handle,
     birth_year: BirthYear,
-    avatar_color: AvatarColor,
+    avatar_color: Color,
     avatar_kind: Option<AvatarKind>,
     friend_requests: FriendRequestRule,
     comments_on: bool,
@@ -82,7 +82,7 @@ struct NewChild {
     nickname: Nickname,
     handle: Handle,
     birth_year: BirthYear,
-    avatar_color: AvatarColor,
+    avatar_color: Color,
     avatar_kind: Option<AvatarKind>,
     switches: Option<Switches>,
 }
@@ -116,7 +116,7 @@ struct ChildChange {
     nickname: Option<Nickname>,
     handle: Option<Handle>,
     birth_year: Option<BirthYear>,
-    avatar_color: Option<AvatarColor>,
+    avatar_color: Option<Color>,
     avatar_kind: Option<AvatarKind>,
     switches: Option<Switches>,
 }

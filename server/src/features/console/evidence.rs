@@ -9,7 +9,7 @@ use crate::{
     features::{
         prelude::*,
         reports::{cases::Case, snapshots::Snapshot},
-        stories::{Content, Drawing, DrawingItem},
+        stories::Content,
     },
     outside::picture_store::Rendition,
 };
@@ -47,7 +47,7 @@ fn story(app: App, case: Uuid, content: &Content) -> Markup {
                     p.words dir="auto" lang=(content.language) { (marked(app, &page.text)) }
                 }
                 @if let Some(id) = page.image { (image(case, id)) }
-                @else if let Some(drawn) = &page.drawing { (drawing(drawn)) }
+                @else if let Some(drawn) = &page.drawing { (drawn) }
             }
         }
     }
@@ -67,28 +67,6 @@ fn marked(app: App, text: &str) -> Markup {
 
 fn image(case: Uuid, id: Uuid) -> Markup {
     html! { img src={ "/cases/" (case) "/pictures/" (id) } alt="A generated picture"; }
-}
-
-/// Strokes are the child's own. Stickers and characters are the app's art, so their names and
-/// places say all that a moderator needs.
-fn drawing(drawing: &Drawing) -> Markup {
-    let stand_in = |name: &str, x: i32, y: i32, size: i32| {
-        html! { g.sticker { circle cx=(x) cy=(y) r=(size / 2) {} text x=(x) y=(y) { (name) } } }
-    };
-    html! {
-        svg viewBox="0 0 1024 768" role="img" aria-label="The child's drawing" {
-            @for item in &drawing.items {
-                @match item {
-                    DrawingItem::Stroke { color, size, points } => {
-                        @let numbers = Vec::from_iter(points.iter().map(|it| it.to_string()));
-                        path d={ "M" (numbers.join(" ")) "h0" } stroke=(&**color) stroke-width=(**size) {}
-                    },
-                    DrawingItem::Sticker { name, x, y, size } => (stand_in(name, **x, **y, **size)),
-                    DrawingItem::Character { x, y, size, .. } => (stand_in("character", **x, **y, **size)),
-                }
-            }
-        }
-    }
 }
 
 /// Serves a picture of this case only: the file, or once that is gone, the copy that was kept.

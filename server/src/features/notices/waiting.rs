@@ -46,7 +46,7 @@ pub async fn send(app: App, job: NoticeOfWaiting) -> Result<()> {
         if by_mail {
             let text = format!(
                 "{summary} in the Parent Dashboard. Open the app and tap Parent.\n\n\
-                 You can switch these messages off there, under Account."
+                 You can switch these messages off there, under Settings."
             );
             mail_parent(tx, account, &summary, &text)?;
         }

@@ -2,6 +2,7 @@
 //! so one that is repeated, late or out of order does no harm.
 
 use axum::http::{HeaderMap, header::AUTHORIZATION};
+use futures_util::future::try_join_all;
 
 use super::{Subscription, ledger};
 use crate::{
@@ -22,6 +23,7 @@ const STORE_UNAVAILABLE: Refusal =
 pub fn register(r: &mut Registry) {
     r.get("/subscription", show, "The family's subscription");
     r.get("/subscription/offer", offer, "What can be bought, and where");
+    r.post("/subscription/restore", restore, "Ask the stores again about the family's purchases");
     r.post("/subscription/receipts", deliver, "Deliver a store's receipt");
     r.post(
         "/subscription/apple/notifications",
@@ -79,6 +81,30 @@ async fn deliver(
     .await
 }
 
+async fn restore(app: App, parent: Parent) -> Result<Json<Subscription>> {
+    app.limit(&RECEIPTS, parent.account())?;
+    let known: Vec<(StoreName, String)> = app.read(|db| {
+        db.all(
+            "SELECT store, store_transaction_id FROM purchases WHERE account_id = ? AND NOT replaced",
+            [parent.account()],
+            |row| row.try_into(),
+        )
+    })?;
+    try_join_all(known.iter().map(|(store, id)| refresh(app, *store, id))).await?;
+    show(app, parent).await
+}
+
+/// A purchase that the store disowns, or that is not for premium, is left as it stands.
+async fn refresh(app: App, store: StoreName, id: &str) -> Result<()> {
+    match ledger::ask(app, store, id).await {
+        Ok(answer) => app.write(move |tx| answer.record(tx, None)).await,
+        Err(failure) => match failure.refuse(INVALID_RECEIPT, STORE_UNAVAILABLE) {
+            disowned if disowned.is(INVALID_RECEIPT) => Ok(()),
+            unavailable => Err(unavailable),
+        },
+    }
+}
+
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct AppStoreNotification {
@@ -117,13 +143,7 @@ async fn notified(app: App, store: StoreName, payload: &str, bearer: &str) -> Re
     let refuse = |failure: Failure| failure.refuse(FORGED, STORE_UNAVAILABLE);
     let adapter = ledger::store(&app, store).map_err(refuse)?;
     if let Some(id) = adapter.read_notification(payload, bearer).await.map_err(refuse)? {
-        match ledger::ask(app, store, &id).await {
-            Ok(answer) => app.write(move |tx| answer.record(tx, None)).await?,
-            Err(Failure::Rejected(reason)) => {
-                tracing::info!(reason, "a store's notification was ignored")
-            }
-            Err(unavailable) => return Err(refuse(unavailable)),
-        }
+        refresh(app, store, &id).await?;
     }
     Ok(NoContent)
 }

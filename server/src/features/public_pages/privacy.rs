@@ -45,6 +45,7 @@ pub async fn show(app: App) -> Response {
             li { "You can read everything your child writes." }
             li { "Other children read a story only after you approve it, and you choose which: nobody, friends or everyone." }
             li { "Other children see a nickname and an avatar, never a birth year. A parent who is asked about a friend request also sees the handle." }
+            li { "A comment needs its writer's parent to approve it. Children who can read that story then see it." }
             li { "Our moderators see what is reported, and shared stories that need a check first." }
         }
         h2 { "Who paints the pictures" }

@@ -8,7 +8,7 @@ use crate::features::prelude::*;
 const ANSWERS: [(&str, &str); 6] = [
     (
         "I forgot my PIN",
-        "Tap Parent, then the link under the keypad. You sign in again, and we e-mail you a code.",
+        "Tap Parent, then Forgot PIN. You sign in again, and we e-mail you a code.",
     ),
     (
         "I signed in and my children are gone",

@@ -3,6 +3,7 @@
 pub mod character;
 pub mod content;
 pub mod drawing;
+mod drawing_outline;
 mod key;
 pub mod values;
 

@@ -1,0 +1,48 @@
+// The parent's settings: their name and PIN, notices, devices, and the family's data.
+import type { ReactNode } from 'react';
+import { failureText, useServerQuery } from '../../data/server-hooks';
+import { t } from '../../text/t';
+import { Columns } from '../../ui/columns';
+import { PageLinks } from '../../ui/page-links';
+import { Screen } from '../../ui/screen';
+import { ErrorState, Loading } from '../../ui/states';
+import { DevicesCard } from './devices-card';
+import { FamilyDataCard } from './family-data-card';
+import { NoticesCard } from './notices-card';
+import { ParentCard } from './parent-card';
+
+function Cards(): ReactNode {
+  const account = useServerQuery('parent', '/account');
+  const devices = useServerQuery('parent', '/account/devices');
+  if (!account.data || !devices.data) {
+    const failed = [account, devices].find((query) => query.isError);
+    const retry = (): unknown => [account.refetch(), devices.refetch()];
+    return failed ? (
+      <ErrorState message={failureText(failed.error)} onRetry={retry} />
+    ) : (
+      <Loading />
+    );
+  }
+  const pushOn = devices.data.items.some((device) => device.isThisDevice && device.pushOn);
+  return (
+    <Columns>
+      <>
+        <ParentCard account={account.data} />
+        <NoticesCard mailOn={account.data.noticesByMail} pushOn={pushOn} />
+      </>
+      <>
+        <DevicesCard devices={devices.data.items} />
+        <FamilyDataCard />
+      </>
+    </Columns>
+  );
+}
+
+export function AccountSettingsScreen(): ReactNode {
+  return (
+    <Screen backdrop="parent" title={t.account.title} maxWidth={1240}>
+      <Cards />
+      <PageLinks />
+    </Screen>
+  );
+}

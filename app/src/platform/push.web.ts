@@ -1,0 +1,3 @@
+// Expo's push service does not reach browsers.
+
+export const askForPushToken: ((channelName: string) => Promise<string | null>) | null = null;
