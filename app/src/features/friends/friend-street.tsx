@@ -1,0 +1,53 @@
+// Each friend's house, which leads to their stories.
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { failureText, useServerQuery } from '../../data/server-hooks';
+import { t } from '../../text/t';
+import { House } from '../../ui/house';
+import { Label } from '../../ui/label';
+import { useIsPhone } from '../../ui/layout';
+import { LoadingOrError } from '../../ui/loading-or-error';
+import { useAppNavigation } from '../../ui/routes';
+import { EmptyState } from '../../ui/states';
+import { radius, raised, space } from '../../ui/tokens';
+
+const words = t.sharing.friends;
+
+export function FriendStreet(): ReactNode {
+  const navigation = useAppNavigation();
+  const isPhone = useIsPhone();
+  const friends = useServerQuery('child', '/friends');
+  if (!friends.data) return <LoadingOrError query={friends} explain={failureText} />;
+  if (friends.data.items.length === 0)
+    return <EmptyState title={words.empty} message={words.emptyHint} />;
+  return (
+    <View style={styles.green}>
+      <Label text={words.street} icon="noto:house-with-garden" variant="large" />
+      <View style={styles.houses}>
+        {friends.data.items.map((friend) => (
+          <Pressable
+            key={friend.id}
+            role="button"
+            aria-label={words.visit(friend.nickname)}
+            onPress={() => navigation.navigate('FriendProfile', { childId: friend.id })}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            <House child={friend} width={isPhone ? 150 : 172} />
+          </Pressable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  green: { ...raised('mint', 8), gap: space.lg, padding: space.xl, borderRadius: radius.card },
+  houses: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    rowGap: space.lg,
+  },
+  pressed: { transform: [{ translateY: 4 }] },
+});
