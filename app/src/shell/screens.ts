@@ -70,6 +70,26 @@ const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
   ),
 
   // Reading and friends
+  Explore: lazyScreen(
+    'child',
+    'explore',
+    () => import('../features/explore/explore-screen'),
+    'ExploreScreen',
+    'tab',
+  ),
+  Friends: lazyScreen(
+    'child',
+    'friends',
+    () => import('../features/friends/friends-screen'),
+    'FriendsScreen',
+    'tab',
+  ),
+  FriendProfile: lazyScreen(
+    'child',
+    'friends/:childId',
+    () => import('../features/friends/friend-profile-screen'),
+    'FriendProfileScreen',
+  ),
   StoryReader: lazyScreen(
     'child',
     'read/:storyId',
@@ -107,6 +127,18 @@ const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
     'parent/settings/pin',
     () => import('../features/settings/pin-change-screen'),
     'PinChangeScreen',
+  ),
+  ApprovalReview: lazyScreen(
+    'parent',
+    'parent/review/:storyId',
+    () => import('../features/approvals/review-screen'),
+    'ApprovalReviewScreen',
+  ),
+  ChildOverview: lazyScreen(
+    'parent',
+    'parent/child/:childId',
+    () => import('../features/oversight/child-overview-screen'),
+    'ChildOverviewScreen',
   ),
   AddChild: lazyScreen(
     'parent',

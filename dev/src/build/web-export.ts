@@ -1,19 +1,20 @@
 // Bundles the web app and compresses it ahead of time, so that the server only sends files.
 import { readFile, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
 import { buildAppAssets } from './app-assets';
 import { expo } from './expo';
 import { buildServiceWorker } from './service-worker';
 
-const encodings = { br: promisify(brotliCompress), gz: promisify(gzip) };
-
-async function compress(file: string): Promise<void> {
+async function compress(file: string, page: string): Promise<void> {
   const bytes = await readFile(file);
-  for (const [ending, encode] of Object.entries(encodings)) {
-    await writeFile(`${file}.${ending}`, await encode(bytes));
-  }
+  // Brotli's best setting is many times slower, which only the first scripts are worth.
+  const quality = page.includes(basename(file)) ? constants.BROTLI_MAX_QUALITY : 9;
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }
 
 export async function exportWeb(webDir: string): Promise<void> {
@@ -21,5 +22,6 @@ export async function exportWeb(webDir: string): Promise<void> {
   await expo(['export', '--platform', 'web', '--output-dir', webDir]);
   await buildServiceWorker(webDir);
   const files = await glob('**/*.{html,js,css,json,svg,ttf}', { cwd: webDir, absolute: true });
-  await Promise.all(files.map(compress));
+  const page = await readFile(join(webDir, 'index.html'), 'utf8');
+  await Promise.all(files.map((file) => compress(file, page)));
 }

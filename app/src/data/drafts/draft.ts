@@ -33,6 +33,7 @@ export interface Draft extends Progress {
   characters: DraftCharacter[];
   /** What it will be once the server has everything. */
   status: ServerStory['status'];
+  visibility: ServerStory['visibility'];
   declineNote: string | null;
   imagesUsed: number;
   /** Attached pictures, and those being painted or not yet decided on. */
@@ -96,6 +97,7 @@ export function draftOf(id: string, record: StoryRecord, progress: Progress): Dr
       id: characterId,
     })),
     status,
+    visibility: story?.visibility ?? 'friends',
     declineNote: status === 'draft' ? (story?.declineNote ?? null) : null,
     imagesUsed: story?.imagesUsed ?? 0,
     pictures,

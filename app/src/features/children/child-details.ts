@@ -1,20 +1,16 @@
 // A child's profile as a parent types it, and as the server takes it.
 import type { Schemas } from '@storytelling/api';
-import { BirthYear, Handle, NewChild, Nickname } from '@storytelling/api/zod';
+import { BirthYear, NewChild, Nickname } from '@storytelling/api/zod';
 import { AVATAR_KINDS } from '@storytelling/art/puppet/avatar';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 import { parseWholeNumber } from '../../text/numbers';
+import { TypedHandle } from '../../text/typed-handle';
 import { avatarColors } from '../../ui/house';
 
 export const ChildDetails = NewChild.extend({
   nickname: z.string().trim().pipe(Nickname),
-  handle: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .overwrite((typed) => typed.replace(/^@/, ''))
-    .pipe(Handle),
+  handle: TypedHandle,
   birthYear: z.string().transform(parseWholeNumber).pipe(BirthYear),
 });
 

@@ -1,7 +1,7 @@
 // The dashboard's list of children, and the way to add one.
 import type { Schemas } from '@storytelling/api';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { failureText } from '../../data/server-hooks';
 import { useChildren } from '../../data/session-hooks';
 import { refusalText } from '../../text/refusals';
@@ -9,10 +9,10 @@ import { t } from '../../text/t';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { useLayout } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { useAppNavigation } from '../../ui/routes';
 import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { TabList } from '../../ui/tab-list';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 
@@ -55,7 +55,6 @@ function ChildRow({ child }: { child: Schemas['ChildProfile'] }): ReactNode {
 
 export function ChildrenTab(): ReactNode {
   const navigation = useAppNavigation();
-  const { margin } = useLayout();
   const { data, error, refetch } = useChildren();
   const [wasRefused, setWasRefused] = useState(false);
   if (!data)
@@ -67,7 +66,7 @@ export function ChildrenTab(): ReactNode {
     if (!isFull) navigation.navigate('AddChild');
   };
   return (
-    <ScrollView contentContainerStyle={[styles.list, { padding: margin }]}>
+    <TabList>
       <View style={styles.row}>
         <Text variant="label" level={2} style={styles.rest}>
           {words.count(data.items.length, 5)}
@@ -81,12 +80,11 @@ export function ChildrenTab(): ReactNode {
       {data.items.map((child) => (
         <ChildRow key={child.id} child={child} />
       ))}
-    </ScrollView>
+    </TabList>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, width: '100%', maxWidth: 900, marginHorizontal: 'auto', gap: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrapping: { flexWrap: 'wrap', padding: space.lg },
   who: { flexGrow: 99, flexShrink: 1, flexBasis: 260 },

@@ -11,6 +11,9 @@ import { useIsPhone } from '../../ui/layout';
 import { ReadingChoicesButton } from '../../ui/reading-choices';
 import type { ScreenProps } from '../../ui/routes';
 import { EmptyReader, ReaderFrame } from './reader-frame';
+import { Reactions } from './social/reactions';
+import { ReportButton } from './social/report-button';
+import { useReactions } from './social/use-reactions';
 
 /** The child's own stories come from this tablet, and others' from the server. */
 export function StoryReaderScreen({ route, navigation }: ScreenProps<'StoryReader'>): ReactNode {
@@ -28,6 +31,7 @@ export function StoryReaderScreen({ route, navigation }: ScreenProps<'StoryReade
   const own = draft && child && { ...draft, author: child };
   // A story that stops being shared closes at once, although a copy of it is still in memory.
   const story = own ?? (refusalOf(shared.error) ? undefined : shared.data);
+  const reactions = useReactions(storyId, story);
   if (!story) return <EmptyReader error={shared.error} onRetry={shared.refetch} />;
 
   const actions = (
@@ -42,9 +46,11 @@ export function StoryReaderScreen({ route, navigation }: ScreenProps<'StoryReade
           onPress={() => navigation.popTo('StoryEditor', { storyId })}
         />
       )}
+      <ReportButton story={story} author={own ? undefined : story.author} />
     </>
   );
-  return <ReaderFrame key={storyId} story={story} actions={actions} />;
+  const social = reactions && <Reactions storyId={storyId} reactions={reactions} />;
+  return <ReaderFrame key={storyId} story={story} actions={actions} social={social} />;
 }
 
 /** Any story of the parent's own children, in any status. */

@@ -2,7 +2,10 @@
 import type { FunctionComponent, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ApprovalsTab } from '../../features/approvals/approvals-tab';
 import { ChildrenTab } from '../../features/children/children-tab';
+import { CommentsTab } from '../../features/oversight/comments-tab';
+import { FriendRequestsTab } from '../../features/oversight/friend-requests-tab';
 import { SubscriptionTab } from '../../features/subscription/subscription-tab';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
@@ -16,6 +19,9 @@ import { TabBar } from './tab-bar';
 const words = t.family.dashboard;
 
 const panels: Partial<Record<DashboardTab, FunctionComponent>> = {
+  approvals: ApprovalsTab,
+  friendRequests: FriendRequestsTab,
+  comments: CommentsTab,
   children: ChildrenTab,
   subscription: SubscriptionTab,
 };

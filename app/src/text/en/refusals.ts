@@ -1,6 +1,7 @@
 // The sentence for each code with which the server, or the way to it, says no.
 
 export const refusals = {
+  already_friends: 'You’re friends already!',
   already_requested: 'Already requested.',
   already_set_up: 'This account already has a PIN. Sign out, then sign in again.',
   birth_year_in_future: 'That year hasn’t begun yet.',
@@ -8,6 +9,8 @@ export const refusals = {
   comment_blocked: 'Please keep comments kind and private.',
   different_account: 'That is a different account. Sign in as the parent of this family.',
   fresh_sign_in_required: 'That took a while. Please sign in again.',
+  comment_not_allowed: 'Comments are closed on this story.',
+  friend_limit: 'One of you has 100 friends already, which is the most there can be.',
   handle_blocked: 'Please pick a kinder handle.',
   daily_pictures: 'The painter has done all it can for today. Come back tomorrow!',
   handle_taken: 'Someone already has that handle. Try another.',
@@ -20,6 +23,7 @@ export const refusals = {
   painter_busy: 'The painter is very busy. Try again in a minute.',
   picture_in_use: 'That picture is on a page. Take it off first.',
   pictures_off: 'Your grown-up has switched painting off. You can still draw your own picture!',
+  own_handle: 'That’s your own handle!',
   pin_locked: 'Too many tries. Wait a minute, then try again.',
   premium_required: 'Ask a grown-up to unlock more.',
   purchase_taken:
@@ -28,6 +32,7 @@ export const refusals = {
   rate_limited: 'That was a lot at once. Take a little break, then try again.',
   return_url_not_allowed: 'Sign-in isn’t set up for this address. Open the app at its usual one.',
   sign_in_failed: 'That sign-in didn’t work. Please try again.',
+  request_closed: 'That request isn’t open any more.',
   story_deleted: 'That story has been deleted.',
   story_waiting: 'This story is with your grown-up just now.',
   too_short: 'Write a little more first.',

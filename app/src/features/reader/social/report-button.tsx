@@ -10,6 +10,7 @@ import { Icon } from '../../../ui/icon';
 import { useLayout } from '../../../ui/layout';
 import { Picture } from '../../../ui/picture';
 import { ReportSheet, type ReportTarget } from '../../../ui/report-sheet';
+import { useAppNavigation } from '../../../ui/routes';
 import { space } from '../../../ui/tokens';
 import type { ReadableStory } from '../leaves';
 import { BlockButton } from './block-button';
@@ -60,7 +61,13 @@ function targetsIn({ story, author }: ReportButtonProps): [ReportTarget, ...Repo
 export function ReportButton(props: ReportButtonProps): ReactNode {
   const { isWide } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
-  const report = useReport();
+  const navigation = useAppNavigation();
+  const queueReport = useReport();
+  const report = (details: Schemas['NewReport']): void => {
+    queueReport(details);
+    // What upset the child goes away at once, even before the server has heard.
+    if (props.author) navigation.goBack();
+  };
   return (
     <>
       <Button
