@@ -48,6 +48,13 @@ const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
     () => import('../features/character/character-editor-screen'),
     'CharacterEditorScreen',
   ),
+  Illustrate: lazyScreen(
+    'child',
+    'write/:storyId/illustrate/:pageId',
+    () => import('../features/illustrate/illustrate-screen'),
+    'IllustrateScreen',
+    'sheet',
+  ),
   SavedWords: lazyScreen(
     'child',
     'write/:storyId/saved',
@@ -139,6 +146,12 @@ const screens: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
     'parent/child/:childId',
     () => import('../features/oversight/child-overview-screen'),
     'ChildOverviewScreen',
+  ),
+  PictureLog: lazyScreen(
+    'parent',
+    'parent/pictures/:storyId',
+    () => import('../features/illustrate/picture-log-screen'),
+    'PictureLogScreen',
   ),
   AddChild: lazyScreen(
     'parent',
