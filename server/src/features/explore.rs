@@ -10,6 +10,7 @@ const EXPLORE_OFF: Refusal =
 
 wire_enum!(
     #[derive(clap::ValueEnum)]
+    #[value(rename_all = "snake_case")]
     pub ExploreMode {
         On,
         /// Only friends like and comment.

@@ -22,7 +22,7 @@ impl Lasting for Case {
     fn apply(&self, tx: &Tx) -> Result<()> {
         self.save(tx)?;
         let subject = self.target.subject;
-        let hidden = tx.exists("SELECT 1 FROM cases WHERE subject_id = ? AND hides", [subject])?;
+        let hidden = is_hidden(tx, subject)?;
         let change = match self.target.kind {
             ReportTarget::Story | ReportTarget::Picture => {
                 "UPDATE stories SET hidden = ? WHERE id = ?"
@@ -44,6 +44,12 @@ impl Lasting for Case {
 /// queued too, since only a moderator can let its new version through.
 pub fn hold_story(tx: &Tx, story: &Readable, flagged: bool, freehand: bool) -> Result<()> {
     let target = Target::story(story);
+    // A picture that a moderator removed may have been put back on a page.
+    let flagged = flagged
+        || tx.exists(
+            "SELECT 1 FROM cases WHERE subject_id = ? AND status = 'removed'",
+            [target.id],
+        )?;
     let hidden: bool = tx.value(
         "UPDATE stories SET held = 0, freehand_unchecked = 0 WHERE id = ? RETURNING hidden",
         [target.id],
@@ -117,7 +123,7 @@ impl Case {
             let (status, closed_at) = (CaseStatus::Restored, Some(tx.now()));
             Self { status, hides: false, closed_at, ..case }.announce(tx)?;
         }
-        if was_kept_back {
+        if was_kept_back && !is_hidden(tx, self.target.subject)? {
             self.mail_author(
                 tx,
                 "can be seen",
@@ -136,14 +142,23 @@ impl Case {
         self.mail_reporters(tx, "removed it")
     }
 
-    /// Lifts a story's holds, if it is still a version that this case showed. True if it had any.
+    /// Lifts what holds a story back, if it is still a version that this case showed. A removed
+    /// picture goes on hiding it for as long as it is on a page. True if anything was lifted.
     fn release_story(&self, tx: &Tx) -> Result<bool> {
-        if self.target.kind != ReportTarget::Story || !Snapshot::is_current_in(tx, self)? {
+        let Some(story @ Snapshot::Story(_)) = Snapshot::current_in(tx, self)? else {
             return Ok(false);
-        }
+        };
+        let mut taken_off = tx.all(
+            "SELECT * FROM cases
+             WHERE subject_id = ? AND target_type = 'picture' AND status = 'removed' AND hides",
+            [self.target.id],
+            Self::from_row,
+        )?;
+        taken_off.retain(|case| !story.pictures().contains(&case.target.id));
+        taken_off.iter().try_for_each(|case| Self { hides: false, ..*case }.announce(tx))?;
         let release = "UPDATE stories SET held = 0, freehand_unchecked = 0
                        WHERE id = ? AND (held OR freehand_unchecked)";
-        Ok(tx.run(release, [self.target.id])? > 0)
+        Ok(tx.run(release, [self.target.id])? + taken_off.len() > 0)
     }
 
     fn mail_author(&self, tx: &Tx, state: &str, outcome: &str) -> Result<()> {
@@ -173,4 +188,8 @@ impl Case {
 
 pub fn waiting(db: &Sql) -> Result<u32> {
     db.value("SELECT count(*) FROM cases WHERE status = 'open'", [])
+}
+
+fn is_hidden(db: &Sql, subject: Uuid) -> Result<bool> {
+    db.exists("SELECT 1 FROM cases WHERE subject_id = ? AND hides", [subject])
 }

@@ -92,11 +92,13 @@ impl Snapshot {
         )
     }
 
-    /// Whether the case shows the target as it is today.
-    pub(super) fn is_current_in(db: &Sql, case: &Case) -> Result<bool> {
-        let Some(today) = Self::of_today(db, &case.target)? else { return Ok(false) };
+    /// The target as it is today, if the case shows that version.
+    pub(super) fn current_in(db: &Sql, case: &Case) -> Result<Option<Self>> {
+        let Some(today) = Self::of_today(db, &case.target)? else { return Ok(None) };
         let wanted = (case.id, today.version()?);
-        db.exists("SELECT 1 FROM snapshots WHERE case_id = ? AND version = ?", wanted)
+        let shown =
+            db.exists("SELECT 1 FROM snapshots WHERE case_id = ? AND version = ?", wanted)?;
+        Ok(shown.then_some(today))
     }
 
     /// A case's versions, newest first. One without a copy is read from the target itself, but
