@@ -44,24 +44,20 @@ impl Lasting for Case {
 /// queued too, since only a moderator can let its new version through.
 pub fn hold_story(tx: &Tx, story: &Readable, flagged: bool, freehand: bool) -> Result<()> {
     let target = Target::story(story);
-    // A picture that a moderator removed may have been put back on a page.
-    let flagged = flagged
-        || tx.exists(
-            "SELECT 1 FROM cases WHERE subject_id = ? AND status = 'removed'",
-            [target.id],
-        )?;
     let hidden: bool = tx.value(
         "UPDATE stories SET held = 0, freehand_unchecked = 0 WHERE id = ? RETURNING hidden",
         [target.id],
     )?;
-    if !(flagged || freehand || hidden) {
+    let removed = Case::removed_pictures(tx, &target)?;
+    if !(flagged || freehand || hidden) && removed.is_empty() {
         return Ok(());
     }
     let snapshot = Snapshot::take(tx, &target)?;
     if !hidden && snapshot.was_cleared(tx, &target)? {
         return Ok(());
     }
-    let holds = (flagged, freehand, target.id);
+    let put_back = removed.iter().any(|case| snapshot.pictures().contains(&case.target.id));
+    let holds = (flagged || put_back, freehand, target.id);
     tx.run("UPDATE stories SET held = ?, freehand_unchecked = ? WHERE id = ?", holds)?;
     snapshot.note(tx, &Case::open_for(tx, target)?)
 }
@@ -93,6 +89,14 @@ impl Case {
     fn all_for(db: &Sql, target: &Target, status: CaseStatus) -> Result<Vec<Self>> {
         let wanted = (target.id, status);
         db.all("SELECT * FROM cases WHERE target_id = ? AND status = ?", wanted, Self::from_row)
+    }
+
+    fn removed_pictures(db: &Sql, story: &Target) -> Result<Vec<Self>> {
+        db.all(
+            "SELECT * FROM cases WHERE subject_id = ? AND target_type = 'picture' AND status = 'removed'",
+            [story.id],
+            Self::from_row,
+        )
     }
 
     fn save(&self, tx: &Tx) -> Result<()> {
@@ -148,13 +152,8 @@ impl Case {
         let Some(story @ Snapshot::Story(_)) = Snapshot::current_in(tx, self)? else {
             return Ok(false);
         };
-        let mut taken_off = tx.all(
-            "SELECT * FROM cases
-             WHERE subject_id = ? AND target_type = 'picture' AND status = 'removed' AND hides",
-            [self.target.id],
-            Self::from_row,
-        )?;
-        taken_off.retain(|case| !story.pictures().contains(&case.target.id));
+        let mut taken_off = Self::removed_pictures(tx, &self.target)?;
+        taken_off.retain(|case| case.hides && !story.pictures().contains(&case.target.id));
         taken_off.iter().try_for_each(|case| Self { hides: false, ..*case }.announce(tx))?;
         let release = "UPDATE stories SET held = 0, freehand_unchecked = 0
                        WHERE id = ? AND (held OR freehand_unchecked)";
