@@ -3,6 +3,7 @@ import { ok } from '@storytelling/dev/families/caller';
 import { addChild, befriend } from '@storytelling/dev/families/family';
 import { writeStory } from '@storytelling/dev/families/story';
 import { expect, test } from 'vitest';
+import { newModerator } from '../../support/console';
 import { stackForFile } from '../../support/server';
 import { block, comment, idsOf, report, reportedBy, setSwitches, strangers, withFreehand } from './actions';
 
@@ -40,10 +41,15 @@ const flagged = async (story) => {
   await story.edit({ [`page/${story.pageIds[1]}`]: 'Write to pip@example.com' });
   await story.publish('everyone');
 };
+// The grid reports every story, and would otherwise hide one that has many readers.
+const cleared = async (story) => {
+  await ok(report(reporters[0], 'story', story));
+  await (await newModerator(stack)).rule('restore', secret);
+};
 
 // Each story starts out shared with everyone, so that its readers hold picture URLs from then.
 const states = [
-  ['shared with everyone', () => {}, ['author', 'sibling', 'friend', 'stranger', 'formerFriend']],
+  ['shared with everyone', cleared, ['author', 'sibling', 'friend', 'stranger', 'formerFriend']],
   ['shared with friends', narrowed('friends'), ['author', 'friend']],
   ['kept in the family', narrowed('family'), ['author']],
   ['a draft again', reopened, ['author']],
@@ -102,7 +108,9 @@ test.each(states)('a story that is %s', async (state, bringAbout, readers) => {
   await bringAbout(story);
 
   const inExplore = ['shared with everyone', 'held for a freehand drawing'].includes(state);
-  for (const [name, viewer] of Object.entries(viewers)) {
+  // Readers come last, so that their reports cannot hide a leak to the others.
+  for (const name of [...Object.keys(viewers).filter((it) => !readers.includes(it)), ...readers]) {
+    const viewer = viewers[name];
     const access = await accessOf(viewer, story, picture, oldImages[name]);
     const reads = readers.includes(name);
     const every = (routes, expected) => routes.map(() => expected);

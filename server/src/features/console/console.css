@@ -69,3 +69,8 @@ th, td { padding: 12px 16px 12px 0; text-align: start; }
 blockquote { padding: 18px 22px; border-radius: 18px 18px 18px 4px; background: var(--ground); }
 .page { display: grid; grid-template-columns: repeat(auto-fit, minmax(240px, 1fr)); align-items: start; gap: 20px; padding-top: 16px; border-top: 1px solid var(--line); }
 img, svg { width: 100%; aspect-ratio: 4 / 3; border-radius: 12px; background: var(--line); }
+
+@media (width < 480px) {
+  nav a[href] { padding-inline: 6px; font-size: 0.875rem; }
+  header button { flex: none; }
+}
