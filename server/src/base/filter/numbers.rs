@@ -25,6 +25,7 @@ pub struct PhoneNumbers {
     wide_gap: Regex,
     calling: Regex,
     everyday: Regex,
+    phone_shape: Regex,
 }
 
 impl PhoneNumbers {
@@ -46,6 +47,7 @@ impl PhoneNumbers {
             wide_gap: book.exactly("wide_gap"),
             calling: book.finder("calling"),
             everyday: book.finder("everyday_number"),
+            phone_shape: book.finder("phone_shape"),
         }
     }
 
@@ -68,7 +70,9 @@ impl PhoneNumbers {
         let unexplained = self.groups(text, &rulebook::outside(numerals, &self.everyday, text));
         let split_up = chains(text, &unexplained, &self.close_gap)
             .filter(|chain| !is_counting(chain) && !chain.iter().all(is_round));
-        in_a_row.map(|group| group.range.clone()).chain(split_up.map(span)).collect()
+        let shaped = self.phone_shape.find_iter(text).filter(|_| profile != Profile::Story);
+        let in_a_row = in_a_row.map(|group| group.range.clone());
+        in_a_row.chain(split_up.map(span)).chain(shaped.map(|it| it.range())).collect()
     }
 
     fn groups(&self, text: &str, numerals: &[Range<usize>]) -> Vec<Group> {
