@@ -93,9 +93,10 @@ export interface Acting {
 
 export interface Figure {
   drawing: string;
-  /** The middle of the head and of the hips, for whatever is staged round the figure. */
+  /** The middle of the head, the hips and the front hand, for whatever is staged round the figure. */
   head: Point;
   hips: Point;
+  hand: Point;
 }
 
 export function drawFigure(look: Look, acting: Acting): Figure {
@@ -167,5 +168,10 @@ export function drawFigure(look: Look, acting: Acting): Figure {
         place(inHand, { x: handX, y: handY, rotate: -lean }) +
         arm(arms[1], 1),
     );
-  return { drawing, head: around(0, hipsY, lean, -neckY - headY), hips: [0, hipsY] };
+  return {
+    drawing,
+    head: around(0, hipsY, lean, -neckY - headY),
+    hips: [0, hipsY],
+    hand: around(...around(0, hipsY, lean, -neckY - handY), lean + 90, handX),
+  };
 }

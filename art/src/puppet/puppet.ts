@@ -1,5 +1,5 @@
 // A story's character as a square picture: the whole figure, or the head alone.
-import { emotionOf, isPerson, type Character } from '../cast/look';
+import { emotionOf, type Character } from '../cast/look';
 import { lookOf } from '../cast/look-of';
 import { svgDocument } from '../draw/svg';
 import { drawFigure, heightOf } from './figure';
@@ -20,9 +20,9 @@ export function puppetSvg(character: Character, pose?: PoseName): string {
 
 export function portraitSvg(character: Character): string {
   const look = lookOf(character);
-  const isTall = !isPerson(look.kind) || look.extras.includes('wizard_hat');
+  const isTall = /rabbit|unicorn|elephant/.test(look.kind) || look.extras.includes('wizard_hat');
   return svgDocument(
-    isTall ? [-96, -114, 192, 192] : [-88, -94, 176, 176],
+    isTall ? [-96, -114, 192, 192] : [-88, -96, 176, 176],
     drawHead(look, emotionOf(character)),
   );
 }

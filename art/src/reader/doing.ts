@@ -70,7 +70,14 @@ export function followActions(
     } else if (thing && slot === 'new' && words[at + 1]?.means.action) {
       // In "the bird flew off", nobody else flies.
       subjects = [];
-    } else if (thing?.habitat === 'hand' && verb !== 'look' && subjects[0]) {
+    } else if (
+      thing &&
+      (thing.habitat === 'hand' || /balloon|kite/.test(thing.name)) &&
+      verb !== 'look' &&
+      subjects[0]
+    ) {
+      // Whoever flies a kite stays on the ground.
+      if (thing.name === 'kite') for (const flier of subjects) flier.action = 'play';
       subjects[0].object ??= thing;
     }
 

@@ -80,7 +80,7 @@ const PLURAL_ENDINGS: Ending[] = [[/s$/, ''], [/(s|x|z|ch|sh|o)es$/, '$1'], [/ie
 // prettier-ignore
 const VERB_ENDINGS: Ending[] = [[/(ed|ing)$/, 'e'], [/(ed|ing)$/, ''], [/(.)\1(ed|ing)$/, '$1'], [/ied$/, 'y']];
 // prettier-ignore
-const OTHER_ENDINGS: Ending[] = [[/(er|est|ly)$/, ''], [/(er|est)$/, 'e'], [/(.)\1(er|est)$/, '$1'], [/i(er|est|ly)$/, 'y']];
+const OTHER_ENDINGS: Ending[] = [[/(er|est|ly)$/, ''], [/(er|est)$/, 'e'], [/([dgmnt])\1(er|est)$/, '$1'], [/i(er|est|ly)$/, 'y']];
 
 const without = (endings: readonly Ending[], word: string): string[] =>
   endings.filter(([ending]) => ending.test(word)).map((change) => word.replace(...change));

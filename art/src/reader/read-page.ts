@@ -53,7 +53,7 @@ function mentionOf(
       start,
       end,
       role: 'who',
-      label: actor.label,
+      label: actor.castIndex === undefined ? (means.lemma ?? actor.label) : actor.label,
       castIndex: actor.castIndex,
       look: actor.look,
     };

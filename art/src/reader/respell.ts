@@ -36,13 +36,13 @@ const USUAL_SLIPS = new Map(Object.entries({
   wen: 'when', wot: 'what', wat: 'what', ther: 'there', wer: 'were', becos: 'because', coz: 'because',
   cud: 'could', wud: 'would', gud: 'good', sor: 'saw', teh: 'the', hav: 'have', cum: 'come', sum: 'some',
   wuns: 'once', wun: 'one', tuk: 'took', owt: 'out', agen: 'again', verry: 'very', littel: 'little',
-  peepul: 'people', pepol: 'people', oshun: 'ocean', cald: 'called', cawld: 'called', lade: 'lady',
+  peepul: 'people', pepol: 'people', oshun: 'ocean', cald: 'called', cawld: 'called', lade: 'lady', hows: 'house',
 }));
 
 /** Spellings that children swap for one another, each brought to one form. */
 // prettier-ignore
 const SAME_SOUNDS: [RegExp, string][] = [
-  [/igh/g, 'I'], [/^kn/, 'n'], [/^wr/, 'r'], [/wh/g, 'w'], [/ph/g, 'f'], [/tch/g, 'ch'], [/stle/g, 'sel'],
+  [/igh/g, 'I'], [/^kn/, 'n'], [/sch/, 'sk'], [/^gi(?=ra|an)/, 'ji'], [/^wr/, 'r'], [/wh/g, 'w'], [/ph/g, 'f'], [/tch/g, 'ch'], [/stle/g, 'sel'],
   [/c(?=[eiy])|z/g, 's'], [/ck|c(?!h)/g, 'k'], [/qu/g, 'kw'], [/x/g, 'ks'], [/dge|ge$/g, 'j'],
   [/([^aeiou])le$/, '$1el'], [/(...)ed$/, '$1d'], [/ee|ea|ie|ey$|y$/g, 'e'], [/i(?=[^aeiou]e$)/, 'I'],
   [/oa|ow|ou|o(?=[^aeiou]e$)|o$/g, 'O'], [/ai|ay|ae|a(?=[^aeiou]e$)/g, 'A'], [/(..[^aeiou])e$/, '$1'],
@@ -77,7 +77,7 @@ function nearest(word: string): string | undefined {
     const isTypo =
       word.length >= 5 &&
       (speltApart === 1 || (speltApart === 2 && sorted(word) === sorted(known.word)));
-    const cost = heardApart + speltApart / 2 + Math.abs(beatsIn(heard) - beatsIn(known.heard)) / 2;
+    const cost = heardApart + speltApart / 4 + Math.abs(beatsIn(heard) - beatsIn(known.heard)) / 2;
     if ((soundsAlike || isTypo) && cost < best.cost) best = { word: known.word, cost };
   }
   return best.word;

@@ -1,82 +1,19 @@
-// Finds who is on a page: the cast, other named people, "Mum" and "a wolf", and what pronouns stand for.
+// Finds who is on a page: the cast, other named people, and the likes of "Mum" and "a wolf".
 import { isPerson, type Character, type Look } from '../cast/look';
-import { dress, lookOf, roleOf } from '../cast/look-of';
-import type { Gender, Role } from '../cast/roles';
-import { seededRandom } from '../draw/random';
-import { isAbsent, leadUpTo, linkIn, qualitiesOf, type Qualities } from './context';
+import { lookOf, roleOf } from '../cast/look-of';
+import type { Role } from '../cast/roles';
+import { castMember, isNamed, newcomer, wholeCast, type Company } from './company';
+import { isAbsent, leadUpTo, linkIn, qualitiesOf } from './context';
+import { byPronoun, genderAfter } from './pronouns';
 import type { Actor } from './reading';
-import { COLORS, wordSet } from './vocabulary/qualities';
+import { wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
-const PRONOUNS = {
-  she: wordSet('she her herself'),
-  he: wordSet('he him his himself'),
-  i: wordSet('i me my myself'),
-  we: wordSet('we us they everyone everybody'),
-};
-const RELATIVES = wordSet('mother father parent sister brother baby grandma grandpa aunt uncle');
 /** What may stand between two words for one person: "Ember the dragon", "a girl called Pip". */
 const SAME_PERSON =
   /^(|called|named|(whose )?name (is|was)|(the|(is|was) an?( very)?)( \w+){0,2})$/;
 const BEING = wordSet('be became become am are were is was');
 const BEFORE_PLACE_NAMES = wordSet('in at from of the on reached');
-
-interface Company {
-  words: readonly Word[];
-  cast: readonly Character[];
-  actors: Actor[];
-  /** Whom each word stands for. */
-  meant: Map<Word, Actor[]>;
-}
-
-function enter({ actors }: Company, actor: Actor): Actor {
-  const present = actors.find(
-    ({ label, castIndex }) => castIndex === actor.castIndex && label === actor.label,
-  );
-  if (!present) actors.push(actor);
-  return present ?? actor;
-}
-
-function castMember(company: Company, castIndex: number): Actor | undefined {
-  const character = company.cast[castIndex];
-  return (
-    character &&
-    enter(company, {
-      label: character.name,
-      castIndex,
-      gender: roleOf(character).gender,
-      look: lookOf(character),
-      count: 1,
-    })
-  );
-}
-
-const wholeCast = (company: Company): Actor[] =>
-  company.cast.flatMap((_, index) => castMember(company, index) ?? []);
-
-/** Their look comes from their label alone, so "Mum" is the same on every page, and takes after the hero. */
-function newcomer(
-  company: Company,
-  label: string,
-  role: Partial<Role>,
-  qualities: Qualities = { count: 1 },
-): Actor {
-  const hero = [
-    ...company.cast.map((member) => lookOf(member)),
-    ...company.actors.map(({ look }) => look),
-  ].find(({ kind }) => isPerson(kind));
-  const isCreature = role.kind && !isPerson(role.kind);
-  const fur = isCreature && qualities.color ? COLORS[qualities.color].fur : role.skin;
-  const skin = RELATIVES.has(role.name ?? '') ? hero?.skin : fur;
-  return enter(company, {
-    label,
-    ...qualities,
-    gender: role.gender,
-    look: dress({ ...role, skin }, seededRandom(label.toLowerCase())),
-  });
-}
-
-const isNamed = (word: Word): boolean => word.castIndex !== undefined || word.isName === true;
 
 /** The role word or name beside this one that means the same person. */
 function otherHalf(
@@ -94,13 +31,6 @@ function otherHalf(
     const isBroken = first?.isPossessive || first?.clause !== rest.at(-1)?.clause;
     return !isBroken && SAME_PERSON.test(between.map(({ text }) => text || '-').join(' '));
   });
-}
-
-function genderAfter(words: readonly Word[], at: number): Gender | undefined {
-  const next = words
-    .slice(at + 1)
-    .find((word) => word.means.role || PRONOUNS.she.has(word.text) || PRONOUNS.he.has(word.text));
-  return (['she', 'he'] as const).find((gender) => PRONOUNS[gender].has(next?.text ?? ''));
 }
 
 function byName(company: Company, word: Word, at: number): Actor | undefined {
@@ -212,49 +142,6 @@ function byRole(company: Company, word: Word, at: number, role: Role): Actor[] {
   const actor = newcomer(company, role.name, { ...title, ...role, kind }, qualitiesOf(word, lead));
   actor.isWild = !title && !actsHuman(words, word);
   return [actor];
-}
-
-function byPronoun(company: Company, { text }: Word): Actor[] {
-  const { words, cast, actors } = company;
-  const gender = (['she', 'he'] as const).find((which) => PRONOUNS[which].has(text));
-  if (gender) {
-    const suits = (named: Pick<Character, 'name' | 'trait'>): boolean =>
-      (roleOf(named).gender ?? gender) === gender;
-    const earlier = actors.find(
-      (actor) => actor.count === 1 && actor.label !== 'me' && (actor.gender ?? gender) === gender,
-    );
-    if (earlier) return [earlier];
-    if (
-      words.some((word) => isNamed(word) || word.means.thing?.sort === 'animal') &&
-      (text !== gender || cast.length === 0)
-    )
-      return [];
-    return [
-      castMember(company, cast.findIndex(suits)) ??
-        newcomer(company, gender === 'she' ? 'girl' : 'boy', { gender }),
-    ];
-  }
-  if (PRONOUNS.i.has(text)) {
-    const narrator = cast.findIndex((_, index) =>
-      words.every(({ castIndex }) => castIndex !== index),
-    );
-    return [castMember(company, narrator) ?? newcomer(company, 'me', {})];
-  }
-  if (!PRONOUNS.we.has(text)) return [];
-  const needsMore =
-    text !== 'they' ||
-    (actors.length === 1 && actors[0]?.count === 1 && !words.some(({ means }) => means.isPlural));
-  if (actors.length > 0 && needsMore && actors.every(({ castIndex }) => castIndex === undefined))
-    wholeCast(company);
-  if (actors.length > 0) return [...actors];
-  if (
-    text === 'they' &&
-    cast.length === 0 &&
-    words.some((word) => isNamed(word) || word.means.role || word.means.thing?.sort === 'animal')
-  )
-    return [];
-  if (cast.length === 0) return [newcomer(company, 'friend', {}, { count: 2 })];
-  return wholeCast(company);
 }
 
 export function findWho(

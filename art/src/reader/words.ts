@@ -24,11 +24,15 @@ export interface Word {
 
 const PIECES =
   /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’]\p{L}+)?|\p{Extended_Pictographic}|[.!?\n,;:"“”]/gu;
+const OPENS_SPEECH =
+  /^(i|im|we|you|can|lets?|what|where|why|please|hello|hi|help|look|oh|yes|no)\b/;
 const LONGEST_PHRASE = 3;
 
 function split(page: string): Word[] {
   const words: Word[] = [];
   let [sentence, clause, isSpoken] = [0, 0, false];
+  // Young writers often leave out speech marks: in "Pip said I am lost", "I" is nobody new.
+  let speechFrom = -1;
   for (const { 0: piece, index: start } of page.matchAll(PIECES)) {
     if (piece === '.' && /^(mr|mrs|ms|dr)$/.test(words.at(-1)?.text ?? '')) continue;
     if (/^[.!?\n,;:"“”]/.test(piece)) {
@@ -38,13 +42,19 @@ function split(page: string): Word[] {
       continue;
     }
     const lower = piece.normalize('NFKC').toLowerCase();
+    if (
+      /^(said|sed|shouted|asked|says)$/.test(words.at(-1)?.text ?? '') &&
+      words.at(-1)?.sentence === sentence &&
+      OPENS_SPEECH.test(lower)
+    )
+      speechFrom = sentence;
     words.push({
       text: lower.replace(/['’](s|m|re|ll|ve|d)$/, '').replace(/['’]/, ''),
       start,
       end: start + piece.length,
       sentence,
       clause,
-      isSpoken,
+      isSpoken: isSpoken || speechFrom === sentence,
       isCapital: /^\p{Lu}\p{Ll}/u.test(piece),
       isPossessive: /['’]s$/.test(lower),
       means: {},

@@ -91,6 +91,17 @@ function sunOrMoon({ time, random }: Conditions): string {
   );
 }
 
+const farBirds = (random: Random): string =>
+  place(
+    line(
+      repeat(3, (bird) => path`M${bird * 38} ${random.between(-20, 20)}q8-9 13 1q5-10 13-1`),
+      '#5a6fa8',
+      2.2,
+      0.55,
+    ),
+    { x: random.between(200, 760), y: random.between(170, 280) },
+  );
+
 export function drawSky(conditions: Conditions): string {
   const { time, weather, random } = conditions;
   const [usualHigh, usualLow] = skyColors(conditions);
@@ -109,6 +120,7 @@ export function drawSky(conditions: Conditions): string {
     shaded(strip(-20, 520), high, low) +
     (time === 'night' && !gloom ? stars(random, 460) : '') +
     (gloom > 0.3 ? '' : sunOrMoon(conditions)) +
+    (time === 'night' || gloom ? '' : farBirds(random)) +
     (weather === 'rainbow' ? rainbow(random.between(440, 600), 540, 470) : '') +
     (weather === 'storm'
       ? place(shape('M0 0L-44 120H-6L-40 250 58 92H14L50 0Z', '#ffe65c'), {

@@ -83,10 +83,10 @@ const ALREADY_THERE: Partial<Record<Place, string[]>> = {
   sea: ['water'],
   underwater: ['water', 'coral', 'bush'],
   bathroom: ['water', 'mirror'],
-  garden: ['house'],
-  village: ['house', 'hut'],
-  town: ['house', 'office'],
-  castle: ['castle'],
+  garden: ['house', 'door'],
+  village: ['house', 'hut', 'door'],
+  town: ['house', 'office', 'door'],
+  castle: ['castle', 'door'],
   castle_hall: ['castle'],
   home: ['house', 'sofa'],
   bedroom: ['house', 'bed'],
@@ -136,16 +136,22 @@ function playersOf({ who, things }: PageReading, cast: readonly Character[]): Pl
   return [...billed, ...crowd].slice(0, MOST_PLAYERS);
 }
 
+const NEAREST_WILDLIFE: Partial<Record<Place, Place>> = {
+  zoo: 'savanna',
+  desert: 'savanna',
+  village: 'farm',
+  sea: 'underwater',
+  beach: 'underwater',
+};
+
 /** "The animals" are whichever live in that place. */
-function animalsOf(place: Place, count: number, random: Random): SeenThing[] {
+function animalsOf(place: Place, random: Random): SeenThing[] {
   const livingIn = (where: Place): Thing[] =>
     THINGS.filter(({ sort, home }) => sort === 'animal' && home === where);
   const locals =
-    livingIn(place).length > 2 ? livingIn(place) : livingIn(place === 'zoo' ? 'savanna' : 'forest');
+    livingIn(place).length > 2 ? livingIn(place) : livingIn(NEAREST_WILDLIFE[place] ?? 'forest');
   const first = Math.floor(random.between(0, locals.length - 2));
-  return locals
-    .slice(first, first + (count > 1 ? 3 : 0))
-    .map((animal) => ({ ...animal, count: 1 }));
+  return locals.slice(first, first + 3).map((animal) => ({ ...animal, count: 1 }));
 }
 
 export function sceneOf({ text, genre, cast }: PictureRequest, random: Random): Scene {
@@ -176,11 +182,12 @@ export function sceneOf({ text, genre, cast }: PictureRequest, random: Random): 
   const rank = (thing: SeenThing): number =>
     Number(isUsed(thing)) * 2 + Number(thing.sort === 'animal');
   const things = reading.things
-    .flatMap((thing) => (thing.name === 'animal' ? animalsOf(place, thing.count, random) : thing))
+    .flatMap((thing) => (thing.name === 'animals' ? animalsOf(place, random) : thing))
     .filter(({ name }) => !shown.includes(name))
     .sort((a, b) => rank(b) - rank(a))
     .slice(0, MOST_THINGS);
   for (const player of players)
     if (player.object && !things.includes(player.object)) delete player.object;
+  if (players.length + things.length === 0 && isOutdoors) things.push(...animalsOf(place, random));
   return { place, time, weather: reading.weather ?? 'clear', players, things };
 }

@@ -56,7 +56,7 @@ export function CharacterEditor({
     finish({ name, age, emotion, look, ...(trait && { trait }) }),
   );
   const remove = async (name: string): Promise<void> => {
-    const { removeQuestion, removeDetail, remove: confirmLabel } = t.character;
+    const { removeQuestion, removeDetail, removeAnswer: confirmLabel } = t.character;
     if (
       await confirm({
         title: removeQuestion(name),

@@ -22,7 +22,7 @@ export const Stage = memo(function Stage({ look, emotion, width }: StageProps): 
   const translateY = bounce.interpolate({ inputRange: [1, 2], outputRange: [0, -width / 20] });
   const { choices, emotions, onStage } = t.character;
   return (
-    <View>
+    <View style={styles.stage}>
       <SvgView svg={STAGE_SVG} width={width} height={width / STAGE_SHAPE} />
       <Animated.View style={[styles.puppet, { transform: [{ translateY }] }]}>
         <SvgView
@@ -36,4 +36,8 @@ export const Stage = memo(function Stage({ look, emotion, width }: StageProps): 
   );
 });
 
-const styles = StyleSheet.create({ puppet: { position: 'absolute', bottom: '6%' } });
+const styles = StyleSheet.create({
+  // The top of the curtains gives way when a message under a field needs the room.
+  stage: { flexShrink: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  puppet: { position: 'absolute', bottom: '6%' },
+});

@@ -14,10 +14,10 @@ import {
 import { seededRandom } from '@storytelling/art/draw/random';
 import { isWornOnHead } from '@storytelling/art/puppet/extras';
 import { outfitSvg } from '@storytelling/art/puppet/outfits';
-import { HAIR_PAINT, SKIN_PAINT } from '@storytelling/art/puppet/palette';
+import { HAIR_PAINT } from '@storytelling/art/puppet/palette';
 import { portraitSvg, puppetSvg } from '@storytelling/art/puppet/puppet';
 import { memo, useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { pressOnSpace } from '../../platform/keys';
 import { t } from '../../text/t';
 import { Icon, type IconName } from '../../ui/icon';
@@ -25,6 +25,7 @@ import { useIsPhone } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { color, radius, space, TARGET } from '../../ui/tokens';
 import { ChoiceGrid } from './choice-grid';
+import { Drawer } from './drawer';
 
 const DRAWERS = [
   ['kind', 'ph:paw-print'],
@@ -34,10 +35,7 @@ const DRAWERS = [
   ['extras', 'ph:eyeglasses'],
 ] as const satisfies [keyof Look, IconName][];
 
-type Drawer = (typeof DRAWERS)[number][0];
-
-/** Room round the tiles for a selected one's ring and tick. */
-const RING_ROOM = space.lg;
+type DrawerName = (typeof DRAWERS)[number][0];
 
 const head = (look: Look): string => portraitSvg({ name: '', age: 0, emotion: 'happy', look });
 const whole = (look: Look): string =>
@@ -58,10 +56,10 @@ function Choices({
   onChange,
   seed,
   width,
-}: WardrobeProps & { drawer: Drawer }): ReactNode {
+}: WardrobeProps & { drawer: DrawerName }): ReactNode {
   const { parts, choices } = t.character;
   const isPhone = useIsPhone();
-  const [tile, dab] = isPhone ? [72, 48] : [80, 64];
+  const [tile, dab] = isPhone ? [72, 48] : [80, 56];
   const asKind = (kind: Kind): Look => withKind(look, kind, seededRandom(seed));
   const forPart = <Part extends keyof Look>(part: Part) => ({
     label: parts[part],
@@ -87,8 +85,8 @@ function Choices({
           {...forPart('skin')}
           ids={SKINS}
           names={choices.skin}
-          least={isPhone ? dab : width / 7}
-          swatches={SKIN_PAINT}
+          least={tile}
+          picture={(skin) => head({ ...look, skin })}
         />
       );
     case 'hair':
@@ -135,7 +133,7 @@ function Choices({
 }
 
 export const Wardrobe = memo(function Wardrobe(props: WardrobeProps): ReactNode {
-  const [chosen, setChosen] = useState<Drawer>('kind');
+  const [chosen, setChosen] = useState<DrawerName>('kind');
   const isPhone = useIsPhone();
   const drawers = DRAWERS.filter(([drawer]) => drawer !== 'hair' || isPerson(props.look.kind));
   const open = drawers.some(([drawer]) => drawer === chosen) ? chosen : 'kind';
@@ -163,18 +161,9 @@ export const Wardrobe = memo(function Wardrobe(props: WardrobeProps): ReactNode 
           </Pressable>
         ))}
       </View>
-      <ScrollView
-        key={open}
-        role="tabpanel"
-        aria-label={t.character.parts[open]}
-        nestedScrollEnabled
-        persistentScrollbar
-        keyboardShouldPersistTaps="handled"
-        style={[styles.drawer, { height: props.height }]}
-        contentContainerStyle={styles.choices}
-      >
+      <Drawer key={open} label={t.character.parts[open]} height={props.height}>
         <Choices {...props} drawer={open} />
-      </ScrollView>
+      </Drawer>
     </View>
   );
 });
@@ -196,12 +185,4 @@ const styles = StyleSheet.create({
   wideTab: { flexDirection: 'row', gap: 6 },
   pressed: { backgroundColor: color.white },
   open: { backgroundColor: color.grape },
-  drawer: {
-    flexGrow: 0,
-    marginHorizontal: -RING_ROOM,
-    borderBottomWidth: 2,
-    borderColor: color.line,
-  },
-  // No padding on the right: a browser's scroll bar takes that room.
-  choices: { gap: space.lg, paddingVertical: RING_ROOM, paddingLeft: RING_ROOM },
 });

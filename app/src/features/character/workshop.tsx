@@ -17,13 +17,14 @@ import { Wardrobe } from './wardrobe';
 
 export const WIDEST = 1400;
 const SHORTEST_DRAWER = 190;
-const HEIGHT_BESIDES_STAGE = 312;
+const PLATE_HEIGHT = 174;
+const HEIGHT_BESIDES_STAGE = PLATE_HEIGHT + 138;
 
 /** The stage's share of the width, the card's padding, and the height that all but the drawer needs. */
 const SIZES: Record<LayoutSize, { stage: number; padding: number; besidesDrawer: number }> = {
   landscape: { stage: 0.355, padding: space.xxl, besidesDrawer: 486 },
-  portrait: { stage: 0.37, padding: space.xxl, besidesDrawer: 920 },
-  phone: { stage: 0.45, padding: space.lg, besidesDrawer: 620 },
+  portrait: { stage: 0.34, padding: space.xxl, besidesDrawer: 886 },
+  phone: { stage: 0.45, padding: space.lg, besidesDrawer: 590 },
 };
 
 interface WorkshopProps {
@@ -58,7 +59,9 @@ export function Workshop({ form, look, seed, language }: WorkshopProps): ReactNo
       <View
         style={[
           styles.theatre,
-          isWide ? { width: stageWidth } : styles.row,
+          isWide
+            ? { width: stageWidth, height: stageWidth / STAGE_SHAPE + PLATE_HEIGHT }
+            : styles.row,
           isPhone && styles.phoneTheatre,
         ]}
       >

@@ -19,8 +19,8 @@ const choices = {
     alien: 'Alien', monster: 'Monster',
   } satisfies Record<Kind, string>,
   skin: {
-    ivory: 'Ivory', peach: 'Peach', honey: 'Tan', caramel: 'Light brown', cocoa: 'Warm brown',
-    ebony: 'Deep brown', orange: 'Orange', golden: 'Golden', brown: 'Chestnut', white: 'White', grey: 'Grey',
+    ivory: 'Ivory', peach: 'Peach', honey: 'Tan', caramel: 'Bronze', cocoa: 'Brown',
+    ebony: 'Deep', orange: 'Orange', golden: 'Golden', brown: 'Chestnut', white: 'White', grey: 'Grey',
     charcoal: 'Charcoal', pink: 'Pink', red: 'Red', green: 'Green', blue: 'Blue', purple: 'Purple',
   } satisfies Record<Skin, string>,
   hair: {
@@ -95,6 +95,7 @@ export const character = {
   onStage: (emotion: string, kind: string): string => `Your character: ${emotion}, ${kind}`,
   remove: 'Remove',
   removeQuestion: (name: string): string => `Take ${name} out of this story?`,
+  removeAnswer: 'Yes, remove',
   removeDetail: 'Your words and pictures stay as they are.',
   oldFriends: 'Old friends',
   oldFriendsHint: 'Bring in someone from another of your stories.',

@@ -41,7 +41,7 @@ export const LIVING_THINGS: ThingEntry[] = [
     { habitat: 'ground', size: 105, sort, home: 'forest' },
     `🐿 squirrel chipmunk, 🦔 hedgehog porcupine, 🦡 badger mongoose mole, 🦨 skunk, 🦝 raccoon`,
   ),
-  ...things({ habitat: 'ground', size: 170, sort }, `🐾 animal`),
+  ...things({ habitat: 'ground', size: 170, sort }, `🐾 animals wildlife`),
   ...things({ habitat: 'ground', size: 290, sort, home: 'desert' }, `🐪 camel`),
   ...things(
     { habitat: 'ground', size: 350, sort },
@@ -59,8 +59,9 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'air', size: 135, sort },
-    `🦅 eagle hawk vulture falcon, 🦜 parrot, 🦉 owl, 👻 ghost spirit, 🧞 genie, 🦠 germ virus, phoenix phoenix`,
+    `🦅 eagle hawk vulture falcon, 🦜 parrot, 🦉 owl, 🦠 germ virus`,
   ),
+  ...things({ habitat: 'air', size: 190, sort }, `👻 ghost spirit, 🧞 genie, phoenix phoenix`),
   ...things(
     { habitat: 'air', size: 90, sort },
     `🐦 bird sparrow robin bluebird birdie, 🕊 dove pigeon seagull gull, black-bird crow raven blackbird, 🦇 bat?, 🦋 butterfly moth`,

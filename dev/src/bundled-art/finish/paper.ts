@@ -45,7 +45,7 @@ export interface Paper {
 
 async function makePaper(): Promise<Paper> {
   return {
-    grain: await noise([2, 2, 0.6], [4, 4, 0.4]),
+    grain: await noise([2.5, 2.5, 0.5], [5, 5, 0.5]),
     pools: await noise([170, 130, 0.55], [64, 52, 0.32], [22, 20, 0.15], [8, 8, 0.07]),
     wobble: await noise([26, 26, 0.7], [7, 7, 0.4]),
     strokes: await noise([70, 9, 0.5], [26, 4, 0.35], [150, 60, 0.4]),

@@ -43,7 +43,7 @@ const STYLES = new Map<string, Style>([
     'watercolour',
     {
       outline: 1,
-      scenery: (drawing) => outlined(drawing, WHITE, 1, 0.55),
+      scenery: (drawing) => outlined(drawing, WHITE, 1, 0.35),
       piece: (drawing) => outlined(drawing, glowing(PENCIL), 1, 0.8),
       overlay: '',
       finish: async (flat) => watercolour(await saturated(flat, 1.2)),

@@ -1,15 +1,16 @@
 // Draws one player: the pose and face for what they do and feel, with what they hold.
 import { isPerson } from '@storytelling/art/cast/look';
-import { WHITE } from '@storytelling/art/draw/color';
-import { oval } from '@storytelling/art/draw/geometry';
+import { INK, WHITE } from '@storytelling/art/draw/color';
+import { oval, path } from '@storytelling/art/draw/geometry';
 import { line, patch, place } from '@storytelling/art/draw/svg';
 import { drawOnAllFours } from '@storytelling/art/puppet/all-fours';
 import type { Expression } from '@storytelling/art/puppet/faces';
 import { drawFigure, heightOf, type Acting, type Figure } from '@storytelling/art/puppet/figure';
 import type { PoseName } from '@storytelling/art/puppet/poses';
+import type { SeenThing } from '@storytelling/art/reader/reading';
 import type { Action } from '@storytelling/art/reader/vocabulary/doings';
 import type { Player } from '../scene';
-import type { Piece, Stage, Zone } from './piece';
+import type { Piece, Stage, Zone } from './stage';
 import { drawThing } from './thing-pieces';
 
 /** The poses that can show an action, and the thing that it is done with if the page names none. */
@@ -32,6 +33,7 @@ const PERFORMANCES: Record<
   climb: { poses: ['climb'] },
   sing: { poses: ['talk', 'wave', 'dance'] },
   paint: { poses: ['hold'], tool: ['🖌', 72] },
+  write: { poses: ['read'], tool: ['📝', 76] },
   dig: { poses: ['work'], tool: ['shovel', 135] },
   sweep: { poses: ['work'], tool: ['🧹', 140] },
   build: { poses: ['brave'], tool: ['🔨', 76] },
@@ -62,6 +64,7 @@ const WIDTHS: Partial<Record<PoseName, number>> = {
   kick: 200,
   tumble: 230,
 };
+const OVERHEAD = /^(umbrella|balloon|kite)$/;
 const FOUR_LEGGED = /lion|tiger|wolf|fox|bear|panda|unicorn|dragon/;
 const NEEDS_NO_AIR = /alien|robot/;
 const AT_HOME_IN_WATER = /frog|penguin/;
@@ -127,10 +130,24 @@ function heldBy(
 ): { drawing: string; size: number } | undefined {
   const { drawProp } = stage;
   const [picture, size] = (action && PERFORMANCES[action].tool) ?? [];
-  if (object?.name === 'umbrella')
-    return { drawing: place(drawProp(object, 215), { x: -8, y: 14, rotate: -14 }), size: 0 };
+  if (object && OVERHEAD.test(object.name)) return undefined;
   if (object) return { drawing: drawThing(object, object.size, stage), size: object.size };
   return picture && size ? { drawing: drawProp({ picture }, size), size } : undefined;
+}
+
+/** An umbrella over the head, or a balloon or kite on its string. It goes behind, to hide no face. */
+function overhead(
+  thing: SeenThing,
+  { head: [headX, headY], hand: [handX, handY] }: Figure,
+  { drawProp }: Stage,
+): string {
+  if (thing.name === 'umbrella')
+    return place(drawProp(thing, 260), { x: handX + 6, y: headY + 86, rotate: -16 });
+  const [x, y] = [headX + 112, headY - 66];
+  return (
+    line(path`M${handX} ${handY}Q${x + 8} ${headY} ${x} ${y - 30}`, INK, 2, 0.7) +
+    place(drawProp(thing, 120), { x, y })
+  );
 }
 
 function wildPiece(player: Player, stage: Stage): Piece {
@@ -153,7 +170,9 @@ export function soloPiece(player: Player, stage: Stage): Piece {
   if (player.isWild && FOUR_LEGGED.test(player.look.kind) && !player.object)
     return wildPiece(player, stage);
   const held = heldBy(player, stage);
-  const pose = poseOf(player, stage, held !== undefined);
+  const lofted = player.object && OVERHEAD.test(player.object.name) ? player.object : undefined;
+  const pose = poseOf(player, stage, (held ?? lofted) !== undefined);
+
   const centred = held ? place(held.drawing, { y: held.size * 0.45 }) : '';
   // Long tools are gripped in the middle with their working end down; the rest sit on the hand.
   const gripped =
@@ -176,14 +195,20 @@ export function soloPiece(player: Player, stage: Stage): Piece {
   const standing = heightOf(player.look);
   const lying = pose === 'sleep' ? -figure.hips[1] - 44 : 0;
   return {
-    drawing: place(place(figure.drawing, { x: -figure.head[0] / 2 - (held ? 18 : 0), y: lying }), {
-      scale,
-    }),
+    drawing: place(
+      place((lofted ? overhead(lofted, figure, stage) : '') + figure.drawing, {
+        x: -figure.head[0] / 2 - (held ? 18 : 0),
+        y: lying,
+      }),
+      {
+        scale,
+      },
+    ),
     width:
-      ((WIDTHS[pose] ?? 172) + spread + (held ? held.size * 0.55 : 0)) *
+      ((WIDTHS[pose] ?? 172) + spread + ((held ?? lofted)?.size ?? 0) * 0.55) *
       scale *
       Math.sqrt(standing / 245),
-    height: (85 - figure.head[1] - lying) * scale,
+    height: ((lofted ? 190 : 85) - figure.head[1] - lying) * scale,
     zone,
     faces: TRAVELLING.includes(pose) ? 'onward' : 'inward',
     canBeCropped:

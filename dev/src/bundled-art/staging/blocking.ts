@@ -1,7 +1,7 @@
 // Chooses a shot, and stands the leading pieces in it at different depths.
 import type { Random } from '@storytelling/art/draw/random';
 import { HEIGHT, WIDTH } from '@storytelling/art/scenery/places';
-import { WATER_BAND, groundBand, type Piece, type Placed, type Stage } from './piece';
+import { WATER_BAND, groundBand, type Piece, type Placed, type Stage } from './stage';
 
 interface Shot {
   /** The size of a piece at the front of the stage. */

@@ -14,9 +14,9 @@ import { SAND } from '@storytelling/art/scenery/parts/land';
 import { HEIGHT, WIDTH, type Place } from '@storytelling/art/scenery/places';
 import { cloud } from '@storytelling/art/scenery/sky';
 import { blockLeads } from './blocking';
-import { companyOf } from './company';
+import { piecesOf } from './pieces';
 import { dressStage } from './dressing';
-import { WATER_BAND, type Piece, type Placed, type Stage } from './piece';
+import { WATER_BAND, type Piece, type Placed, type Stage } from './stage';
 import { above } from './rides';
 
 /** How a style treats the scenery, and each piece in front of it. */
@@ -38,6 +38,8 @@ const LANDMARK_SIDE: Partial<Record<Place, 'left' | 'right'>> = {
   savanna: 'left',
   space: 'left',
 };
+/** Pushes the plants in the corners outwards, off whoever stands near the edge. */
+const FOREGROUND_ZOOM = 1.1;
 const HAS_LETTERING: readonly Place[] = ['classroom', 'zoo'];
 
 /** A piece with whatever it needs under it: a shadow, ripples, a pond, an islet or a cloud. */
@@ -74,7 +76,7 @@ function isBackdropMirrored({ place: where, random }: Stage, leads: readonly Pla
 /** `decor` draws the backdrop: give every page of a book the same one, and its rooms stay the same. */
 export function compose(stage: Stage, decor: Random, brush: Brush): string {
   const { place: where, time, weather, random } = stage;
-  const { leads, dressing, usesCentrepiece } = companyOf(stage);
+  const { leads, dressing, usesCentrepiece } = piecesOf(stage);
   const { placed, zoom } = blockLeads(leads, dressing, stage);
   const exposure = exposureOf(where);
 
@@ -85,8 +87,10 @@ export function compose(stage: Stage, decor: Random, brush: Brush): string {
     scale: zoom,
     flip: isBackdropMirrored(stage, placed),
   };
-  const framed = (layer: string): string =>
-    brush.scenery(place(place(layer, { x: -WIDTH / 2, y: -camera.y }), camera));
+  const framed = (layer: string, nearness = 1): string =>
+    brush.scenery(
+      place(place(layer, { x: -WIDTH / 2, y: -camera.y }), { ...camera, scale: zoom * nearness }),
+    );
 
   const pieces = dressStage(placed, dressing, stage)
     .sort(
@@ -112,5 +116,10 @@ export function compose(stage: Stage, decor: Random, brush: Brush): string {
     ),
   );
   const furniture = usesCentrepiece ? '' : relight(emptyCentrepiece(where), time, exposure);
-  return framed(back + furniture) + haloes.join('') + pieces.join('') + framed(front);
+  return (
+    framed(back + furniture) +
+    haloes.join('') +
+    pieces.join('') +
+    framed(front, WATER_BAND[where] ? 1 : FOREGROUND_ZOOM)
+  );
 }

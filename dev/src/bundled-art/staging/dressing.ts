@@ -1,6 +1,6 @@
 // Finds room for the lesser pieces: of many spots tried, each takes the one that hides the least.
 import { WIDTH } from '@storytelling/art/scenery/places';
-import { WATER_BAND, groundBand, type Piece, type Placed, type Stage } from './piece';
+import { WATER_BAND, groundBand, type Piece, type Placed, type Stage } from './stage';
 
 const TRIES = 60;
 
@@ -24,7 +24,7 @@ function cost(spot: Placed, taken: readonly Placed[]): number {
 
 function trySpot(piece: Piece, size: number, { place, random }: Stage): Placed {
   const [groundTop, groundBottom] = groundBand(place);
-  const ground = [groundTop - 14, piece.height > 170 ? groundTop + 10 : groundBottom + 12] as const;
+  const ground = [groundTop - 14, piece.height > 170 ? groundTop + 10 : groundBottom + 8] as const;
   const [top, bottom] = {
     ground,
     water: WATER_BAND[place] ?? ground,

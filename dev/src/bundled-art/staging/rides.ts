@@ -7,7 +7,7 @@ import type { SeenThing } from '@storytelling/art/reader/reading';
 import { COLORS } from '@storytelling/art/reader/vocabulary/qualities';
 import type { Player } from '../scene';
 import { expressionOf, figureOf } from './acting';
-import type { Piece, Stage } from './piece';
+import type { Piece, Stage } from './stage';
 import { VEHICLES, type Vehicle } from './vehicles';
 
 /** Keeps what is above `y`. */

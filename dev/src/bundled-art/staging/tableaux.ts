@@ -17,7 +17,7 @@ import { INDOORS } from '@storytelling/art/scenery/places';
 import { rainbow } from '@storytelling/art/scenery/sky';
 import type { Player } from '../scene';
 import { figureOf, sizeOf, soloPiece } from './acting';
-import { WATER_BAND, type Piece, type Stage } from './piece';
+import { WATER_BAND, type Piece, type Stage } from './stage';
 import { bustOf } from './rides';
 
 export interface Tableau {
@@ -119,7 +119,7 @@ const embrace: Arrange = (player, [partner], stage) => {
   if (!partner || player.object) return undefined;
   const hugging = (one: Player, side: number): string =>
     place(figureOf(one, stage, { pose: 'hug', expression: one.feeling ?? 'happy' }).drawing, {
-      x: side * 70,
+      x: side * 79,
       scale: sizeOf(one),
       flip: side > 0,
     });
@@ -130,7 +130,7 @@ const embrace: Arrange = (player, [partner], stage) => {
   const hearts = shape(heart(-40, -top - 34, 17) + heart(-92, -top - 6, 11), '#ff6f91');
   return {
     piece: {
-      ...grounded(hugging(taller, 1) + hugging(shorter, -1) + hearts, 310, top + 56),
+      ...grounded(hugging(taller, 1) + hugging(shorter, -1) + hearts, 330, top + 56),
       canBeCropped: true,
     },
     shows: [player, partner],

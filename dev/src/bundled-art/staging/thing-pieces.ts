@@ -11,7 +11,7 @@ import { mountain } from '@storytelling/art/scenery/parts/land';
 import { table } from '@storytelling/art/scenery/parts/furniture';
 import { bush, palm, pine, tree } from '@storytelling/art/scenery/parts/trees';
 import { INDOORS } from '@storytelling/art/scenery/places';
-import { WATER_BAND, type Piece, type Stage, type Zone } from './piece';
+import { WATER_BAND, type Piece, type Stage, type Zone } from './stage';
 
 /** Scenery that the backdrops draw too, so that a tree named on the page matches those behind it. */
 const DRAWN_HERE = new Map<string, (stage: Stage, size: number, paint?: string) => string>([
@@ -39,7 +39,8 @@ export function drawThing(thing: SeenThing, size: number, stage: Stage): string 
   return own ?? shine + stage.drawProp(thing, size);
 }
 
-function zoneOf({ habitat }: SeenThing, { place: where }: Stage): Zone {
+function zoneOf({ habitat, name }: SeenThing, { place: where }: Stage): Zone {
+  if (name === 'door' && isOneOf(INDOORS, where)) return 'distance';
   if (habitat === 'water' || habitat === 'afloat') return where === 'underwater' ? 'air' : 'water';
   if (habitat === 'hand') return where === 'sky' ? 'air' : 'ground';
   return habitat;

@@ -4,7 +4,7 @@ import { box, leaf, oval, repeat, star, type Point } from '@storytelling/art/dra
 import { glow, glowing } from '@storytelling/art/draw/light';
 import { line, patch, shape } from '@storytelling/art/draw/svg';
 import type { Layers } from '@storytelling/art/scenery/setting';
-import type { Zone } from './piece';
+import type { Zone } from './stage';
 
 export interface Vehicle extends Layers {
   /** Where each passenger's head goes, the driver's first. */

@@ -40,4 +40,4 @@ export const WATER_BAND: Partial<Record<Place, readonly [top: number, bottom: nu
 
 /** The band that feet can stand in. */
 export const groundBand = (place: Place): readonly [top: number, bottom: number] =>
-  place === 'river' || place === 'underwater' ? [700, 745] : [622, 738];
+  place === 'river' || place === 'underwater' ? [696, 730] : [620, 722];

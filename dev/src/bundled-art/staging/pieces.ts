@@ -5,7 +5,7 @@ import { LEXICON } from '@storytelling/art/reader/lexicon';
 import type { SeenThing } from '@storytelling/art/reader/reading';
 import type { Player } from '../scene';
 import { soloPiece } from './acting';
-import type { Piece, Stage } from './piece';
+import type { Piece, Stage } from './stage';
 import { ridePiece, seatsOn } from './rides';
 import { TABLEAUX, type Tableau } from './tableaux';
 import {
@@ -17,7 +17,7 @@ import {
   thoughtPiece,
 } from './thing-pieces';
 
-export interface Company {
+export interface Pieces {
   leads: Piece[];
   dressing: Piece[];
   usesCentrepiece: boolean;
@@ -71,6 +71,9 @@ function arrangePlayers(stage: Stage): Tableau[] {
   return tableaux;
 }
 
+const mostOf = ({ habitat, size, isCounted }: SeenThing): number =>
+  habitat === 'distance' && !isCounted ? 2 : size > 200 ? 4 : 10;
+
 /** The first of each kind of thing is worth a place among the leads. */
 function loosePieces(
   loose: readonly SeenThing[],
@@ -86,7 +89,7 @@ function loosePieces(
   const singles = loose.flatMap((thing, at) => {
     if (spread.includes(thing)) return [];
     const isWorthy = loose.indexOf(thing) === at;
-    const size = isWorthy && stage.players.length === 0 ? Math.max(thing.size, 170) : thing.size;
+    const size = Math.max(thing.size, stage.players.length === 0 && loose.length <= 3 ? 170 : 0);
     return {
       piece:
         isWorthy && isPerching(thing, stage)
@@ -100,7 +103,7 @@ function loosePieces(
     : singles;
 }
 
-export function companyOf(stage: Stage): Company {
+export function piecesOf(stage: Stage): Pieces {
   const drawn: unknown[] = [];
   const tableaux = arrangePlayers({
     ...stage,
@@ -127,7 +130,7 @@ export function companyOf(stage: Stage): Company {
       const wanted =
         shown.has(thing) && !thing.isCounted && thing.habitat === 'hand'
           ? 1
-          : Math.min(thing.count, thing.size > 200 ? 3 : 10);
+          : Math.min(thing.count, mostOf(thing));
       return Array.from(
         {
           length:

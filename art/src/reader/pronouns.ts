@@ -1,0 +1,92 @@
+// Whom "she", "he", "I" and "they" stand for.
+import type { Character } from '../cast/look';
+import { roleOf } from '../cast/look-of';
+import type { Gender } from '../cast/roles';
+import { castMember, isNamed, newcomer, wholeCast, type Company } from './company';
+import type { Actor } from './reading';
+import { wordSet } from './vocabulary/qualities';
+import type { Word } from './words';
+
+const PRONOUNS = {
+  she: wordSet('she her herself'),
+  he: wordSet('he him his himself'),
+  i: wordSet('i me my myself'),
+  we: wordSet('we us they everyone everybody'),
+};
+
+const genderOf = ({ text }: Word): Gender | undefined =>
+  (['she', 'he'] as const).find((gender) => PRONOUNS[gender].has(text));
+
+/** The gender of the first pronoun after a name, unless someone else comes between. */
+export function genderAfter(words: readonly Word[], at: number): Gender | undefined {
+  const next = words.slice(at + 1).find((word) => word.means.role ?? genderOf(word));
+  return next && genderOf(next);
+}
+
+const isSomeone = (word: Word): boolean => isNamed(word) || word.means.thing?.sort === 'animal';
+
+function thirdPerson(company: Company, gender: Gender, isSubject: boolean): Actor | undefined {
+  const { words, cast, actors } = company;
+  const earlier = actors.filter(
+    (actor) =>
+      actor.count === 1 && actor !== company.narrator && (actor.gender ?? gender) === gender,
+  );
+  const opener = [...company.meant]
+    .reverse()
+    .find(
+      ([word, [actor]]) =>
+        actor && earlier.includes(actor) && words[words.indexOf(word) - 1]?.clause !== word.clause,
+    );
+  if (earlier.length > 0) return opener?.[1][0] ?? earlier[0];
+  if (words.some(isSomeone) && (!isSubject || cast.length === 0)) return undefined;
+  const suits = (member: Character, index: number): boolean =>
+    (roleOf(member).gender ?? gender) === gender && index !== company.narrator?.castIndex;
+  return (
+    castMember(company, cast.findIndex(suits)) ??
+    newcomer(company, gender === 'she' ? 'girl' : 'boy', { gender })
+  );
+}
+
+/** The first of the cast whom the page does not name, unless it says "I am Pip". */
+function narratorOf(company: Company): Actor | undefined {
+  const { words, cast } = company;
+  const introduced = words.find(
+    (word, at) =>
+      isNamed(word) &&
+      /\b(my name is|i am|i|im)$/.test(
+        words
+          .slice(Math.max(0, at - 3), at)
+          .filter(({ clause }) => clause === word.clause)
+          .map(({ text }) => text)
+          .join(' '),
+      ),
+  );
+  if (introduced) return castMember(company, introduced.castIndex ?? -1);
+  const unnamed = cast.findIndex((_, index) => words.every(({ castIndex }) => castIndex !== index));
+  return castMember(company, unnamed) ?? newcomer(company, 'me', {});
+}
+
+function group(company: Company, pronoun: Word): Actor[] {
+  const { words, cast, actors } = company;
+  const isThey = pronoun.text === 'they';
+  const isGroupAlready =
+    isThey &&
+    (actors.length > 1 ||
+      words.some(
+        ({ start, means }) =>
+          start < pronoun.start && means.isPlural && (means.role ?? means.thing?.sort === 'animal'),
+      ));
+  if (!isGroupAlready && actors.every(({ castIndex }) => castIndex === undefined))
+    wholeCast(company);
+  const isOtherwiseEmpty =
+    cast.length + actors.length === 0 &&
+    !(isThey && words.some((word) => isSomeone(word) || word.means.role));
+  return isOtherwiseEmpty ? [newcomer(company, 'friend', {}, { count: 2 })] : [...actors];
+}
+
+export function byPronoun(company: Company, word: Word): Actor | Actor[] | undefined {
+  const gender = genderOf(word);
+  if (gender) return thirdPerson(company, gender, word.text === gender);
+  if (PRONOUNS.i.has(word.text)) return (company.narrator ??= narratorOf(company));
+  return PRONOUNS.we.has(word.text) ? group(company, word) : undefined;
+}

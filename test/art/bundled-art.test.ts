@@ -1,0 +1,99 @@
+import { enums } from '@storytelling/api/limits';
+import { surpriseLook } from '@storytelling/art/cast/dress-up';
+import { EMOTIONS } from '@storytelling/art/cast/look';
+import { seededRandom } from '@storytelling/art/draw/random';
+import { THINGS } from '@storytelling/art/reader/lexicon';
+import { ACTION_WORDS } from '@storytelling/art/reader/vocabulary/doings';
+import { PLACE_WORDS } from '@storytelling/art/reader/vocabulary/settings';
+import { paintBundledArt } from '@storytelling/dev/bundled-art/engine';
+import { drawPicture } from '@storytelling/dev/bundled-art/picture';
+import { propPainter } from '@storytelling/dev/bundled-art/props';
+import { sceneOf } from '@storytelling/dev/bundled-art/scene';
+import { blockLeads } from '@storytelling/dev/bundled-art/staging/blocking';
+import { piecesOf } from '@storytelling/dev/bundled-art/staging/pieces';
+import fc from 'fast-check';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { cast, pages } from './sample-book';
+
+const request = { text: pages[3] ?? '', genre: 'adventure', style: 'storybook', seed: 1, cast };
+
+test('it knows the same emotions as the server', () => expect(EMOTIONS).toEqual(enums.Emotion));
+
+test('every thing that the reader knows has a picture', async () => {
+  const draw = await propPainter(0);
+  expect(THINGS.filter((thing) => !/<(path|circle)/.test(draw(thing, 100)))).toEqual([]);
+});
+
+test('each style gives its own 1024 by 768 picture, small enough for a page', async () => {
+  const pictures = await Promise.all(
+    ['storybook', 'watercolour', 'cartoon'].map((style) => paintBundledArt({ ...request, style })),
+  );
+  expect(new Set(pictures.map((png) => png.toString('base64'))).size).toBe(3);
+  for (const png of pictures) {
+    expect(await sharp(png).metadata()).toMatchObject({ format: 'png', width: 1024, height: 768 });
+    expect((await sharp(png).webp({ quality: 80 }).toBuffer()).length).toBeLessThan(120_000);
+  }
+});
+
+test('a request always draws the same, and another try is staged anew', async () => {
+  expect(await drawPicture(request)).toBe(await drawPicture(request));
+  expect(await drawPicture(request)).not.toBe(await drawPicture({ ...request, seed: 2 }));
+});
+
+test('the cast looks the same on every page of a book', () => {
+  const players = pages.flatMap(
+    (text, seed) => sceneOf({ ...request, text }, seededRandom(seed)).players,
+  );
+  for (const { name } of cast) {
+    expect(
+      new Set(players.filter(({ label }) => label === name).map(({ look }) => JSON.stringify(look)))
+        .size,
+    ).toBe(1);
+  }
+});
+
+test('a page in another language shows the cast in a place that suits the genre', () => {
+  const scene = sceneOf(
+    { ...request, text: 'كان يا ما كان في قديم الزمان', genre: 'space' },
+    seededRandom(1),
+  );
+  expect(scene.players.map(({ label }) => label)).toEqual(['Pip', 'Fig', 'Ember']);
+  expect(scene.place).toMatch(/^space/);
+});
+
+test('anyone can do anything anywhere, and the leads stay in the frame', async () => {
+  const first = (words: string) => words.split(' ')[0]?.replace('?', '') ?? '';
+  const sentence = fc
+    .tuple(
+      fc.constantFrom('Pip', 'Pip and Fig', 'They', 'Mum and the children', 'A big lion'),
+      fc.constantFrom(...Object.values(ACTION_WORDS).map(first)),
+      fc.constantFrom('a', 'on the', 'with ten red', 'with Ember and a giant'),
+      fc.constantFrom(...THINGS.map(({ name }) => name)),
+      fc.constantFrom(
+        ...Object.values(PLACE_WORDS).map(([, names, hints]) => `in the ${first(names || hints)}.`),
+      ),
+    )
+    .map((parts) => parts.join(' '));
+  const drawProp = await propPainter(0);
+  await fc.assert(
+    fc.asyncProperty(fc.array(sentence, { maxLength: 3 }), fc.nat(), async (sentences, seed) => {
+      const random = seededRandom(seed);
+      const page = {
+        ...request,
+        seed,
+        text: sentences.join(' '),
+        cast: cast.map((member) => ({ ...member, look: surpriseLook(random) })),
+      };
+      expect(await drawPicture(page)).not.toMatch(/NaN|undefined|Infinity/);
+
+      const stage = { ...sceneOf(page, random), random, drawProp };
+      const { leads, dressing } = piecesOf(stage);
+      for (const { piece, x, y, scale } of blockLeads(leads, dressing, stage).placed) {
+        expect(Math.abs(x - 512) + (piece.width * scale) / 2).toBeLessThanOrEqual(512);
+        expect(y - piece.height * scale).toBeGreaterThanOrEqual(0);
+      }
+    }),
+    { seed: 6, numRuns: process.env.DEEP ? 3000 : 120 },
+  );
+});
