@@ -2,6 +2,7 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, type ReactNode } from 'react';
+import { useReceiptDelivery } from '../data/receipt-hooks';
 import { useSession, useSessionActions } from '../data/session-hooks';
 import type { Routes } from '../ui/routes';
 import { addresses } from './addresses';
@@ -48,6 +49,7 @@ export function Navigator(): ReactNode {
   const { areas, home }: { areas: Area[]; home: keyof Routes } = account
     ? stages[account.needsSetup ? 'setup' : 'ready']
     : stages.signedOut;
+  useReceiptDelivery();
 
   const endVisits = (): void => {
     const name = navigation.getCurrentRoute()?.name;

@@ -17,6 +17,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 
 const words = t.children;
+const MOST_CHILDREN = 5;
 
 function ChildRow({ child }: { child: Schemas['ChildProfile'] }): ReactNode {
   const navigation = useAppNavigation();
@@ -60,7 +61,7 @@ export function ChildrenTab(): ReactNode {
   if (!data)
     return error ? <ErrorState message={failureText(error)} onRetry={refetch} /> : <Loading />;
 
-  const isFull = data.items.length >= 5;
+  const isFull = data.items.length >= MOST_CHILDREN;
   const add = (): void => {
     setWasRefused(isFull);
     if (!isFull) navigation.navigate('AddChild');
@@ -69,7 +70,7 @@ export function ChildrenTab(): ReactNode {
     <TabList>
       <View style={styles.row}>
         <Text variant="label" level={2} style={styles.rest}>
-          {words.count(data.items.length, 5)}
+          {words.count(data.items.length, MOST_CHILDREN)}
         </Text>
         <Button label={words.add} icon="ph:plus" tone="parent" size="small" onPress={add} />
       </View>

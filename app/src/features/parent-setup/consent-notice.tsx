@@ -1,19 +1,13 @@
 // What a parent agrees to. A change of meaning here needs a new notice version on the server.
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
-import { serverUrl } from '../../platform/server-url';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../text/t';
-import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
+import { PageLinks } from '../../ui/page-links';
 import { Text } from '../../ui/text';
 import { color, radius, space } from '../../ui/tokens';
 
 const words = t.welcome.setup;
-
-const pages = [
-  { label: words.privacyPolicy, path: '/privacy' },
-  { label: words.terms, path: '/terms' },
-];
 
 export function ConsentNotice({ outsidePainter }: { outsidePainter: string | null }): ReactNode {
   const points = [
@@ -36,19 +30,7 @@ export function ConsentNotice({ outsidePainter }: { outsidePainter: string | nul
           </View>
         </View>
       ))}
-      <View style={styles.links}>
-        {pages.map(({ label, path }) => (
-          <Button
-            key={path}
-            label={label}
-            icon="ph:arrow-square-out"
-            iconAt="end"
-            tone="quiet"
-            size="small"
-            onPress={() => Linking.openURL(serverUrl + path)}
-          />
-        ))}
-      </View>
+      <PageLinks />
     </>
   );
 }
@@ -57,10 +39,4 @@ const styles = StyleSheet.create({
   point: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   disc: { padding: 10, borderRadius: radius.pill, backgroundColor: color.foam },
   words: { flex: 1, gap: 2 },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    marginVertical: -space.sm,
-  },
 });

@@ -1,15 +1,16 @@
 // Signing in with a mailed code: first the address, then the code.
-import { EmailAddress, MailedCode } from '@storytelling/api/zod';
+import { EmailAddress } from '@storytelling/api/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { useServerAction } from '../../data/server-hooks';
 import { useSessionActions } from '../../data/session-hooks';
-import { asciiDigits } from '../../text/numbers';
+import { deviceName } from '../../platform/device-name';
 import { refusalText } from '../../text/refusals';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { CodeField, TypedCode } from '../../ui/code-field';
 import { FormField, resolverFor } from '../../ui/form-field';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -18,12 +19,6 @@ import { showToast } from '../../ui/toast';
 const words = t.welcome.email;
 
 const AddressForm = z.object({ email: z.string().trim().toLowerCase().pipe(EmailAddress) });
-const CodeForm = z.object({
-  code: z
-    .string()
-    .overwrite((typed) => asciiDigits(typed).replace(/\s/g, ''))
-    .pipe(MailedCode),
-});
 
 interface StepProps {
   isSending: boolean;
@@ -64,32 +59,24 @@ function AddressStep({ isSending, sendCode }: StepProps): ReactNode {
 
 function CodeStep({ email, isSending, sendCode }: StepProps & { email: string }): ReactNode {
   const session = useSessionActions();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: resolverFor(CodeForm),
-    defaultValues: { code: '' },
-  });
+  const form = useForm({ resolver: resolverFor(TypedCode), defaultValues: { code: '' } });
   const signIn = useServerAction(
     'public',
-    (api, code: string) => api.POST('/auth/email/sign-in', { body: { email, code } }),
+    (api, code: string) =>
+      api.POST('/auth/email/sign-in', { body: { email, code, deviceName: deviceName() } }),
     {
       onSuccess: (reply) => session.signIn(reply),
-      onRefusal: ({ code }) => setError('code', { type: 'server', message: refusalText(code) }),
+      onRefusal: ({ code }) =>
+        form.setError('code', { type: 'server', message: refusalText(code) }),
     },
   );
-  const submit = handleSubmit(({ code }) => signIn.mutate(code));
+  const submit = form.handleSubmit(({ code }) => signIn.mutate(code));
   return (
     <Card title={words.checkInbox}>
       <Text tone="soft">{words.sentTo(email)}</Text>
-      <FormField
-        control={control}
-        name="code"
-        label={words.code}
-        invalidText={words.invalidCode}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={() => submit()}
-      />
+      <FormProvider {...form}>
+        <CodeField onSubmit={submit} />
+      </FormProvider>
       <Button
         label={words.signIn}
         icon="ph:sign-in"

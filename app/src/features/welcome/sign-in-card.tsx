@@ -1,7 +1,7 @@
 // The ways to sign in that this server offers, or a retry when it cannot be reached.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useServerQuery } from '../../data/server-hooks';
+import { useSignIn } from '../../data/sign-in-hooks';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -10,10 +10,11 @@ import { useAppNavigation } from '../../ui/routes';
 import { Loading } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { ProviderButton } from './provider-button';
 
 function Ways(): ReactNode {
   const navigation = useAppNavigation();
-  const providers = useServerQuery('public', '/auth/providers');
+  const { providers, offered, signInWith, busy, unreachable } = useSignIn();
   if (providers.isPending) return <Loading />;
   if (!providers.data) {
     return (
@@ -29,7 +30,29 @@ function Ways(): ReactNode {
       </>
     );
   }
-  return <Button label={t.welcome.useEmail} onPress={() => navigation.navigate('EmailSignIn')} />;
+  const branded = offered.filter((way) => way !== 'email');
+  return (
+    <>
+      {unreachable && <Notice kind="error" text={t.account.providerUnreachable(unreachable)} />}
+      {branded.map((provider) => (
+        <ProviderButton
+          key={provider}
+          provider={provider}
+          disabled={busy}
+          onPress={() => signInWith(provider)}
+        />
+      ))}
+      {offered.includes('email') && (
+        <Button
+          label={branded.length > 0 ? t.welcome.useEmail : t.welcome.email.title}
+          icon="ph:envelope-simple"
+          tone={branded.length > 0 ? 'quiet' : 'parent'}
+          size="small"
+          onPress={() => navigation.navigate('EmailSignIn')}
+        />
+      )}
+    </>
+  );
 }
 
 export function SignInCard(): ReactNode {

@@ -42,8 +42,6 @@ export const welcome = {
     paintedTitle: 'Who paints the pictures',
     painted: (outsidePainter: string | null): string =>
       `When a child asks for a picture, that page’s words and characters go to ${outsidePainter ? `${outsidePainter}, an outside AI service` : 'a painter on our own servers'}, without your children’s nicknames, handles or any contact details. You can switch this off for each child.`,
-    privacyPolicy: 'Privacy policy',
-    terms: 'Terms',
     consent: 'I am the parent or guardian, and I agree',
     consentNeeded: 'Tick this to go on.',
     submit: 'Continue',
