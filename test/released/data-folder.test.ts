@@ -5,7 +5,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startTestStack } from '../support/stack';
 import { emptyDataFolder, look, viewsFile } from './data-folder';
 
-const releases = (await readdir(import.meta.dirname)).filter((name) => /^data-folder-.+\.zip$/.test(name));
+const releases = (await readdir(import.meta.dirname)).filter((name) =>
+  /^data-folder-.+\.zip$/.test(name),
+);
 
 test.for(releases)('%s opens whole', async (release) => {
   const files = unzipSync(await readFile(join(import.meta.dirname, release)));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Caller, ok } from '@storytelling/dev/families/caller';
-import { addChild, newChild, type Child } from '@storytelling/dev/families/family';
+import { addChild, newChild } from '@storytelling/dev/families/family';
 import { expect, test } from 'vitest';
 import { stackForFile } from '../support/server';
 
@@ -11,10 +11,15 @@ const routes = Object.entries(paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, { 'x-caller': needs }]) => ({ method: method.toUpperCase(), path, needs })),
 );
 
-let child = await newChild(stack);
+async function household() {
+  const child = await newChild(stack);
+  const deletedChild = await addChild(child.family);
+  await ok(child.family.parent.delete(`/children/${deletedChild.id}`));
+  return { child, deletedChild, ...child.family };
+}
+
+let home = await household();
 const neighbour = await newChild(stack);
-const deletedChild = await addChild(neighbour.family);
-await ok(neighbour.family.parent.delete(`/children/${deletedChild.id}`));
 const ofDeletedAccount = await newChild(stack);
 await ok(ofDeletedAccount.family.parent.delete('/account'));
 const signedOut = await newChild(stack);
@@ -26,7 +31,8 @@ const [badToken, needsChild, needsParent, childGone, accountGone] = refusals;
 const always = (answer: string) => ({ device: answer, child: answer, parent: answer });
 
 /** Each kind of caller, and what a route of each declared authority must answer them. */
-function grid({ family: { device, parent }, id }: Child): Record<string, [Caller, Record<string, string>]> {
+function grid(): Record<string, [Caller, Record<string, string>]> {
+  const { child, deletedChild, device, parent } = home;
   const asDevice = { device: admitted, child: needsChild, parent: needsParent };
   const [header, , signature] = device.token!.split('.');
   const altered = [header, neighbour.token!.split('.')[1], signature].join('.');
@@ -39,14 +45,14 @@ function grid({ family: { device, parent }, id }: Child): Record<string, [Caller
     'a tablet': [device, asDevice],
     "a tablet naming another family's child": [new Caller(stack.url, device.token, neighbour.id), asDevice],
     'a deleted child': [deletedChild, { ...asDevice, child: childGone }],
-    'a child': [new Caller(stack.url, device.token, id), { ...asDevice, child: admitted }],
+    'a child': [child, { ...asDevice, child: admitted }],
     'a parent': [parent, { ...asDevice, parent: admitted }],
   };
 }
 
 test.for(routes)('$method $path admits exactly: $needs', async ({ method, path, needs }) => {
-  for (const who of Object.keys(grid(child))) {
-    const [{ headers }, expected] = grid(child)[who]!;
+  for (const who of Object.keys(grid())) {
+    const [{ headers }, expected] = grid()[who]!;
     const url = stack.url + path.replaceAll(/{\w+}/g, () => randomUUID());
     const reply = await fetch(url, { method, headers, redirect: 'manual' });
     const answer = `${reply.status} ${/"code":"(\w+)"/.exec(await reply.text())?.[1]}`;
@@ -54,14 +60,14 @@ test.for(routes)('$method $path admits exactly: $needs', async ({ method, path, 
     expect(reply.status, who).toBeLessThan(500);
 
     // Some routes sign out, lock or delete whoever they admit.
-    if (method !== 'GET' && reply.ok && (await child.family.parent.get('/children')).status !== 200) {
-      child = await newChild(stack);
+    if (method !== 'GET' && reply.ok && (await home.parent.get('/children')).status !== 200) {
+      home = await household();
     }
   }
 });
 
-test('only signing in, store notices, signed pictures and operations are open to anyone', () => {
+test('only signing in, notices, signed pictures and operations are open to anyone', () => {
   const open = routes.filter(({ needs }) => needs === 'anyone').map(({ path }) => path);
-  const meantToBeOpen = /^\/(auth\/|pictures\/|health$|openapi\.json$|ws$)|\/notifications\b/;
+  const meantToBeOpen = /^\/(auth\/|pictures\/|account\/notice$|health$|openapi\.json$|ws$)|\/notifications\b/;
   expect(open.filter((path) => !meantToBeOpen.test(path))).toEqual([]);
 });

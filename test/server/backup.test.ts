@@ -110,7 +110,8 @@ test('a restore refuses a running server, and a damaged, expired or unknown back
   const expired = join(shelf, '20200101T000000.000Z');
   await cp(backup, expired, { recursive: true });
   await expect(restore(expired)).rejects.toThrow('older than the journal');
-  await expect.poll(() => readdir(shelf)).not.toContain(basename(expired));
+  await backUp();
+  expect(await readdir(shelf)).not.toContain(basename(expired));
 
   const file = join(backup, 'storytelling.db');
   await writeFile(file, (await readFile(file)).fill(7, 8192, 40_000));

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Schemas } from '@storytelling/api';
 import { ok } from '@storytelling/dev/families/caller';
 import { addChild, newChild, subscribe } from '@storytelling/dev/families/family';
@@ -165,4 +167,18 @@ test('a story past the free one is kept, but cannot be sent until there is room'
   expect((await submit(three)).body).toMatchObject({ code: 'premium_required' });
   await subscribe(free.family);
   await ok(submit(three));
+});
+
+test('deleted stories leave no words in the database files, however their rows have moved', async () => {
+  const words = (n: number) => `${n % 2 ? 'kept' : 'erased'} words `.repeat(1 + ((n * n) % 70));
+  const stories = await Promise.all(
+    Array.from({ length: 600 }, (_, n) => writeStory(child, { title: words(n).slice(0, 60), pages: [words(n)] })),
+  );
+  await Promise.all(stories.map((story, n) => story.edit({ [`page/${randomUUID()}`]: words(n + 6) })));
+  await Promise.all(stories.map((story, n) => n % 2 || ok(child.delete(story.path))));
+
+  const files = ['storytelling.db-wal', 'storytelling.db'].map((name) => join(stack.dataDir, name));
+  const onDisk = (text: string) => files.some((file) => readFileSync(file).includes(text));
+  await expect.poll(() => onDisk('erased words'), { timeout: 90_000, interval: 250 }).toBe(false);
+  expect(onDisk('kept words')).toBe(true);
 });

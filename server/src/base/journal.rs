@@ -38,6 +38,13 @@ impl Tx<'_> {
     }
 }
 
+impl Sql {
+    /// The number of the last entry whose change this database includes.
+    pub fn last_journal_entry(&self) -> Result<i64> {
+        self.value("SELECT seq FROM sqlite_sequence WHERE name = 'journal'", [])
+    }
+}
+
 #[derive(PartialEq, Serialize, Deserialize)]
 pub struct Entry {
     pub seq: i64,

@@ -30,6 +30,7 @@ pub struct Backup {
 impl Backup {
     pub async fn run(&self) -> Result<()> {
         let (pictures, shelf) = self.open().await?;
+        shelf.remove_expired().await?;
         let backup =
             backups::take(&self.backups, &self.folders.data_dir, &pictures, &shelf).await?;
         println!("{}", backup.dir.display());

@@ -7,8 +7,7 @@ use url::{Host, Url};
 
 use crate::base::error::Result;
 
-const SIGN_IN_METHODS: [&str; 4] =
-    ["GOOGLE_CLIENT_IDS", "APPLE_BUNDLE_ID", "APPLE_SERVICES_ID", "SMTP_URL"];
+const SIGN_IN_METHODS: [&str; 3] = ["GOOGLE_CLIENT_IDS", "APPLE_SIGN_IN_KEY_FILE", "SMTP_URL"];
 
 const REQUIRED_IN_PUBLIC: [(&str, &str); 4] = [
     ("TRUSTED_PROXIES", "every family would share the rate limits of the TLS proxy's address"),
@@ -46,6 +45,11 @@ impl Given<'_> {
                 .iter()
                 .filter(|name| self.url(name).is_some_and(|url| url.scheme() != "https"));
             faults.extend(plain.map(|name| format!("{name} must start with https://.")));
+            if self.0.get_one::<f64>("rate_limit_scale") > Some(&10.0) {
+                faults.push(
+                    "RATE_LIMIT_SCALE must be 10 at most: e-mailed codes could be guessed.".into(),
+                );
+            }
         }
         match faults.is_empty() {
             true => Ok(()),

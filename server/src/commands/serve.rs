@@ -5,7 +5,7 @@ use std::{net::SocketAddr, sync::LazyLock, time::Duration};
 use anyhow::Context;
 use axum::{Router, serve::ListenerExt};
 use tokio::{
-    net::TcpListener,
+    net::{TcpListener, TcpSocket},
     signal::unix::{SignalKind, signal},
 };
 
@@ -30,6 +30,10 @@ pub async fn run(settings: Settings) -> Result<()> {
             _ = interrupt.recv() => {}
         }
     };
+    // A panic's own message can quote the text that was being handled.
+    std::panic::set_hook(Box::new(|panic| {
+        tracing::error!(at = panic.location().map(ToString::to_string), "panicked");
+    }));
     let _claim = DiskStore::claim_folder(&settings.base.folders.data_dir)?;
     let store = DiskStore::in_folder(&settings.base.folders.data_dir);
     serve(settings, store, signalled).await
@@ -63,13 +67,20 @@ pub async fn serve(settings: Settings, store: impl Store, stop: impl Future) -> 
 }
 
 async fn listen(app: App, name: &str, address: SocketAddr, router: Router) -> Result<()> {
-    let listener = TcpListener::bind(address)
-        .await
-        .with_context(|| format!("the {name} cannot listen on {address}"))?;
+    let listener =
+        bind(address).with_context(|| format!("the {name} cannot listen on {address}"))?;
     let listener = listener.tap_io(|socket| drop(socket.set_nodelay(true)));
     let service = observed(router, app).into_make_service_with_connect_info::<SocketAddr>();
     let stopping = app.stopping.clone().cancelled_owned();
     app.spawn(axum::serve(listener, service).with_graceful_shutdown(stopping).into_future());
     tracing::info!(name, %address, "listening");
     Ok(())
+}
+
+/// With a long queue, because after a restart every tablet connects at once.
+fn bind(address: SocketAddr) -> std::io::Result<TcpListener> {
+    let socket = if address.is_ipv4() { TcpSocket::new_v4() } else { TcpSocket::new_v6() }?;
+    socket.set_reuseaddr(true)?;
+    socket.bind(address)?;
+    socket.listen(4096)
 }

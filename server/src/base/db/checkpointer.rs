@@ -9,7 +9,7 @@ use std::{
 
 use parking_lot::Mutex;
 
-use super::Sql;
+use super::{Sql, compaction::Compaction};
 use crate::base::error::Result;
 
 const TICK: Duration = Duration::from_millis(250);
@@ -17,7 +17,7 @@ const TICK: Duration = Duration::from_millis(250);
 const READER_PATIENCE: Duration = Duration::from_millis(5);
 /// About 32 MB.
 const LONG_LOG_PAGES: i64 = 8000;
-const EMPTY_WHEN_QUIET_FOR: Duration = Duration::from_secs(1);
+const QUIET_AFTER: Duration = Duration::from_secs(1);
 const EMPTY_AT_LEAST_EVERY: Duration = Duration::from_secs(30);
 
 /// When the log was first and last written to since it was empty.
@@ -39,7 +39,8 @@ impl Checkpointer {
         let checkpointer = Arc::new(Self { sql: Mutex::new(sql), log: Mutex::default() });
         let while_open = Arc::downgrade(&checkpointer);
         thread::Builder::new().name("checkpointer".into()).spawn(move || {
-            while let Some(outcome) = while_open.upgrade().map(|it| it.tick()) {
+            let mut compaction = Compaction::default();
+            while let Some(outcome) = while_open.upgrade().map(|it| it.tick(&mut compaction)) {
                 if let Err(error) = &outcome {
                     tracing::error!(%error, "a checkpoint failed");
                 }
@@ -64,16 +65,31 @@ impl Checkpointer {
         Ok(emptied)
     }
 
-    fn tick(&self) -> Result<()> {
+    fn tick(&self, compaction: &mut Compaction) -> Result<()> {
         let Some(Written { first, last }) = *self.log.lock() else { return Ok(()) };
         // This does nearly all of the copying beside the writer, so the pauses below are short.
         let pages = self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)")?;
-        if last.elapsed() > EMPTY_WHEN_QUIET_FOR || first.elapsed() > EMPTY_AT_LEAST_EVERY {
+        if last.elapsed() > QUIET_AFTER {
+            self.use_quiet_moment(compaction)?;
+        } else if first.elapsed() > EMPTY_AT_LEAST_EVERY {
             self.empty_log()?;
         } else if pages > Some(LONG_LOG_PAGES) {
             // A writer that never rests never finds the log fully copied, and so never rewinds it.
             let _writer_paused = self.log.lock();
             self.checkpoint("PRAGMA wal_checkpoint(RESTART)")?;
+        }
+        Ok(())
+    }
+
+    fn use_quiet_moment(&self, compaction: &mut Compaction) -> Result<()> {
+        let mut log = self.log.lock();
+        // Once the database has been closed, its file must not change.
+        if log.is_some() {
+            let compacted = compaction.run_if_needed(&self.sql.lock());
+            let emptied = self.checkpoint("PRAGMA wal_checkpoint(TRUNCATE)")?.is_some();
+            if compacted? && emptied {
+                *log = None;
+            }
         }
         Ok(())
     }

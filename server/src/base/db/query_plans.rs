@@ -6,8 +6,8 @@ use std::{fs, path::Path};
 use regex::Regex;
 use rusqlite::Connection;
 
-/// These do not grow with the number of families.
-const SMALL_TABLES: [&str; 2] = ["sqlite_sequence", "staff"];
+/// Tables and partial indexes that hold only what is in hand, however many families there are.
+const SMALL: [&str; 4] = ["sqlite_sequence", "staff", "paintings", "cases_queue"];
 
 fn schema() -> Connection {
     let mut db = Connection::open_in_memory().unwrap();
@@ -21,17 +21,14 @@ fn texts(db: &Connection, sql: &str, column: usize) -> Vec<String> {
 }
 
 fn scans(db: &Connection, statements: &[String]) -> Vec<String> {
-    let scan = Regex::new(r"^SCAN (\w+)|^SEARCH (\w+) USING AUTOMATIC").unwrap();
+    // A SEARCH with no constraint in brackets walks the table until it meets a match.
+    let scan = Regex::new(r"^SCAN |^SEARCH [^(]+$|AUTOMATIC").unwrap();
+    let harmless =
+        Regex::new(&format!(r"\b(CONSTANT ROW|VIRTUAL TABLE|{})\b", SMALL.join("|"))).unwrap();
     let mut found = Vec::new();
     for sql in statements.iter().filter(|sql| !sql.contains("-- scans: ")) {
         for step in texts(db, &format!("EXPLAIN QUERY PLAN {sql}"), 3) {
-            let Some((_, [table])) = scan.captures(&step).map(|found| found.extract()) else {
-                continue;
-            };
-            if !SMALL_TABLES.contains(&table)
-                && table != "CONSTANT"
-                && !step.contains("VIRTUAL TABLE")
-            {
+            if scan.is_match(&step) && !harmless.is_match(&step) {
                 found.push(format!("{step} in: {sql}"));
             }
         }

@@ -14,7 +14,7 @@ use super::{
 };
 use crate::{
     base::{
-        db::{Database, DiskStore, Tx},
+        db::{Database, DiskStore, Sql, Tx},
         error::Result,
         journal::{Entry, Journal},
         registry::Replays,
@@ -65,9 +65,7 @@ async fn prepare(
         return Err(anyhow!("This backup is damaged, and nothing was restored: {verdict}").into());
     }
 
-    let last_included =
-        db.read(|db| db.value("SELECT seq FROM sqlite_sequence WHERE name = 'journal'", []))?;
-    let entries = Journal::beside(shelf.dir()).entries_after(last_included)?;
+    let entries = Journal::beside(shelf.dir()).entries_after(db.read(Sql::last_journal_entry)?)?;
     let (replayed, stored) = (entries.len(), pictures.all().await?);
     let ready = db.write(move |tx| {
         tx.run("UPDATE server SET epoch = ? WHERE id = 1", [Uuid::new_v4()])?;
