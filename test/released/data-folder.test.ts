@@ -1,6 +1,6 @@
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { strFromU8, unzipSync } from 'fflate';
+import { unzipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestStack } from '../support/stack';
 import { emptyDataFolder, look, viewsFile } from './data-folder';
@@ -19,6 +19,6 @@ test.for(releases)('%s opens whole', async (release) => {
   const stack = await startTestStack({ dataDir });
   onTestFinished(() => stack.stop().then(() => rm(dataDir, { recursive: true })));
 
-  const views = JSON.parse(strFromU8(files[viewsFile]!));
+  const views = JSON.parse(await readFile(join(dataDir, viewsFile), 'utf8'));
   expect(await look(stack, views)).toMatchObject(views);
 });

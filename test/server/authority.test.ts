@@ -34,8 +34,8 @@ const always = (answer: string) => ({ device: answer, child: answer, parent: ans
 function grid(): Record<string, [Caller, Record<string, string>]> {
   const { child, deletedChild, device, parent } = home;
   const asDevice = { device: admitted, child: needsChild, parent: needsParent };
-  const [header, , signature] = device.token!.split('.');
-  const altered = [header, neighbour.token!.split('.')[1], signature].join('.');
+  const [header, , signature] = String(device.token).split('.');
+  const altered = [header, neighbour.token?.split('.')[1], signature].join('.');
   return {
     nobody: [stack.nobody, always(badToken)],
     'an altered token': [new Caller(stack.url, altered, neighbour.id), always(badToken)],
@@ -52,7 +52,7 @@ function grid(): Record<string, [Caller, Record<string, string>]> {
 
 test.for(routes)('$method $path admits exactly: $needs', async ({ method, path, needs }) => {
   for (const who of Object.keys(grid())) {
-    const [{ headers }, expected] = grid()[who]!;
+    const [{ headers }, expected] = grid()[who] ?? expect.unreachable();
     const url = stack.url + path.replaceAll(/{\w+}/g, () => randomUUID());
     const reply = await fetch(url, { method, headers, redirect: 'manual' });
     const answer = `${reply.status} ${/"code":"(\w+)"/.exec(await reply.text())?.[1]}`;

@@ -90,13 +90,13 @@ test('a backup taken under load restores whole', async () => {
   await restore(backup, loseDatabaseAndPictures);
 
   for (const { stories, deleted } of families) {
-    const [first, { cells, status }] = [...stories][0]!;
+    const [first, { cells, status }] = [...stories][0] ?? expect.unreachable();
     expect(await first.draft()).toMatchObject({ cells, status });
     for (const story of deleted) expect((await fetchDraft(story)).status).toBe(410);
     const drafts = await Promise.all([...stories.keys()].map(fetchDraft));
     for (const { body } of drafts.filter(({ status }) => status !== 404)) {
       expect(body.story.pictures).toHaveLength(body.story.imagesUsed);
-      for (const { url } of body.story.pictures) await ok(stack.nobody.get(url!));
+      for (const { url } of body.story.pictures) await ok(stack.nobody.get(String(url)));
     }
   }
 });

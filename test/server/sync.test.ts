@@ -24,7 +24,7 @@ async function onePage() {
 
 const samples = sampleLines('stories.jsonl');
 test.skipIf(!samples)('every sample story comes back exactly as typed', async () => {
-  for (const { title, language, pages } of samples!) {
+  for (const { title, language, pages } of samples ?? []) {
     const story = await writeStory(child, { title, language, pages });
     const read = await ok(child.get<Schemas['Story']>(story.path));
     expect({ ...read, pages: read.pages.map(({ text }) => text) }).toMatchObject({ title, language, pages });
@@ -118,7 +118,7 @@ test.for([
   ['status', 'approved', false],
 ] as const)('invalid value %$ (%s) is set aside, and the rest of its batch applies', async ([name, value, saved]) => {
   const { story } = await onePage();
-  const key = name.replace('ID', story.pageIds[0]!);
+  const key = name.replace('ID', String(story.pageIds[0]));
   const { cells } = await story.draft();
   const reply = await ok(sync(story, { [key]: [cells[key], value], theme: ['courage', 'magic'] }));
   expect(reply.story.cells).toEqual({ ...cells, theme: 'magic' });
@@ -131,7 +131,7 @@ test('saved words are for the child and their parent, until thrown away', async 
   const [saved] = await savedWords(story);
   expect(await ok(child.family.parent.get(`/parent${story.path}/saved`))).toEqual({ items: [saved] });
   expect((await (await addChild(child.family)).get(`${story.path}/saved`)).status).toBe(404);
-  await ok(child.delete(`${story.path}/saved/${saved!.id}`));
+  await ok(child.delete(`${story.path}/saved/${saved?.id}`));
   expect(await story.draft()).toMatchObject({ savedCount: 0 });
 });
 
