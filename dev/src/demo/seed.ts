@@ -11,7 +11,7 @@ import { demoStories } from './stories';
 
 export type ChildNamed = (nickname: string) => Child;
 
-async function signInEveryone(stack: Stack): Promise<ChildNamed> {
+export async function signInEveryone(stack: Stack): Promise<ChildNamed> {
   const children: Child[] = [];
   for (const demo of demoFamilies) {
     const family = await newFamily(stack, demo);
