@@ -8,9 +8,9 @@ import { printedBook } from '../../app/src/features/book/printed-book';
 import { suppliesFor } from '../support/book-supplies';
 import { asServed, sampleBooks } from '../support/sample-books';
 
-async function make(sample, nickname?) {
+function make(sample, nickname?) {
   const story = asServed(sample, nickname);
-  const book = composeBook(story, await suppliesFor(story));
+  const book = composeBook(story, suppliesFor(story));
   const epub = epubOf(book, new Date());
   const files = unzipSync(epub);
   return {
@@ -21,8 +21,8 @@ async function make(sample, nickname?) {
   };
 }
 
-test('the printed book and the e-book hold the same words, and say who made each picture', async () => {
-  const { html, read } = await make(sampleBooks.english);
+test('the printed book and the e-book hold the same words, and say who made each picture', () => {
+  const { html, read } = make(sampleBooks.english);
   for (const [index, { text }] of sampleBooks.english.pages.entries()) {
     expect(read(`page-${index + 1}.xhtml`)).toContain(text);
     expect(html).toContain(text);
@@ -33,15 +33,15 @@ test('the printed book and the e-book hold the same words, and say who made each
   }
 });
 
-test('an e-book starts with its type, and a right-to-left one turns that way', async () => {
-  const { epub, read } = await make(sampleBooks.arabic);
+test('an e-book starts with its type, and a right-to-left one turns that way', () => {
+  const { epub, read } = make(sampleBooks.arabic);
   expect(strFromU8(epub.slice(30, 58))).toBe('mimetypeapplication/epub+zip');
   expect(read('package.opf')).toContain('page-progression-direction="rtl"');
   expect(read('page-1.xhtml')).toContain('xml:lang="ar" dir="rtl"');
 });
 
-test('markup in a title, a name or a page stays text', async () => {
-  const { html, files } = await make(sampleBooks.awkward, '<i>Mia</i>');
+test('markup in a title, a name or a page stays text', () => {
+  const { html, files } = make(sampleBooks.awkward, '<i>Mia</i>');
   const documents = Object.entries(files).flatMap(([name, bytes]) =>
     /\.(xhtml|opf)$/.test(name) ? strFromU8(bytes) : [],
   );

@@ -7,15 +7,18 @@ import sharp from 'sharp';
 const font = (path) =>
   readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/${path}.ttf`));
 
-export async function suppliesFor({ pages, genre }) {
-  const png = await paintBundledArt({
-    text: 'A fox by a castle.',
-    genre,
-    style: 'storybook',
-    seed: 1,
-    cast: [],
-  });
-  const jpeg = await sharp(png).jpeg({ quality: 92 }).toBuffer();
+const scene = {
+  text: 'A fox by a castle.',
+  genre: 'adventure',
+  style: 'storybook',
+  seed: 1,
+  cast: [],
+};
+const jpeg = await sharp(await paintBundledArt(scene))
+  .jpeg({ quality: 92 })
+  .toBuffer();
+
+export function suppliesFor({ pages }) {
   return {
     pictures: new Map(pages.filter(({ image }) => image).map(({ id }) => [id, jpeg])),
     fonts: {

@@ -28,15 +28,13 @@ export function sampleDrawing(characterIds) {
       ]),
       { type: 'sticker', name: 'kite', x: 140, y: 150, size: 190 },
       { type: 'sticker', name: 'sunflower', x: 900, y: 650, size: 170 },
-      ...characterIds
-        .slice(0, 2)
-        .map((characterId, index) => ({
-          type: 'character',
-          characterId,
-          x: 410 + 260 * index,
-          y: 540,
-          size: 380,
-        })),
+      ...characterIds.slice(0, 2).map((characterId, index) => ({
+        type: 'character',
+        characterId,
+        x: 410 + 260 * index,
+        y: 540,
+        size: 380,
+      })),
     ],
   };
 }
@@ -128,6 +126,23 @@ export const sampleBooks = {
         text: 'صعدت ليلى ومشمش إلى القلعة، فوجدا القمر نائمًا فوق غيمة، وحوله 3 نجوم صغيرة.',
       },
       { picture: 'drawn', text: 'دغدغته ليلى بطائرتها الورقية، فضحك حتى امتلأت السماء بالألوان!' },
+    ],
+  },
+  'hindi-and-chinese': {
+    title: 'मीरा and 小龙',
+    genre: 'animals',
+    theme: 'friendship',
+    language: 'zh',
+    characters: [
+      { name: 'मीरा', age: 8, emotion: 'happy', trait: 'a girl' },
+      { name: '小龙', age: 300, emotion: 'silly', trait: 'a green dragon' },
+    ],
+    pages: [
+      {
+        picture: 'painted',
+        text: 'मीरा ने नदी के किनारे एक छोटा-सा ड्रैगन देखा। उसने पूछा, “क्या तुम मेरे दोस्त बनोगे?”',
+      },
+      { picture: 'drawn', text: '小龙高兴地说：“好呀！”他们一起跑上山坡，在彩虹下面放风筝。' },
     ],
   },
   /** Everything at its longest and strangest. */

@@ -65,7 +65,8 @@ export function FollowingScroll({
         <Button
           label={t.reader.moreWords}
           icon="ph:arrow-down"
-          tone="lilac"
+          iconOnly
+          tone="night"
           size="small"
           style={styles.more}
           onPress={() => scroller.current?.scrollTo({ y: scrolled.current + room * 0.7, animated })}
@@ -77,5 +78,5 @@ export function FollowingScroll({
 
 const styles = StyleSheet.create({
   room: { flex: 1 },
-  more: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
+  more: { position: 'absolute', bottom: space.md, right: space.xs },
 });

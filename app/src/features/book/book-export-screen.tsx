@@ -10,12 +10,12 @@ import { Card } from '../../ui/card';
 import { Cover, titleOf } from '../../ui/cover';
 import { Label } from '../../ui/label';
 import { useLayout } from '../../ui/layout';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import { Notice } from '../../ui/notice';
 import { ChoiceRow } from '../../ui/option-rows';
 import { PagePicture } from '../../ui/page-picture';
 import { useAppNavigation, type ScreenProps } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
-import { ErrorState, Loading } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { color, radius, space } from '../../ui/tokens';
 import type { BookStory } from './book';
@@ -36,7 +36,7 @@ function Showcase({ story }: { story: BookStory }): ReactNode {
     <View style={[styles.showcase, isWide && styles.half]}>
       <Cover
         story={story}
-        width={isPhone ? 190 : 360}
+        width={isPhone ? 150 : 360}
         pictureUrl={page?.image?.url}
         byline={t.common.by(story.author.nickname)}
       >
@@ -119,20 +119,18 @@ function Formats({
 
 export function BookExportScreen({ route }: ScreenProps<'BookExport'>): ReactNode {
   const { isWide } = useLayout();
-  const {
-    data: story,
-    error,
-    refetch,
-  } = useServerQuery('parent', '/parent/stories/{id}', {
+  const query = useServerQuery('parent', '/parent/stories/{id}', {
     params: { path: { id: route.params.storyId } },
   });
+  const story = query.data;
   return (
     <Screen backdrop="parent" title={t.book.title} contentStyle={isWide && styles.columns}>
       {story && <Showcase story={story} />}
       {/* A picture's address lasts only minutes, so the story is fetched again for each book. */}
-      {story && <Formats story={story} latest={async () => (await refetch()).data ?? story} />}
-      {!story &&
-        (error ? <ErrorState message={failureText(error)} onRetry={refetch} /> : <Loading />)}
+      {story && (
+        <Formats story={story} latest={async () => (await query.refetch()).data ?? story} />
+      )}
+      {!story && <LoadingOrError query={query} explain={failureText} />}
     </Screen>
   );
 }

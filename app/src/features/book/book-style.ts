@@ -15,7 +15,7 @@ h1, h2, h3, figcaption, .folio { font-family: Fredoka, sans-serif; font-weight: 
 
 .cover { padding: 5%; color: ${color.white}; text-align: center; }
 .gilt { display: flex; flex: 1; flex-direction: column; justify-content: center; padding: 6%; border: 3px solid ${color.butter}; border-radius: 1.5em; }
-.window { width: 86%; aspect-ratio: 1; object-fit: cover; border: 0.6em solid ${color.cream}; border-radius: 50% 50% 5% 5%; }
+.window { width: 100%; aspect-ratio: 5 / 4; object-fit: cover; border: 0.6em solid ${color.cream}; border-radius: 36% 36% 4% 4% / 45% 45% 5% 5%; }
 .cover h1 { margin: 0.6em 0 0.3em; line-height: 1.2; text-wrap: balance; }
 .short { font-size: 3.8em; }
 .long { font-size: 2.5em; }

@@ -30,6 +30,12 @@ interface CanvasProps {
   onTouched: (items: DrawingItem[], held?: number) => void;
 }
 
+interface Finger {
+  id: NativeTouchEvent['identifier'];
+  touch: Touch;
+  hasMoved?: boolean;
+}
+
 /** Only the web knows these: a finger must not scroll the page, nor a crayon repaint what is under it. */
 const ON_THE_WEB: object = { touchAction: 'none', userSelect: 'none', willChange: 'transform' };
 
@@ -44,17 +50,30 @@ export function Canvas({
   const scale = width / CANVAS.width;
   const [touch, setTouch] = useState<Touch>();
   // Moves can come faster than renders.
-  const finger = useRef<{ id: NativeTouchEvent['identifier']; touch: Touch }>(undefined);
+  const finger = useRef<Finger>(undefined);
 
   const pointOf = ({ locationX, locationY }: NativeTouchEvent): Point =>
     onCanvas([locationX / scale, locationY / scale]);
-  const follow = ({ identifier }: NativeTouchEvent, next: Touch): void => {
-    if (next.full && !finger.current?.touch.full) showToast(t.drawing.full);
-    finger.current = { id: identifier, touch: next };
-    setTouch(next);
+  const follow = (next: Finger): void => {
+    if (next.touch.full && !finger.current?.touch.full) showToast(t.drawing.full);
+    finger.current = next;
+    setTouch(next.touch);
   };
   const ownTouchIn = ({ nativeEvent }: GestureResponderEvent): NativeTouchEvent | undefined =>
     nativeEvent.changedTouches.find(({ identifier }) => identifier === finger.current?.id);
+  // A touch that has not moved gives way to a newer one: it was a hand resting on the glass.
+  const press = ({ nativeEvent }: GestureResponderEvent): void => {
+    const down = nativeEvent.changedTouches[0];
+    if (!down || finger.current?.hasMoved) return;
+    follow({ id: down.identifier, touch: touchDown(drawing.items, hand, pointOf(down), selected) });
+  };
+  const move = (event: GestureResponderEvent): void => {
+    const moved = ownTouchIn(event);
+    if (!moved || !finger.current) return;
+    const next = touchMove(finger.current.touch, hand, pointOf(moved));
+    if (next !== finger.current.touch)
+      follow({ id: moved.identifier, touch: next, hasMoved: true });
+  };
   const lift = (): void => {
     const last = finger.current?.touch;
     finger.current = undefined;
@@ -84,14 +103,9 @@ export function Canvas({
         style={[styles.glass, ON_THE_WEB]}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={({ nativeEvent }) =>
-          follow(nativeEvent, touchDown(drawing.items, hand, pointOf(nativeEvent), selected))
-        }
-        onResponderMove={(event) => {
-          const moved = ownTouchIn(event);
-          if (moved && finger.current)
-            follow(moved, touchMove(finger.current.touch, hand, pointOf(moved)));
-        }}
+        onResponderStart={press}
+        onResponderMove={move}
+        onResponderEnd={(event) => ownTouchIn(event) && lift()}
         onResponderRelease={lift}
         onResponderTerminate={lift}
       >

@@ -5,6 +5,7 @@ import { line, shape, svgDocument } from '@storytelling/art/draw/svg';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../text/t';
+import { useLayout } from '../../ui/layout';
 import { SvgView } from '../../ui/svg-view';
 import { Tile, TileGroup } from '../../ui/tile';
 import { color, radius } from '../../ui/tokens';
@@ -21,6 +22,8 @@ export const CRAYONS: Record<CrayonName, string> = {
 };
 
 export const THICKNESSES: Record<Thickness, number> = { thin: 8, medium: 20, thick: 48 };
+
+const CRAYON_WIDTHS = { landscape: 124, portrait: 108, phone: 96 };
 
 function crayonSvg(wax: string): string {
   const body = 'M3 16Q1 19 3 22L22 32V35H100Q104 35 104 31V7Q104 3 100 3H22V6Z';
@@ -62,8 +65,9 @@ export function ThicknessChoice({ value, onChange }: ChoiceProps<Thickness>): Re
 }
 
 export function CrayonChoice({ value, onChange }: ChoiceProps<CrayonName>): ReactNode {
+  const width = CRAYON_WIDTHS[useLayout().size];
   return (
-    <TileGroup label={t.drawing.colour}>
+    <TileGroup label={t.drawing.colour} style={styles.box}>
       {(Object.keys(CRAYONS) as CrayonName[]).map((name) => (
         <Tile
           key={name}
@@ -71,9 +75,9 @@ export function CrayonChoice({ value, onChange }: ChoiceProps<CrayonName>): Reac
           hideLabel
           selected={name === value}
           onPress={() => onChange(name)}
-          style={styles.crayon}
+          style={{ width, minHeight: width * 0.46 }}
         >
-          <SvgView svg={crayonSvg(CRAYONS[name])} width={106} height={38} />
+          <SvgView svg={crayonSvg(CRAYONS[name])} width={width - 16} height={(width - 16) * 0.36} />
         </Tile>
       ))}
     </TileGroup>
@@ -84,5 +88,5 @@ const styles = StyleSheet.create({
   thickness: { flex: 1, minHeight: 68 },
   sample: { height: 32, justifyContent: 'center' },
   dash: { width: 46, borderRadius: radius.pill, backgroundColor: color.ink },
-  crayon: { flexGrow: 1, flexBasis: '22%', minWidth: 118, minHeight: 54 },
+  box: { justifyContent: 'center' },
 });

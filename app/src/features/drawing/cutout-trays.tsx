@@ -8,11 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { stickers } from '../../../generated/stickers';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
-import { Label } from '../../ui/label';
 import { SvgView } from '../../ui/svg-view';
 import { Tile, TileGroup } from '../../ui/tile';
 import { space } from '../../ui/tokens';
 import { CUTOUT_SIZES } from './easel';
+import { Hint, HINT_HEIGHT } from './hint';
 
 export type NewCutout =
   { type: 'sticker'; name: string } | { type: 'character'; characterId: string };
@@ -26,15 +26,7 @@ interface CutoutButtonsProps {
 }
 
 export function CutoutButtons({ cutout, onResize, onRemove }: CutoutButtonsProps): ReactNode {
-  if (!cutout)
-    return (
-      <Label
-        text={t.drawing.cutoutHint}
-        icon="ph:hand-tap"
-        variant="small"
-        style={styles.buttons}
-      />
-    );
+  if (!cutout) return <Hint text={t.drawing.cutoutHint} />;
   const look = { iconAt: 'top', tone: 'lilac', style: styles.button } as const;
   return (
     <View style={styles.buttons}>
@@ -103,7 +95,7 @@ export function CastTray({ characters, onAdd, onMakeCharacter }: CastTrayProps):
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.sm, minHeight: 68 },
+  buttons: { flexDirection: 'row', gap: space.sm, minHeight: HINT_HEIGHT },
   button: { flex: 1 },
   tiles: { justifyContent: 'center' },
   sticker: { width: 78, height: 74 },

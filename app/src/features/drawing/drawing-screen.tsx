@@ -5,7 +5,6 @@ import { useDraftPart, useMyStories } from '../../data/draft-hooks';
 import type { DraftPage } from '../../data/drafts/draft';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
-import { Label } from '../../ui/label';
 import { useLayout } from '../../ui/layout';
 import { useAppNavigation, type ScreenProps } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
@@ -25,6 +24,7 @@ import {
 import { CastTray, CutoutButtons, StickerTray, type NewCutout } from './cutout-trays';
 import { CUTOUT_SIZES, fits, nextSpot, resized, without, type Hand } from './easel';
 import { EaselBoard, type Tool } from './easel-board';
+import { Hint } from './hint';
 import { PlaceTray } from './place-tray';
 import { BLANK, useDrawing } from './use-drawing';
 
@@ -130,9 +130,7 @@ function Studio({
         )}
         <ScrollView key={tool} contentContainerStyle={styles.trayContent}>
           {tool === 'crayons' && <CrayonChoice value={crayon} onChange={setCrayon} />}
-          {tool === 'eraser' && (
-            <Label text={t.drawing.eraserHint} icon="ph:hand-tap" variant="small" />
-          )}
+          {tool === 'eraser' && <Hint text={t.drawing.eraserHint} />}
           {tool === 'eraser' && (
             <Button
               label={t.drawing.startAgain}

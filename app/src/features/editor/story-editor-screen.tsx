@@ -1,6 +1,6 @@
 // The Story Editor. Each part watches only its own piece of the story, so that a keystroke redraws
 // the text box and its counter and nothing else.
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDraftPart, useDrafts } from '../../data/draft-hooks';
 import { useKeyboard } from '../../platform/keyboard';
@@ -26,6 +26,7 @@ function Desk({ storyId, editable }: { storyId: string; editable: boolean }): Re
   const navigation = useAppNavigation();
   const { size, isPhone, isWide, margin } = useLayout();
   const keyboard = useKeyboard();
+  const desk = useRef<ScrollView>(null);
   const order = usePageOrder(storyId);
   const [chosenId, turnTo] = useState<string>();
   const [flights, setFlights] = useState(0);
@@ -66,6 +67,7 @@ function Desk({ storyId, editable }: { storyId: string; editable: boolean }): Re
       {...(keyboard.open ? { back: false } : header)}
     >
       <ScrollView
+        ref={desk}
         keyboardShouldPersistTaps="handled"
         style={{ marginBottom: keyboard.covered }}
         contentContainerStyle={[
@@ -79,7 +81,14 @@ function Desk({ storyId, editable }: { storyId: string; editable: boolean }): Re
           pageId={pageId}
           typing={keyboard.open}
           picture={<PicturePage {...page} typing={keyboard.open} />}
-          writing={<WritingPage {...page} typing={keyboard.open} onTurn={turnTo} />}
+          writing={
+            <WritingPage
+              {...page}
+              typing={keyboard.open}
+              onTurn={turnTo}
+              onHelpShown={() => desk.current?.scrollToEnd({ animated: false })}
+            />
+          }
         />
       </ScrollView>
       {!keyboard.open && (

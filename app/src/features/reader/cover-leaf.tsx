@@ -26,13 +26,13 @@ const SHORT_TITLE = 24;
 export function CoverLeaf({ story, size, word }: CoverLeafProps): ReactNode {
   const title = titleOf(story);
   const page = story.pages.find(({ image, drawing }) => image ?? drawing);
-  const side = Math.min(size.width * 0.72, size.height * (size.sideways ? 0.66 : 0.58));
+  const width = size.sideways ? size.height * 0.9 : Math.min(size.width * 0.8, size.height * 0.76);
   const fontSize = (size.small ? 30 : 44) * (lengthOf(title) > SHORT_TITLE ? 0.7 : 1);
   const arch = {
-    width: side,
-    height: side,
-    borderTopLeftRadius: side / 2,
-    borderTopRightRadius: side / 2,
+    width,
+    height: width * 0.8,
+    borderTopLeftRadius: width * 0.36,
+    borderTopRightRadius: width * 0.36,
   };
   return (
     <View style={[styles.cloth, { backgroundColor: genreLooks[story.genre].cover }]}>
@@ -43,10 +43,10 @@ export function CoverLeaf({ story, size, word }: CoverLeafProps): ReactNode {
               image={page.image}
               drawing={page.drawing}
               characters={story.characters}
-              style={{ height: side }}
+              style={{ height: arch.height }}
             />
           ) : (
-            <SvgView svg={coverSvg(story.genre, story.theme)} width={side} height={side} />
+            <SvgView svg={coverSvg(story.genre, story.theme)} width={width} height={width} />
           )}
         </View>
         <View style={styles.words}>

@@ -12,6 +12,7 @@ import { useReducedMotion } from '../../ui/motion';
 import type { LeafSize, Size } from './leaf-size';
 import type { Leaf } from './leaves';
 import { leafPose } from './page-turn';
+import { PeekingLeaf } from './peeking-leaf';
 
 interface LeafCarouselProps {
   leaves: Leaf[];
@@ -75,8 +76,15 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
       contentContainerStyle={styles.unclipped}
       onConfigurePanGesture={configureSwipe}
       onSnapToItem={(at) => at !== slot && carousel.current?.scrollTo({ index: slot })}
-      renderItem={({ item, index: at }) => (
-        <View style={[stage, styles.slot]}>{renderLeaf(item, at === slot)}</View>
+      renderItem={({ item, index: at, relativeProgress }) => (
+        <View style={[stage, styles.slot]}>
+          <PeekingLeaf
+            progress={relativeProgress}
+            onTap={at === slot ? undefined : () => onTurn(mirrored(at))}
+          >
+            {renderLeaf(item, at === slot)}
+          </PeekingLeaf>
+        </View>
       )}
     />
   );
@@ -84,5 +92,5 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
 
 const styles = StyleSheet.create({
   unclipped: { overflow: 'visible' },
-  slot: { alignItems: 'center', justifyContent: 'center' },
+  slot: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
 });

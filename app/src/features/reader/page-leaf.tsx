@@ -23,6 +23,10 @@ interface PageLeafProps {
   word?: TextRange;
 }
 
+/** A sentence or two with a lot of paper to itself is set larger, as in a picture book. */
+const FEW_LETTERS = 140;
+const LARGE = { fontSize: 32, lineHeight: 50 };
+
 export function PageLeaf({
   story,
   page,
@@ -32,7 +36,7 @@ export function PageLeaf({
   isOpen,
   word,
 }: PageLeafProps): ReactNode {
-  const metrics = preferredMetrics(useTextStyle('reading'), preferences, story.language);
+  const usual = useTextStyle('reading');
   const pictureHeight = size.sideways
     ? size.height - 2 * LEAF_BORDER
     : (size.width - 2 * LEAF_BORDER) / PICTURE_SHAPE;
@@ -45,6 +49,10 @@ export function PageLeaf({
       style={{ width: pictureHeight * PICTURE_SHAPE }}
     />
   );
+  const roomForWords = size.height - (picture ? pictureHeight : 0);
+  const isAiry =
+    !size.small && roomForWords > 5 * LARGE.lineHeight && page.text.length <= FEW_LETTERS;
+  const metrics = preferredMetrics(isAiry ? LARGE : usual, preferences, story.language);
   return (
     <View style={[styles.leaf, size.sideways && styles[directionOf(story.language)]]}>
       {size.sideways && picture}

@@ -1,4 +1,5 @@
 // The reading room: the story's title, the book, its buttons, and a place for likes and comments.
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { refusalOf } from '../../data/server/failure';
@@ -7,8 +8,9 @@ import { t } from '../../text/t';
 import { Avatar } from '../../ui/avatar';
 import { titleOf } from '../../ui/cover';
 import { useLayout } from '../../ui/layout';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import { Screen } from '../../ui/screen';
-import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { useNoSwipeBack } from '../../ui/use-no-swipe-back';
@@ -26,13 +28,15 @@ interface ReaderFrameProps {
 }
 
 export function ReaderFrame({ story, actions, social }: ReaderFrameProps): ReactNode {
-  const { isWide, isPhone } = useLayout();
+  const { isWide, isPhone, width, height } = useLayout();
+  // An upright screen has height to spare, and no width: the title gets a line of its own.
+  const isUpright = !isWide && height > width;
   const reading = useReading(story);
   useNoSwipeBack();
   const heading = (
-    <View style={styles.row}>
-      {!isPhone && <Avatar child={story.author} size={52} />}
-      <View style={styles.fill}>
+    <View style={[styles.row, isUpright && styles.centred]}>
+      <Avatar child={story.author} size={isPhone ? 44 : 52} />
+      <View style={styles.shrinking}>
         <Text
           variant={isPhone ? 'label' : 'heading'}
           level={1}
@@ -51,12 +55,13 @@ export function ReaderFrame({ story, actions, social }: ReaderFrameProps): React
   return (
     <Screen
       backdrop="night"
-      title={heading}
+      title={!isUpright && heading}
       actions={<View style={[styles.row, isPhone && styles.close]}>{actions}</View>}
       scroll={false}
       contentStyle={[styles.spaced, isWide && styles.columns]}
     >
       <View style={[styles.fill, styles.spaced]}>
+        {isUpright && heading}
         <StoryBook story={story} reading={reading} />
         <ReaderControls story={story} reading={reading} />
       </View>
@@ -65,20 +70,19 @@ export function ReaderFrame({ story, actions, social }: ReaderFrameProps): React
   );
 }
 
+/** It was deleted, or is no longer shared with this reader. */
+export const isGone = (error: unknown): boolean =>
+  [404, 410].includes(refusalOf(error)?.status ?? 0);
+
 /** The room before there is a story in it: still loading, gone, or out of reach. */
-export function EmptyReader({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => unknown;
-}): ReactNode {
-  const isGone = [404, 410].includes(refusalOf(error)?.status ?? 0);
+export function EmptyReader({ query }: { query: UseQueryResult }): ReactNode {
   return (
     <Screen backdrop="night">
-      {!error && <Loading />}
-      {isGone && <EmptyState title={t.reader.gone} message={t.reader.goneHint} />}
-      {Boolean(error) && !isGone && <ErrorState message={failureText(error)} onRetry={onRetry} />}
+      {isGone(query.error) ? (
+        <EmptyState title={t.reader.gone} message={t.reader.goneHint} />
+      ) : (
+        <LoadingOrError query={query} explain={failureText} />
+      )}
     </Screen>
   );
 }
@@ -86,6 +90,8 @@ export function EmptyReader({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  centred: { justifyContent: 'center' },
+  shrinking: { flexShrink: 1 },
   close: { gap: space.sm },
   title: { textAlign: 'left' },
   spaced: { rowGap: space.lg, columnGap: space.xl },

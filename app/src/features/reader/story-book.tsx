@@ -72,6 +72,8 @@ export function StoryBook(props: StoryBookProps): ReactNode {
     void (width > 0 && setStage({ width, height }));
   return (
     <GestureHandlerRootView
+      role="region"
+      aria-label={t.reader.book}
       style={styles.stage}
       onLayout={(event) => measure(event.nativeEvent.layout)}
     >

@@ -2,7 +2,6 @@
 import type { ReactNode } from 'react';
 import { useDraft, useMyStories } from '../../data/draft-hooks';
 import { useReadingPreferences } from '../../data/reading-hooks';
-import { refusalOf } from '../../data/server/failure';
 import { useServerQuery } from '../../data/server-hooks';
 import { useCurrentChild } from '../../data/session-hooks';
 import { t } from '../../text/t';
@@ -10,7 +9,7 @@ import { Button } from '../../ui/button';
 import { useIsPhone } from '../../ui/layout';
 import { ReadingChoicesButton } from '../../ui/reading-choices';
 import type { ScreenProps } from '../../ui/routes';
-import { EmptyReader, ReaderFrame } from './reader-frame';
+import { EmptyReader, isGone, ReaderFrame } from './reader-frame';
 import { Reactions } from './social/reactions';
 import { ReportButton } from './social/report-button';
 import { useReactions } from './social/use-reactions';
@@ -30,9 +29,9 @@ export function StoryReaderScreen({ route, navigation }: ScreenProps<'StoryReade
 
   const own = draft && child && { ...draft, author: child };
   // A story that stops being shared closes at once, although a copy of it is still in memory.
-  const story = own ?? (refusalOf(shared.error) ? undefined : shared.data);
+  const story = own ?? (isGone(shared.error) ? undefined : shared.data);
   const reactions = useReactions(storyId, story);
-  if (!story) return <EmptyReader error={shared.error} onRetry={shared.refetch} />;
+  if (!story) return <EmptyReader query={shared} />;
 
   const actions = (
     <>
@@ -57,12 +56,10 @@ export function StoryReaderScreen({ route, navigation }: ScreenProps<'StoryReade
 export function ParentReaderScreen({ route, navigation }: ScreenProps<'ParentReader'>): ReactNode {
   const { storyId } = route.params;
   const isPhone = useIsPhone();
-  const {
-    data: story,
-    error,
-    refetch,
-  } = useServerQuery('parent', '/parent/stories/{id}', { params: { path: { id: storyId } } });
-  if (!story) return <EmptyReader error={error} onRetry={refetch} />;
+  const query = useServerQuery('parent', '/parent/stories/{id}', {
+    params: { path: { id: storyId } },
+  });
+  if (!query.data) return <EmptyReader query={query} />;
 
   const makeBook = (
     <Button
@@ -73,5 +70,5 @@ export function ParentReaderScreen({ route, navigation }: ScreenProps<'ParentRea
       onPress={() => navigation.navigate('BookExport', { storyId }, { pop: true })}
     />
   );
-  return <ReaderFrame key={storyId} story={story} actions={makeBook} />;
+  return <ReaderFrame key={storyId} story={query.data} actions={makeBook} />;
 }

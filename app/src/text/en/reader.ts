@@ -6,6 +6,7 @@ const picturesOn = (pages: number[]): string =>
     : `the pictures on pages ${pages.slice(0, -1).join(', ')} and ${pages.at(-1)}`;
 
 export const reader = {
+  book: 'The book',
   previous: 'Previous',
   next: 'Next',
   readToMe: 'Read to me',

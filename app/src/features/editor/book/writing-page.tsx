@@ -86,6 +86,7 @@ function UndoAndRedo({
 interface WritingPageProps extends OpenPage {
   typing: boolean;
   onTurn: (pageId: string) => void;
+  onHelpShown: () => void;
 }
 
 export function WritingPage({
@@ -95,13 +96,14 @@ export function WritingPage({
   editable,
   typing,
   onTurn,
+  onHelpShown,
 }: WritingPageProps): ReactNode {
   const drafts = useDrafts();
   const write = usePageWriter(storyId, pageId);
   const language = useDraftPart(storyId, (draft) => draft.language) ?? INTERFACE_LANGUAGE;
   const [scrolled] = useState(() => new Animated.Value(0));
   const [focused, setFocused] = useState(false);
-  const help = useWritingHelp(storyId, pageId, write);
+  const help = useWritingHelp({ storyId, pageId, language }, write);
   const [preferences] = useReadingPreferences();
   const usual = useIsPhone() ? { fontSize: 20, lineHeight: 34 } : { fontSize: 26, lineHeight: 50 };
   const letters = preferredMetrics(usual, preferences, language);
@@ -159,7 +161,7 @@ export function WritingPage({
           )}
         </View>
       )}
-      <WritingTools help={help} editable={editable} docked={typing} />
+      <WritingTools help={help} editable={editable} docked={typing} onHelpShown={onHelpShown} />
     </>
   );
 }

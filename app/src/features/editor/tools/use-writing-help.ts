@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDraftPart, useDrafts } from '../../../data/draft-hooks';
 import { useChildPreference } from '../../../data/preference-hooks';
-import { INTERFACE_LANGUAGE, primaryLanguage } from '../../../text/languages';
+import { primaryLanguage } from '../../../text/languages';
 import { withWords } from '../../../text/dictated';
 import { t } from '../../../text/t';
 import { spokenMarks, type Mark } from '../../../ui/marked-text';
@@ -28,9 +28,11 @@ export interface WritingHelp {
   close: () => void;
 }
 
-export function useWritingHelp(storyId: string, pageId: string, write: PageWriter): WritingHelp {
+export function useWritingHelp(
+  { storyId, pageId, language }: { storyId: string; pageId: string; language: string },
+  write: PageWriter,
+): WritingHelp {
   const drafts = useDrafts();
-  const language = useDraftPart(storyId, (draft) => draft.language) ?? INTERFACE_LANGUAGE;
   const names = useDraftPart(storyId, (draft) => draft.characters.map(({ name }) => name)) ?? [];
   const [asked, setAsked] = useChildPreference<string[]>(`asked/${storyId}`, []);
   const [owlSays, setOwlSays] = useState<string>();

@@ -5,6 +5,7 @@ import { t } from '../../../text/t';
 import { Bubble } from '../../../ui/bubble';
 import { Button } from '../../../ui/button';
 import { DictateButton } from '../../../ui/dictate-button';
+import { useIsPhone } from '../../../ui/layout';
 import { ReadAloudButton } from '../../../ui/read-aloud-button';
 import { space } from '../../../ui/tokens';
 import { SpellingChoices } from './spelling/spelling-choices';
@@ -15,19 +16,26 @@ interface WritingToolsProps {
   editable: boolean;
   /** The keyboard is open, so the buttons shrink to one slim row above it. */
   docked: boolean;
+  /** The help has taken up room, and may have pushed the buttons out of sight. */
+  onHelpShown: () => void;
 }
 
-export function WritingTools({ help, editable, docked }: WritingToolsProps): ReactNode {
+export function WritingTools({
+  help,
+  editable,
+  docked,
+  onHelpShown,
+}: WritingToolsProps): ReactNode {
   const { owlSays, speaking, checking } = help;
   const words = t.writingHelp;
   const look = {
     iconAt: 'top',
     iconOnly: docked,
     size: docked ? 'small' : 'large',
-    style: styles.tool,
+    style: useIsPhone() ? styles.narrowTool : styles.tool,
   } as const;
   return (
-    <View style={styles.tools}>
+    <View style={styles.tools} onLayout={() => (checking || owlSays) && onHelpShown()}>
       {help.spellingQuestion && <SpellingChoices {...help.spellingQuestion} />}
       {owlSays !== undefined && (
         <Bubble
@@ -60,7 +68,6 @@ export function WritingTools({ help, editable, docked }: WritingToolsProps): Rea
               label={words.ask}
               icon="ph:lightbulb-fill"
               tone="peach"
-              style={styles.wideTool}
               onPress={help.ask}
             />
             <Button
@@ -80,6 +87,6 @@ export function WritingTools({ help, editable, docked }: WritingToolsProps): Rea
 const styles = StyleSheet.create({
   tools: { gap: space.sm, paddingBottom: space.xs },
   row: { flexDirection: 'row', gap: space.sm },
-  tool: { flex: 1, paddingHorizontal: space.xs },
-  wideTool: { flex: 1.25, paddingHorizontal: space.xs },
+  tool: { flexGrow: 1, flexShrink: 1 },
+  narrowTool: { flex: 1, paddingHorizontal: space.xs },
 });

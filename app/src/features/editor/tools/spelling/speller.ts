@@ -1,5 +1,5 @@
 // English spelling help: which words look doubtful, and what the child may have meant by one.
-// It brings the whole word list with it, so screens load it on the first tap.
+// It brings the whole word list with it, so it is a script of its own, unpacked on first use.
 import { spellingWords } from '../../../../../generated/spelling-words';
 import { LETTER_SLIPS } from './letter-slips';
 import { cheapestOf, measureFrom } from './nearest-words';
@@ -24,12 +24,24 @@ const LONGEST_WORD = 24;
 
 const fold = (word: string): string => word.toLowerCase().replace(/’/g, "'");
 
-const BY_LETTERS = spellingWords.split(',').map((line): Word => {
-  const [spelling = '', rarity, sounds = ''] = line.split(' ');
-  return { spelling, letters: fold(spelling), sounds, rarity: Number(rarity) * COST_PER_RARITY };
-});
-const BY_SOUNDS = [...BY_LETTERS].sort((one, other) => (one.sounds < other.sounds ? -1 : 1));
-const KNOWN = new Set(BY_LETTERS.map(({ letters }) => letters));
+interface Lexicon {
+  byLetters: Map<string, Word>;
+  bySounds: Word[];
+}
+
+function readLexicon(): Lexicon {
+  const words = spellingWords.split(',').map((line): Word => {
+    const [spelling = '', rarity, sounds = ''] = line.split(' ');
+    return { spelling, letters: fold(spelling), sounds, rarity: Number(rarity) * COST_PER_RARITY };
+  });
+  return {
+    byLetters: new Map(words.map((word) => [word.letters, word])),
+    bySounds: words.sort((one, other) => (one.sounds < other.sounds ? -1 : 1)),
+  };
+}
+
+let unpacked: Lexicon | undefined;
+const lexicon = (): Lexicon => (unpacked ??= readLexicon());
 
 function nameWords(names: readonly string[]): Word[] {
   return [...new Set(names.flatMap((name) => name.match(/\p{L}+/gu) ?? []))].map((spelling) => ({
@@ -49,7 +61,8 @@ function inCaseOf(typed: string, spelling: string): string {
 export function isDoubtful(typed: string, names: readonly string[]): boolean {
   const word = fold(typed);
   const owner = word.replace(/'s$/, '');
-  if (!/^[a-z']+$/.test(word) || KNOWN.has(word) || KNOWN.has(owner)) return false;
+  if (!/^[a-z']+$/.test(word) || [word, owner].some((one) => lexicon().byLetters.has(one)))
+    return false;
   return !nameWords(names).some(({ letters }) => letters === owner);
 }
 
@@ -65,12 +78,12 @@ export function suggest(typed: string, names: readonly string[] = []): string[] 
   const candidates = new Map(
     [
       ...cheapestOf(
-        BY_LETTERS,
+        lexicon().byLetters.values(),
         shortlist,
         (word, toBeat) => word.rarity + bySight(word.letters, toBeat - word.rarity),
       ),
       ...cheapestOf(
-        BY_SOUNDS,
+        lexicon().bySounds,
         shortlist,
         (word, toBeat) => word.rarity + byEar(word.sounds, toBeat - word.rarity),
       ),

@@ -1,5 +1,5 @@
 // A round of spelling help: from one doubtful word to the next. Only the child's pick changes a word.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { TextRange } from '../../../../platform/speech';
 import type { Mark } from '../../../../ui/marked-text';
 import type * as Speller from './speller';
@@ -42,6 +42,8 @@ export function useSpelling(
 ): Spelling {
   const [round, setRound] = useState<Round>();
   const [kept, setKept] = useState<string[]>([]);
+  // Fetched ahead, in case the connection goes. A failure shows when the child asks.
+  useEffect(() => void loadSpeller().catch(() => undefined), []);
   const begin = (): Promise<void> =>
     loadSpeller().then((speller) => setRound({ speller, from: 0 }));
   if (!round || !page) return { begin };
