@@ -2,10 +2,18 @@ import { expect } from '@playwright/test';
 import { befriend, newChild } from '@storytelling/dev/families/family';
 import { writeStory } from '@storytelling/dev/families/story';
 import { test } from '../support/browser';
+import { firstStory } from '../support/first-story';
 import { sizes } from '../support/sizes';
 import { button, openAsChild, openAsParent } from '../support/tablet';
 
 const note = (page) => page.getByRole('textbox', { name: 'A kind note for Mia' });
+
+test('a new family goes from signing in to an approved, illustrated story', async ({ page }) => {
+  await firstStory(page);
+  await button(page, 'The Dragon and the Boat').click();
+  await button(page, 'Next').click();
+  await expect(page.getByText('A green dragon sailed a boat across the sea.')).toBeInViewport();
+});
 
 test('check 4: decline', async ({ page, stack }) => {
   const mia = await newChild(stack);
@@ -64,7 +72,7 @@ test('a parent on a phone sees flagged words and what changed, and picks the aud
   await button(page, /^Review story/).click();
   await expect(page.getByText(/14 Maple Road” on page 1 looks like a home address/)).toBeVisible();
   await expect(page.getByText('Before: Pip lived in a little red house.')).toBeVisible();
-  await expect(page.getByText(/until a moderator has checked it/)).toBeVisible();
+  await expect(page.getByText(/only after a moderator checks/)).toBeVisible();
   await page.getByRole('radio', { name: /^Family only/ }).click();
   await button(page, 'Approve').click();
   await expect

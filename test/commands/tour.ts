@@ -10,6 +10,7 @@ import { ensureChromium, launchOptions } from '../support/chromium';
 import { sizes } from '../support/sizes';
 import { startTestStack } from '../support/stack';
 import { enterPin, openAsChild } from '../support/tablet';
+import { writeBooks } from '../tour/books';
 import { settledScreenshot, watch } from '../tour/inspect';
 import { emptyStops, familyStops, signedOutStops, type Stop } from '../tour/stops';
 import { demoWorld, emptyWorld, longestWorld } from '../tour/worlds';
@@ -70,6 +71,7 @@ await runCommand(async () => {
       const world = await makeWorld(stack);
       await walk(browser, stack.url, suffix, familyStops(world), world.child);
     }
+    await writeBooks(stack, browser, folder);
   } finally {
     await browser.close();
     await stack.stop();

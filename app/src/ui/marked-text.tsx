@@ -70,6 +70,11 @@ const looks = StyleSheet.create({
   plain: {},
   spoken: { ...pill(color.grape), color: color.white },
   doubtful: dotted,
+  flagged: {
+    backgroundColor: color.butter,
+    color: color.onButter,
+    textDecorationLine: 'underline',
+  },
   picked: { ...pill(color.butter), ...dotted },
 });
 

@@ -2,7 +2,7 @@
 import { join } from 'node:path';
 import { ok } from '../families/caller';
 import { addChild, Child, newFamily } from '../families/family';
-import type { Stack } from '../stack/stack';
+import type { Addresses, Stack } from '../stack/stack';
 import { demoFamilies, moderatorEmail } from './families';
 import { Progress } from './progress';
 import { seedComments, seedFriends } from './seed-sharing';
@@ -11,7 +11,7 @@ import { demoStories } from './stories';
 
 export type ChildNamed = (nickname: string) => Child;
 
-export async function signInEveryone(stack: Stack): Promise<ChildNamed> {
+export async function signInEveryone(stack: Addresses): Promise<ChildNamed> {
   const children: Child[] = [];
   for (const demo of demoFamilies) {
     const family = await newFamily(stack, demo);

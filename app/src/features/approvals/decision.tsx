@@ -8,13 +8,10 @@ import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { titleOf } from '../../ui/cover';
 import { Field } from '../../ui/field';
-import { Notice } from '../../ui/notice';
 import { showToast } from '../../ui/toast';
 import { AudienceChoices } from './audience-choices';
-import { describeFlag } from './flags';
 
 const words = t.approvals;
-const QUOTED_FLAGS = 3;
 
 interface Choices {
   visibility: Schemas['Visibility'];
@@ -26,13 +23,6 @@ interface DecisionProps {
   choices: Choices;
   onChoose: (choices: Choices) => void;
   onDecided?: () => void;
-}
-
-function FlagSummary({ story, flags }: Schemas['Review']): ReactNode {
-  if (flags.length === 0) return null;
-  const lines = flags.slice(0, QUOTED_FLAGS).map((flag) => describeFlag(story, flag));
-  if (flags.length > QUOTED_FLAGS) lines.push(words.moreFlags);
-  return <Notice kind="warning" title={words.flags(flags.length)} text={lines.join('\n')} />;
 }
 
 export function Decision({ review, choices, onChoose, onDecided }: DecisionProps): ReactNode {
@@ -72,7 +62,6 @@ export function Decision({ review, choices, onChoose, onDecided }: DecisionProps
   const isTooLong = lengthOf(note) > max;
   return (
     <>
-      <FlagSummary {...review} />
       <AudienceChoices
         review={review}
         value={visibility}

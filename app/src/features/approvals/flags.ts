@@ -15,7 +15,7 @@ export function marksIn(text: string, flags: readonly Flag[]): Mark[] {
     const [start, end] = [offset(flag.start), offset(flag.end)];
     const last = marks.at(-1);
     if (last && start <= last.end) last.end = Math.max(last.end, end);
-    else marks.push({ start, end, look: 'picked' });
+    else marks.push({ start, end, look: 'flagged' });
   }
   return marks;
 }

@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   panel: { padding: 0, overflow: 'hidden' },
   content: { gap: space.md, padding: space.xl },
   story: { flex: 1 },
-  decision: { width: 328 },
+  decision: { width: 340 },
 });

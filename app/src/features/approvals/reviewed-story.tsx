@@ -11,6 +11,7 @@ import { SvgView } from '../../ui/svg-view';
 import { Text } from '../../ui/text';
 import { color, radius, space } from '../../ui/tokens';
 import { ChangeMark } from './change-mark';
+import { FlagSummary } from './flag-summary';
 import { marksIn } from './flags';
 import { ReviewedPage } from './reviewed-page';
 
@@ -73,6 +74,7 @@ export function ReviewedStory({ review }: { review: Review }): ReactNode {
         <Text variant="hint">{facts.join(' · ')}</Text>
       </View>
       <ChangeMark review={review} cell="title" />
+      <FlagSummary {...review} />
       {Boolean(changes?.length) && (
         <Notice icon="ph:pencil-simple" title={words.changes} text={words.changesHint} />
       )}

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { failureText, useServerQuery } from '../../data/server-hooks';
 import { t } from '../../text/t';
 import { House } from '../../ui/house';
+import { Icon } from '../../ui/icon';
 import { Label } from '../../ui/label';
 import { useIsPhone } from '../../ui/layout';
 import { LoadingOrError } from '../../ui/loading-or-error';
@@ -12,6 +13,15 @@ import { EmptyState } from '../../ui/states';
 import { radius, raised, space } from '../../ui/tokens';
 
 const words = t.sharing.friends;
+
+const GARDEN = [
+  ['noto:deciduous-tree', 132],
+  ['noto:tulip', 44],
+  ['noto:snail', 40],
+  ['noto:sunflower', 64],
+  ['noto:mushroom', 36],
+  ['noto:evergreen-tree', 120],
+] as const;
 
 export function FriendStreet(): ReactNode {
   const navigation = useAppNavigation();
@@ -36,18 +46,35 @@ export function FriendStreet(): ReactNode {
           </Pressable>
         ))}
       </View>
+      <View style={styles.garden}>
+        {GARDEN.map(([name, size]) => (
+          <Icon key={name} name={name} size={isPhone ? size / 2 : size} />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  green: { ...raised('mint', 8), gap: space.lg, padding: space.xl, borderRadius: radius.card },
+  green: {
+    ...raised('mint', 8),
+    flexGrow: 1,
+    gap: space.lg,
+    padding: space.xl,
+    borderRadius: radius.card,
+  },
   houses: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: space.xs,
     rowGap: space.lg,
+  },
+  garden: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
   },
   pressed: { transform: [{ translateY: 4 }] },
 });

@@ -46,10 +46,9 @@ export const approvals = {
   audiences: { family: 'Family only', friends: 'Friends', everyone: 'Everyone' },
   familyHint: (nickname: string): string => `Just ${nickname} and you`,
   noFriends: (nickname: string): string => `Friends that ${nickname} adds later`,
-  everyoneHint: 'Friends, and children in Explore',
-  saysYes:
-    'Sharing says yes to these friends: their comments then need only their own parent’s OK.',
-  held: 'Because of the highlighted words, other families won’t see this story until a moderator has checked it.',
+  everyoneHint: 'Also shown in Explore',
+  saysYes: 'Sharing says yes to these friends, so their comments won’t wait for you.',
+  held: 'Other families will see it only after a moderator checks the marked words.',
   freehand:
     'It has a freehand drawing, so until a moderator checks it, only children whose parent has said yes to yours can see it.',
   approve: 'Approve',
