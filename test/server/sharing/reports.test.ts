@@ -179,3 +179,22 @@ test('a suspended family reaches no other, also through a new profile, until it 
   expect(await canRead(friend, story)).toBe(true);
   expect(await outcome(ask(newcomer, friend))).toBe('ok');
 });
+
+test('a restore from backup undoes no hiding, removal or suspension, and the case still waits', async () => {
+  const { author, reporters, story } = await storyAndReporters();
+  const [kept, suspended] = [await shared(author), await shared(reporters[0])];
+  const written = await visibleComment(reader, kept);
+  const backup = await stack.server.command('backup');
+  await reportedBy(reporters, 'story', story);
+  await ok(author.delete(`/comments/${written.id}`));
+  await ok(report(author, 'story', suspended));
+  await moderator.rule('suspend', suspended.title);
+  const path = await moderator.find(story.title);
+
+  await stack.server.stop();
+  await stack.server.command('restore', backup);
+  await stack.server.start();
+  expect([await canRead(reader, story), await canRead(reader, suspended)]).toEqual([false, false]);
+  expect(await idsOf(author, `${kept.path}/comments`)).toEqual([]);
+  expect((await moderator.open('/')).html).toContain(path);
+});
