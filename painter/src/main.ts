@@ -4,6 +4,9 @@ import { loadEngine } from './load-engine';
 import { startPainter } from './service';
 import { BadSettings, engineSettings, serviceSettings } from './settings';
 
+/** Inside the ten seconds that Docker gives before it kills. */
+const STOP_GRACE_MS = 8000;
+
 function log(level: 'INFO' | 'ERROR', message: string): void {
   console.log(JSON.stringify({ timestamp: new Date(), level, target: 'painter', message }));
 }
@@ -18,6 +21,7 @@ async function main(): Promise<void> {
     secret: service.PAINTER_SECRET,
     engine: () => loaded.engine,
     onFault: (error) => log('ERROR', String(error)),
+    graceMs: STOP_GRACE_MS,
   });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void painter.stop().then(() => process.exit()));

@@ -22,11 +22,13 @@ export interface PainterOptions {
   /** Asked for every picture. It gives nothing while a model is still loading. */
   engine: () => Engine | undefined;
   onFault: (error: unknown) => void;
+  /** How long stopping waits for pictures in progress. */
+  graceMs?: number;
 }
 
 export interface Painter {
   url: string;
-  /** Pictures in progress are cut off, and the server hands them to another painter. */
+  /** Pictures that outlast the grace are cut off, and the server hands them to another painter. */
   stop(): Promise<void>;
 }
 
@@ -41,8 +43,9 @@ export async function startPainter(options: PainterOptions): Promise<Painter> {
   return {
     url: `http://${options.host}:${(server.address() as AddressInfo).port}`,
     async stop() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
+      const cutOff = setTimeout(() => server.closeAllConnections(), options.graceMs);
+      await once(server.close(), 'close');
+      clearTimeout(cutOff);
     },
   };
 }

@@ -53,9 +53,10 @@ function Illustrate({ draft, pageId, onClose }: IllustrateProps): ReactNode {
   const drafts = useDrafts();
   const { isWide } = useLayout();
   const index = draft.pages.findIndex(({ id }) => id === pageId);
-  const [style, setStyle] = useState<PictureStyle>('storybook');
+  const [picked, pick] = useState<PictureStyle>();
   const offline = useConnection().status !== 'online';
   const prompt = usePrompt(draft.id, pageId);
+  const style = picked ?? prompt.data?.lastStyle ?? 'storybook';
   const painting = usePainting(draft, pageId, index + 1);
   const obstacle = draft.imagesUsed >= POTS ? 'illustration_limit' : prompt.data?.obstacle;
 
@@ -96,7 +97,10 @@ function Illustrate({ draft, pageId, onClose }: IllustrateProps): ReactNode {
     <>
       {painting.failure && <Notice kind="error" text={words.failures[painting.failure]} />}
       <View style={[styles.shelfAndActions, isWide && styles.sideBySide]}>
-        <PaintPots used={draft.imagesUsed} />
+        <PaintPots
+          used={draft.imagesUsed}
+          locked={!painting.onEasel && obstacle === 'premium_required'}
+        />
         <Actions
           painting={painting}
           obstacle={obstacle}
@@ -122,7 +126,7 @@ function Illustrate({ draft, pageId, onClose }: IllustrateProps): ReactNode {
       ) : (
         <>
           {reading()}
-          {!obstacle && <StylePicker picked={style} onPick={setStyle} />}
+          {!obstacle && <StylePicker picked={style} onPick={pick} />}
           <EarlierPictures pictures={draft.pictures} onPick={attach} />
         </>
       )}

@@ -3,7 +3,7 @@ import type { Character } from '@storytelling/art/cast/look';
 import { portraitSvg } from '@storytelling/art/puppet/puppet';
 import type { Mention } from '@storytelling/art/reader/reading';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, Text as Span, View } from 'react-native';
+import { StyleSheet, Text as Span, View, type ViewStyle } from 'react-native';
 import { directionOf } from '../../text/languages';
 import { SvgView } from '../../ui/svg-view';
 import { Text } from '../../ui/text';
@@ -11,9 +11,10 @@ import { color, font, space } from '../../ui/tokens';
 
 export const partFills = { who: 'butter', where: 'blush', what: 'sky' } as const;
 
+export const LINE = 40;
 const FACE = 30;
 /** A page longer than this is set smaller, to leave room for the styles. */
-const SHORT_PAGE = 140;
+const SHORT_PAGE = 80;
 
 interface MarkedPageProps {
   text: string;
@@ -35,6 +36,7 @@ export function MarkedPage({ text, mentions, cast, language }: MarkedPageProps):
             {look && (
               <View style={styles.onBaseline}>
                 <Face
+                  style={styles.hanging}
                   character={cast[castIndex] ?? { name: label, age: 0, emotion: 'happy', look }}
                 />
               </View>
@@ -49,12 +51,12 @@ export function MarkedPage({ text, mentions, cast, language }: MarkedPageProps):
   );
 }
 
-export function Face({ character }: { character: Character }): ReactNode {
-  return <SvgView svg={portraitSvg(character)} width={FACE} height={FACE} />;
+export function Face({ character, style }: { character: Character; style?: ViewStyle }): ReactNode {
+  return <SvgView svg={portraitSvg(character)} width={FACE} height={FACE} style={style} />;
 }
 
 const styles = StyleSheet.create({
-  page: { lineHeight: 42 },
+  page: { lineHeight: LINE },
   mark: {
     fontFamily: font.bodyStrong,
     borderRadius: space.md,
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
   },
   // A view in a line of text stands on the baseline. A short one lets the face hang below it.
-  onBaseline: { width: FACE + space.xs, height: 16, justifyContent: 'center' },
+  onBaseline: { width: FACE + space.xs, height: 16 },
+  hanging: { position: 'absolute', bottom: -7 },
 });

@@ -51,7 +51,7 @@ function shelfSvg(used: number): string {
   return svgDocument([0, 0, SHELF.width, SHELF.height], pots + plank);
 }
 
-export function PaintPots({ used }: { used: number }): ReactNode {
+export function PaintPots({ used, locked }: { used: number; locked: boolean }): ReactNode {
   return (
     <Section
       large
@@ -60,12 +60,13 @@ export function PaintPots({ used }: { used: number }): ReactNode {
       aside={t.illustrate.potRule}
       style={styles.pots}
     >
-      <SvgView svg={shelfSvg(used)} width="100%" style={styles.shelf} />
+      <SvgView svg={shelfSvg(used)} width="100%" style={[styles.shelf, locked && styles.locked]} />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   pots: { flexGrow: 1, flexShrink: 1, gap: space.xs },
+  locked: { opacity: 0.35 },
   shelf: { maxWidth: 560, aspectRatio: SHELF.width / SHELF.height },
 });

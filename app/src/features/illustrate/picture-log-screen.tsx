@@ -8,11 +8,12 @@ import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useIsPhone } from '../../ui/layout';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import { Notice } from '../../ui/notice';
 import { Picture } from '../../ui/picture';
 import type { ScreenProps } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
-import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { color, radius, space } from '../../ui/tokens';
 
@@ -29,8 +30,7 @@ export function PictureLogScreen({ route }: ScreenProps<'PictureLog'>): ReactNod
         {items.map((illustration) => (
           <Entry key={illustration.id} illustration={illustration} />
         ))}
-        {query.isPending && <Loading />}
-        {query.isError && <ErrorState message={failureText(query.error)} onRetry={query.refetch} />}
+        {!query.isSuccess && <LoadingOrError query={query} explain={failureText} />}
         {query.isSuccess && items.length === 0 && (
           <EmptyState icon="ph:images" title={words.none} message={words.noneMessage} />
         )}
@@ -46,7 +46,7 @@ function Entry({ illustration }: { illustration: Schemas['Illustration'] }): Rea
   const { status, failure, style, source, sent, createdAt, thumbnailUrl } = illustration;
   const facts = [timeAgo(createdAt), t.illustrate.styles[style], source && words.sources[source]];
   return (
-    <Card style={!useIsPhone() && styles.sideBySide}>
+    <Card tabIndex={0} style={!useIsPhone() && styles.sideBySide}>
       <View style={styles.words}>
         <Text variant="label" level={2}>
           {words.outcomes[failure === 'unsafe' ? failure : status]}

@@ -2,7 +2,7 @@
 import type { Schemas } from '@storytelling/api';
 import { readPage } from '@storytelling/art/reader/read-page';
 import { useMemo, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
@@ -12,7 +12,7 @@ import { ReadAloudButton } from '../../ui/read-aloud-button';
 import { genreLooks } from '../../ui/story-kinds';
 import { Text } from '../../ui/text';
 import { color, radius, space } from '../../ui/tokens';
-import { Face, MarkedPage, partFills } from './marked-page';
+import { Face, LINE, MarkedPage, partFills } from './marked-page';
 import { Section } from './section';
 
 const words = t.illustrate;
@@ -47,7 +47,13 @@ export function PromptCard({ prompt, typed, language, onAddWords }: PromptCardPr
     >
       <View style={styles.card}>
         <View style={styles.row}>
-          <View style={styles.words}>
+          {/* A long page scrolls by itself, so that the question and the styles stay in view. */}
+          <ScrollView
+            nestedScrollEnabled
+            persistentScrollbar
+            tabIndex={0}
+            style={[styles.words, { maxHeight: LINE * (isWide ? 2.6 : 4.6) }]}
+          >
             {text.trim() ? (
               <MarkedPage text={text} mentions={mentions} cast={cast} language={language} />
             ) : (
@@ -55,24 +61,24 @@ export function PromptCard({ prompt, typed, language, onAddWords }: PromptCardPr
                 {words.emptyPage}
               </Text>
             )}
-            <View style={styles.chips}>
-              {cast.map((character, index) => (
-                <Chip
-                  key={index}
-                  fill="cream"
-                  leading={<Face character={character} />}
-                  label={words.feeling(t.character.emotions[character.emotion], character.name)}
-                />
-              ))}
-              <Chip
-                fill="cream"
-                icon={genreLooks[genre].icon}
-                label={words.genre(t.common.genres[genre])}
-              />
-              {typed !== text && <Text variant="hint">{words.keptPrivate}</Text>}
-            </View>
-          </View>
+          </ScrollView>
           <ReadAloudButton text={`${text}\n${questions}`} language={language} iconOnly={!isWide} />
+        </View>
+        <View style={[styles.row, styles.chips, styles.cast]}>
+          {cast.map((character, index) => (
+            <Chip
+              key={index}
+              fill="cream"
+              leading={<Face character={character} />}
+              label={words.feeling(t.character.emotions[character.emotion], character.name)}
+            />
+          ))}
+          <Chip
+            fill="cream"
+            icon={genreLooks[genre].icon}
+            label={words.genre(t.common.genres[genre])}
+          />
+          {typed !== text && <Text variant="hint">{words.keptPrivate}</Text>}
         </View>
         {questions !== '' && (
           <View style={[styles.row, styles.question]}>
@@ -119,9 +125,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
   },
-  words: { flex: 1, gap: space.sm },
+  cast: { paddingTop: 0, paddingBottom: space.md },
+  words: { flex: 1 },
   chips: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -129,5 +136,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  question: { paddingTop: space.sm, backgroundColor: color.lilac },
+  question: { paddingBottom: space.md, backgroundColor: color.lilac },
 });

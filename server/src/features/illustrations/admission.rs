@@ -32,11 +32,14 @@ pub fn register(r: &mut Registry) {
 }
 
 #[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 struct PromptPreview {
     #[serde(flatten)]
     prompt: Prompt,
     /// The code with which Generate would be refused now.
     obstacle: Option<&'static str>,
+    /// Offered first, so that a book keeps to one style.
+    last_style: Option<PictureStyle>,
 }
 
 async fn preview(
@@ -51,7 +54,12 @@ async fn preview(
             Err(Error::Refused(problem)) => Some(problem.code),
             allowed => allowed.map(|()| None)?,
         };
-        Ok(Json(PromptPreview { prompt, obstacle }))
+        let last_style = db.maybe(
+            "SELECT style FROM illustrations WHERE story_id = ? ORDER BY created_at DESC LIMIT 1",
+            [id],
+            |row| row.get(0),
+        )?;
+        Ok(Json(PromptPreview { prompt, obstacle, last_style }))
     })
 }
 

@@ -21,7 +21,7 @@ pub async fn paint(app: App, story: Uuid, id: Uuid, order: PaintOrder, place: Pl
     let began = Instant::now();
     let mut sent = None;
     let attempt = async {
-        let painting = ask_painter(app, &order, place).await?;
+        let painting = ask_painter(app, id, &order, place).await?;
         sent = Some(painting.sent);
         anyhow::Ok(match painting.outcome {
             Outcome::Painted { png, source } => {
@@ -49,8 +49,20 @@ pub async fn paint(app: App, story: Uuid, id: Uuid, order: PaintOrder, place: Pl
 }
 
 /// The time limit counts from Generate. Giving up hangs up on the painter, so nothing comes late.
-async fn ask_painter(app: App, order: &PaintOrder, place: Place) -> anyhow::Result<Painting> {
-    let painting = place.when_its_turn(app.outside.images.generate(order));
+async fn ask_painter(
+    app: App,
+    id: Uuid,
+    order: &PaintOrder,
+    place: Place,
+) -> anyhow::Result<Painting> {
+    let painting = place.when_its_turn(async {
+        // The words of a story deleted while its picture waited must not leave the server.
+        let wanted = app.read(|db| db.exists("SELECT 1 FROM illustrations WHERE id = ?", [id]));
+        if !wanted.unwrap_or(false) {
+            return Ok(Painting { sent: String::new(), outcome: Outcome::Failed });
+        }
+        app.outside.images.generate(order).await
+    });
     let grace_over = async {
         app.stopping.cancelled().await;
         sleep(SHUTDOWN_GRACE).await;
