@@ -25,6 +25,9 @@
       #root {
         display: flex;
       }
+      [tabindex='-1'] {
+        outline: none;
+      }
       /* Two rings, so that one of them shows on any backdrop. */
       :focus-visible:not(input, textarea, [tabindex='-1']) {
         outline: 3px solid #2e2150;

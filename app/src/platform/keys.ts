@@ -1,5 +1,7 @@
-// iOS and Android work a control from a keyboard by themselves.
+// iOS and Android work controls from a keyboard, and move the focus to a new screen, by themselves.
 
 export function pressOnSpace(_press: () => void): object {
   return {};
 }
+
+export function takeFocus(_screen: unknown): void {}

@@ -1,7 +1,7 @@
-// React Native for Web gives the space bar to buttons only. Radios, switches and tabs need it too.
+// What a keyboard and a screen reader need in a browser.
 import type { KeyboardEvent } from 'react';
 
-/** Props for a `Pressable`. */
+/** Props for a `Pressable`, which by itself takes the space bar only as a button. */
 export function pressOnSpace(press: () => void): object {
   return {
     onKeyDown(event: KeyboardEvent) {
@@ -10,4 +10,11 @@ export function pressOnSpace(press: () => void): object {
       press();
     },
   };
+}
+
+/** Moves the focus into a screen that has just come up, unless a field of its own has it. */
+export function takeFocus(screen: unknown): void {
+  if (!(screen instanceof HTMLElement) || screen.contains(document.activeElement)) return;
+  screen.tabIndex = -1;
+  screen.focus({ preventScroll: true });
 }

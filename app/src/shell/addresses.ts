@@ -2,12 +2,11 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { Routes } from '../ui/routes';
-import type { Area } from './screen-entry';
-import { entries, entryOf } from './screens';
+import { screenNames, screens, type Area } from './screens';
 
 const config = {
   path: 'app',
-  screens: Object.fromEntries(entries.map(([name, { path }]) => [name, path])),
+  screens: Object.fromEntries(screenNames.map((name) => [name, screens[name].path])),
 };
 
 const wayIn: Record<Area, (keyof Routes)[]> = {
@@ -26,7 +25,7 @@ function stackFor(address: string): ReturnType<typeof getStateFromPath> {
   if (!target) return undefined;
   const steps = address.split('/');
   const routes = [
-    ...wayIn[entryOf(target.name).area].map((name) => ({ name })),
+    ...wayIn[screens[target.name as keyof Routes].area].map((name) => ({ name })),
     ...steps.flatMap((_, index) => routeAt(steps.slice(0, index + 1).join('/')) ?? []),
   ];
   return { routes: [...new Map(routes.map((route) => [route.name, route])).values()] };

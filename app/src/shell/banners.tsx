@@ -7,14 +7,14 @@ import { useSession } from '../data/session-hooks';
 import { t } from '../text/t';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
-import { messageLooks, useAnnouncement } from '../ui/notice';
+import { useAnnouncement } from '../ui/notice';
 import { Text } from '../ui/text';
 import { color, space } from '../ui/tokens';
 
 const looks = {
-  offline: { ...messageLooks.warning, icon: 'ph:wifi-slash' },
-  unreachable: { ...messageLooks.warning, icon: 'ph:cloud-slash' },
-  storage: messageLooks.error,
+  offline: { icon: 'ph:wifi-slash', fill: 'night', ink: 'white' },
+  unreachable: { icon: 'ph:cloud-slash', fill: 'night', ink: 'white' },
+  storage: { icon: 'ph:warning', fill: 'berry', ink: 'white' },
 } as const;
 
 function Banner({ trouble }: { trouble: keyof typeof looks }): ReactNode {
@@ -34,7 +34,8 @@ function Banner({ trouble }: { trouble: keyof typeof looks }): ReactNode {
           <Button
             label={t.common.tryAgain}
             icon="ph:arrow-clockwise"
-            tone="quiet"
+            tone="night"
+            style={styles.retry}
             size="small"
             onPress={retry}
           />
@@ -62,7 +63,8 @@ export function Banners({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  app: { flex: 1 },
+  app: { flex: 1, backgroundColor: color.night },
+  retry: { margin: space.xs, boxShadow: 'none' },
   strip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,5 +10,6 @@ const faces = { Fredoka_500Medium, Fredoka_600SemiBold, Lexend_400Regular, Lexen
 /** Also true when loading failed: the system's face is better than no app. */
 export function useFontsSettled(): boolean {
   const [loaded, failure] = useFonts(faces);
-  return loaded || failure !== null;
+  // A browser redraws its text when a face arrives, so it need not wait.
+  return process.env.EXPO_OS === 'web' || loaded || failure !== null;
 }

@@ -1,18 +1,25 @@
 // Moves between the screens that the session allows, and ends a visit when its area is left.
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, type ReactNode } from 'react';
 import { useReceiptDelivery } from '../data/receipt-hooks';
 import { useSession, useSessionActions } from '../data/session-hooks';
 import type { Routes } from '../ui/routes';
+import { color } from '../ui/tokens';
 import { addresses } from './addresses';
 import { ChildTabs } from './child-tabs';
 import { CrashGuard } from './crash-guard';
 import { ChildGate, ParentGate } from './gates';
-import type { Area } from './screen-entry';
-import { entries, entryOf } from './screens';
+import { componentOf, fetchLaterScreens } from './screen-components';
+import { screenNames, screens, type Area } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.cream } };
 
 const stages = {
   signedOut: { areas: ['signedOut'], home: 'Welcome' },
@@ -33,8 +40,8 @@ const presentations = {
   sheet: { animation: 'none', presentation: 'containedTransparentModal' },
 } as const;
 
-function frame({ route, children }: { route: { name: string }; children: ReactNode }) {
-  const { area, kind } = entryOf(route.name);
+function frame({ route, children }: { route: { name: keyof Routes }; children: ReactNode }) {
+  const { area, kind } = screens[route.name];
   const Gate = gates[area];
   const screen = <CrashGuard>{children}</CrashGuard>;
   return (
@@ -53,7 +60,7 @@ export function Navigator(): ReactNode {
 
   const endVisits = (): void => {
     const name = navigation.getCurrentRoute()?.name;
-    if (name && entryOf(name).area !== 'parent') lockParent();
+    if (name && screens[name].area !== 'parent') lockParent();
     if (name === 'ProfilePicker' && childId) pickChild(null);
   };
 
@@ -61,8 +68,12 @@ export function Navigator(): ReactNode {
     <NavigationContainer
       ref={navigation}
       linking={addresses}
+      theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={endVisits}
+      onReady={() => {
+        endVisits();
+        void fetchLaterScreens();
+      }}
       onStateChange={endVisits}
       onUnhandledAction={({ type }) =>
         type === 'GO_BACK' && navigation.reset({ routes: [{ name: home }] })
@@ -75,16 +86,19 @@ export function Navigator(): ReactNode {
         screenOptions={{ headerShown: false }}
         screenLayout={frame}
       >
-        {entries
-          .filter(([, { area }]) => areas.includes(area))
-          .map(([name, { component, kind }]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={kind && presentations[kind]}
-            />
-          ))}
+        {screenNames.map((name) => {
+          const { area, kind } = screens[name];
+          return (
+            areas.includes(area) && (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={componentOf(name)}
+                options={kind && presentations[kind]}
+              />
+            )
+          );
+        })}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import { seededRandom } from '@storytelling/art/draw/random';
 import { line, patch, place, shape, svgDocument } from '@storytelling/art/draw/svg';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { Audience } from './audience';
 import { SvgView } from './svg-view';
 import { color } from './tokens';
 
@@ -12,6 +13,7 @@ export interface Backdrop {
   color: string;
   /** What stands on it is light. */
   dark?: boolean;
+  audience?: Audience;
   draw?: (width: number, height: number) => string;
 }
 
@@ -22,11 +24,18 @@ export const puff = (x: number, y: number, scale: number, fill: string = color.w
     scale,
   });
 
+/** A rolling band along the bottom of a scene, about `rise` high. */
+export const hills = (width: number, height: number, rise: number, fill: string): string =>
+  shape(
+    path`M0 ${height - rise}q${width * 0.2} ${-rise * 0.45} ${width * (0.6 - rise / 900)} -8T${width} ${height - rise * 1.3}V${height}H0Z`,
+    fill,
+  );
+
 export function starField(width: number, height: number, opacity: number): string {
   const { between } = seededRandom('stars');
   const star = (index: number): string =>
     sparkle(between(0, width), between(0, height), index % 6 ? between(2, 5) : between(7, 11));
-  return patch(repeat((width * height) / 9000, star), '#FFF3BD', opacity);
+  return patch(repeat((width * height) / 6000, star), '#FFF3BD', opacity);
 }
 
 const stripes = (ground: string, stripe: string) => ({
@@ -70,17 +79,25 @@ export const backdrops = {
       puff(width * 0.52, 64, 0.7) +
       puff(width * 0.95, height * 0.34, 0.9) +
       puff(width * 0.2, height * 0.55, 0.6) +
-      shape(
-        path`M0 ${height - 70}Q${width * 0.3} ${height - 150} ${width * 0.6} ${height - 80}T${width} ${height - 110}V${height}H0Z`,
-        '#B4E48C',
-      ),
+      hills(width, height, 84, '#B4E48C'),
   },
   night: {
     color: color.night,
     dark: true,
     draw: (width, height): string => starField(width, height, 0.55),
   },
-  parent: { color: color.parent },
+  parent: { color: color.parent, audience: 'parent' },
+  /** The ways into the parent's area. */
+  doorstep: {
+    color: color.parent,
+    audience: 'parent',
+    draw: (width, height): string =>
+      shaded(box(0, 0, width, height), '#E9E3FA', color.parent) +
+      puff(width * 0.86, height * 0.2, 1) +
+      puff(width * 0.12, height * 0.42, 0.7) +
+      hills(width, height, 190, '#E2F1E8') +
+      hills(width, height, 110, '#CDE8DA'),
+  },
 } satisfies Record<string, Backdrop>;
 
 export function Scene({ backdrop }: { backdrop: Backdrop }): ReactNode {

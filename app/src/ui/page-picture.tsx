@@ -1,13 +1,11 @@
 // What a page shows: its picture if it has one, else its drawing, else nothing.
 import type { Drawing } from '@storytelling/art/drawing/drawing';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { DrawingViewProps } from './drawing-view';
+import { DrawingView, type DrawingViewProps } from './drawing-view';
 import { Picture } from './picture';
 import { spokenAs } from './svg-view';
 import { color } from './tokens';
-
-const DrawingView = lazy(async () => ({ default: (await import('./drawing-view')).DrawingView }));
 
 interface PagePictureProps {
   image?: { url: string; thumbnailUrl: string } | null;
@@ -36,9 +34,7 @@ export function PagePicture({
   if (!drawing) return null;
   return (
     <View {...spokenAs(label)} style={frame}>
-      <Suspense>
-        <DrawingView drawing={drawing} characters={characters} />
-      </Suspense>
+      <DrawingView drawing={drawing} characters={characters} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
 // The frame of a screen: its scene, its header, and room for the system's bars and the keyboard.
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import {
-  KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -11,10 +11,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { takeFocus } from '../platform/keys';
 import { t } from '../text/t';
 import { AudienceContext, useAudience } from './audience';
 import { backdrops, Scene, type Backdrop } from './backdrops';
 import { Button } from './button';
+import { KeyboardRoom } from './keyboard-room';
 import { useLayout } from './layout';
 import { useAppNavigation } from './routes';
 import { Text } from './text';
@@ -92,20 +94,28 @@ export function Screen(props: FrameProps): ReactNode {
   const { margin } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const main = useRef<View>(null);
+  useEffect(() => {
+    if (isFocused) takeFocus(main.current);
+  }, [isFocused]);
+  // An iOS scroll view can make its own room for the keyboard, and then also follows the caret.
+  const followsCaret = Platform.OS === 'ios' && scroll && !footer;
   const column = [
     styles.column,
     { maxWidth },
     padded && { paddingHorizontal: margin, paddingBottom: margin },
   ];
   return (
-    <AudienceContext value={chosen === 'parent' ? 'parent' : 'child'}>
-      <KeyboardAvoidingView
-        behavior="padding"
+    <AudienceContext value={backdrop.audience ?? 'child'}>
+      <KeyboardRoom
+        enabled={!followsCaret}
+
         style={[styles.screen, { backgroundColor: backdrop.color }]}
       >
         {isFocused && <StatusBar style={backdrop.dark ? 'light' : 'dark'} />}
         <Scene backdrop={backdrop} />
         <View
+          ref={main}
           role="main"
           style={[
             styles.fill,
@@ -116,6 +126,7 @@ export function Screen(props: FrameProps): ReactNode {
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              automaticallyAdjustKeyboardInsets={followsCaret}
               contentContainerStyle={[styles.scrolling, column, contentStyle]}
             >
               {children}
@@ -129,7 +140,7 @@ export function Screen(props: FrameProps): ReactNode {
             </View>
           ) : null}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </AudienceContext>
   );
 }

@@ -109,6 +109,8 @@ export function Shelf<Item>(props: ShelfProps<Item>): ReactNode {
   const [width, setWidth] = useState(0);
   const size = measure(width - 2 * margin, isPhone);
   const rows = intoRows(items, size.columns, props.keepsWithNext);
+  // A lone shelf would leave the wall bare.
+  if (rows.length === 1) rows.push([]);
   return (
     <View
       style={styles.shelf}

@@ -62,11 +62,15 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 }
 
 export const radius = { thumbnail: 14, tile: 20, card: 32, pill: 999 } as const;
 
+/** For scripts that a face lacks, a browser would fall back on a serif. */
+const face = (name: string): string =>
+  process.env.EXPO_OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+
 export const font = {
-  display: 'Fredoka_600SemiBold',
-  displayCalm: 'Fredoka_500Medium',
-  body: 'Lexend_400Regular',
-  bodyStrong: 'Lexend_500Medium',
+  display: face('Fredoka_600SemiBold'),
+  displayCalm: face('Fredoka_500Medium'),
+  body: face('Lexend_400Regular'),
+  bodyStrong: face('Lexend_500Medium'),
 } as const;
 
 /** The least width and height of anything that can be tapped. */

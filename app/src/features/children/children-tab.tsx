@@ -9,9 +9,10 @@ import { t } from '../../text/t';
 import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import { Notice } from '../../ui/notice';
 import { useAppNavigation } from '../../ui/routes';
-import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { EmptyState } from '../../ui/states';
 import { TabList } from '../../ui/tab-list';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
@@ -56,10 +57,10 @@ function ChildRow({ child }: { child: Schemas['ChildProfile'] }): ReactNode {
 
 export function ChildrenTab(): ReactNode {
   const navigation = useAppNavigation();
-  const { data, error, refetch } = useChildren();
+  const query = useChildren();
+  const { data } = query;
   const [wasRefused, setWasRefused] = useState(false);
-  if (!data)
-    return error ? <ErrorState message={failureText(error)} onRetry={refetch} /> : <Loading />;
+  if (!data) return <LoadingOrError query={query} explain={failureText} />;
 
   const isFull = data.items.length >= MOST_CHILDREN;
   const add = (): void => {

@@ -109,7 +109,11 @@ export function ProfileCard({ control, onSuggestHandle }: ProfileCardProps): Rea
               onPress={() => setKind(kind)}
               style={styles.animal}
             >
-              <Avatar child={{ avatarColor, avatarKind: kind }} size={60} />
+              <Avatar
+                child={{ avatarColor, avatarKind: kind }}
+                size={68}
+                style={StyleSheet.absoluteFill}
+              />
             </Tile>
           ))}
         </TileGroup>

@@ -30,11 +30,18 @@ export function DeclineNote({ story, width }: { story: Draft; width: number }): 
         onPress={() => setIsOpen(true)}
         style={({ pressed }) => [styles.words, pressed && styles.pressed]}
       >
-        <StatusChip status="declined" />
+        <View style={styles.chip}>
+          <StatusChip status="declined" />
+        </View>
         <Text variant="hint" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {from}
         </Text>
-        <Text variant="lead" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.note}>
+        <Text
+          variant="lead"
+          numberOfLines={width < 185 ? 2 : 3}
+          maxFontSizeMultiplier={1.2}
+          style={styles.note}
+        >
           {note}
         </Text>
       </Pressable>
@@ -81,8 +88,9 @@ const styles = StyleSheet.create({
     backgroundColor: color.white,
     transform: [{ rotate: '45deg' }],
   },
-  words: { flex: 1, gap: 2, overflow: 'hidden' },
+  words: { flex: 1, alignItems: 'flex-start', overflow: 'hidden' },
+  chip: { maxWidth: '100%', marginBottom: space.xs },
   pressed: { opacity: 0.7 },
-  note: { fontFamily: font.bodyStrong },
+  note: { alignSelf: 'stretch', fontFamily: font.bodyStrong },
   listen: { paddingHorizontal: space.sm },
 });

@@ -1,19 +1,23 @@
 // A child's own shelf: every story with its status, and the way to a new one.
 import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useMyStories } from '../../data/draft-hooks';
 import type { Draft } from '../../data/drafts/draft';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { StatusChip } from '../../ui/chip';
 import { Cover, titleOf } from '../../ui/cover';
+import { Icon } from '../../ui/icon';
 import { useIsPhone } from '../../ui/layout';
 import { PagePicture } from '../../ui/page-picture';
 import { useAppNavigation } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
 import { Shelf } from '../../ui/shelf';
-import { EmptyState, Loading } from '../../ui/states';
+import { Loading } from '../../ui/states';
+import { color, radius, TARGET } from '../../ui/tokens';
 import { bedroom } from './bedroom';
 import { DeclineNote } from './decline-note';
+import { FirstTale } from './first-tale';
 import { GoodNews } from './good-news';
 import { StoryOptions } from './story-options';
 
@@ -46,13 +50,27 @@ function Book({ story, width }: { story: Draft; width: number }): ReactNode {
       onPress={() => navigation.navigate(route, { storyId: story.id })}
     >
       {page && (
-        <PagePicture
-          drawing={page.drawing}
-          characters={story.characters}
-          style={{ height: '100%' }}
-        />
+        <PagePicture drawing={page.drawing} characters={story.characters} style={styles.drawing} />
       )}
     </Cover>
+  );
+}
+
+function BookLabel({ story, onMore }: { story: Draft; onMore: (story: Draft) => void }): ReactNode {
+  return (
+    <>
+      <StatusChip status={story.status} />
+      <Pressable
+        role="button"
+        aria-label={t.stories.more(titleOf(story))}
+        onPress={() => onMore(story)}
+        style={({ pressed }) => [styles.more, pressed && styles.pressed]}
+      >
+        <View style={styles.knob}>
+          <Icon name="ph:dots-three-outline-fill" size={18} />
+        </View>
+      </Pressable>
+    </>
   );
 }
 
@@ -65,11 +83,6 @@ export function MyStoriesScreen(): ReactNode {
     if (canCreate) navigation.navigate('NewStory');
     else navigation.navigate('PremiumPrompt', { reason: 'stories' });
   };
-  const invitation = (
-    <EmptyState title={t.stories.empty} message={t.stories.emptyHint}>
-      <Button label={t.stories.begin} icon="noto:pencil" tone="lilac" onPress={begin} />
-    </EmptyState>
-  );
   return (
     <Screen
       title={t.common.tabs.MyStories}
@@ -88,35 +101,39 @@ export function MyStoriesScreen(): ReactNode {
       }
     >
       <GoodNews stories={stories} />
-      <Shelf
-        items={stories.flatMap(placesOf)}
-        keyOf={({ kind, story }) => kind + story.id}
-        keepsWithNext={({ kind, story }) => kind === 'book' && story.declineNote !== null}
-        renderItem={({ kind, story }, width) =>
-          kind === 'book' ? (
-            <Book story={story} width={width} />
-          ) : (
-            <DeclineNote story={story} width={width} />
-          )
-        }
-        renderLabel={({ kind, story }) =>
-          kind === 'book' && (
-            <>
-              <StatusChip status={story.status} />
-              <Button
-                label={t.stories.more(titleOf(story))}
-                icon="ph:dots-three-circle-fill"
-                iconOnly
-                tone="quiet"
-                size="small"
-                onPress={() => setChosen(story)}
-              />
-            </>
-          )
-        }
-        empty={loading ? <Loading /> : invitation}
-      />
+      {stories.length === 0 && (loading ? <Loading /> : <FirstTale onBegin={begin} />)}
+      {stories.length > 0 && (
+        <Shelf
+          items={stories.flatMap(placesOf)}
+          keyOf={({ kind, story }) => kind + story.id}
+          keepsWithNext={({ kind, story }) => kind === 'book' && story.declineNote !== null}
+          renderItem={({ kind, story }, width) =>
+            kind === 'book' ? (
+              <Book story={story} width={width} />
+            ) : (
+              <DeclineNote story={story} width={width} />
+            )
+          }
+          renderLabel={({ kind, story }) =>
+            kind === 'book' && <BookLabel story={story} onMore={setChosen} />
+          }
+        />
+      )}
       {chosen && <StoryOptions story={chosen} onClose={() => setChosen(undefined)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  drawing: { height: '100%' },
+  more: {
+    width: TARGET,
+    height: TARGET,
+    marginRight: -7,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  pressed: { opacity: 0.7 },
+  knob: { padding: 8, borderRadius: radius.pill, backgroundColor: color.cream },
+});

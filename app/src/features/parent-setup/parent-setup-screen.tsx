@@ -6,15 +6,16 @@ import * as z from 'zod';
 import { failureText, useServerAction, useServerQuery } from '../../data/server-hooks';
 import { useSessionActions } from '../../data/session-hooks';
 import { t } from '../../text/t';
+import { Bubble } from '../../ui/bubble';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Columns } from '../../ui/columns';
 import { FormField, resolverFor } from '../../ui/form-field';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import { NewPin, NewPinFields } from '../../ui/new-pin-fields';
 import { ErrorText, Notice } from '../../ui/notice';
 import { ChoiceRow } from '../../ui/option-rows';
 import { Screen } from '../../ui/screen';
-import { ErrorState, Loading } from '../../ui/states';
 import { ConsentNotice } from './consent-notice';
 
 const words = t.welcome.setup;
@@ -41,18 +42,21 @@ function SetupForm({ outsidePainter }: { outsidePainter: string | null }): React
   return (
     <FormProvider {...form}>
       <Columns>
-        <Card title={words.aboutYou}>
-          <FormField
-            control={form.control}
-            name="displayName"
-            label={words.name}
-            hint={words.nameHint}
-            autoCapitalize="words"
-            autoComplete="off"
-          />
-          <NewPinFields />
-          <Notice icon="ph:lock-key" text={words.pinHint} />
-        </Card>
+        <>
+          <Bubble text={words.greeting} />
+          <Card title={words.aboutYou}>
+            <FormField
+              control={form.control}
+              name="displayName"
+              label={words.name}
+              hint={words.nameHint}
+              autoCapitalize="words"
+              autoComplete="off"
+            />
+            <NewPinFields />
+            <Notice icon="ph:lock-key" text={words.pinHint} />
+          </Card>
+        </>
         <Card title={words.noticeTitle}>
           <ConsentNotice outsidePainter={outsidePainter} />
           <Controller
@@ -86,10 +90,11 @@ function SetupForm({ outsidePainter }: { outsidePainter: string | null }): React
 
 export function ParentSetupScreen(): ReactNode {
   const { signOut } = useSessionActions();
-  const { data, error, refetch } = useServerQuery('public', '/account/notice');
+  const query = useServerQuery('public', '/account/notice');
+  const { data } = query;
   return (
     <Screen
-      backdrop="parent"
+      backdrop="doorstep"
       title={words.title}
       back={false}
       maxWidth={1180}
@@ -104,8 +109,7 @@ export function ParentSetupScreen(): ReactNode {
       }
     >
       {data && <SetupForm outsidePainter={data.outsidePainter} />}
-      {!data &&
-        (error ? <ErrorState message={failureText(error)} onRetry={refetch} /> : <Loading />)}
+      {!data && <LoadingOrError query={query} explain={failureText} />}
     </Screen>
   );
 }

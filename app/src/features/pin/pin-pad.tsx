@@ -46,7 +46,7 @@ export function PinPad(): ReactNode {
   };
 
   return (
-    <Screen backdrop="parent" maxWidth={456} contentStyle={styles.middle}>
+    <Screen backdrop="doorstep" maxWidth={456} contentStyle={styles.middle}>
       <Card style={styles.card}>
         <Icon name="noto:locked" size={48} />
         <Text variant="heading" level={1}>

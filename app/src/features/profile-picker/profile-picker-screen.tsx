@@ -11,9 +11,9 @@ import { t } from '../../text/t';
 import { House, HOUSE_RATIO } from '../../ui/house';
 import { Icon } from '../../ui/icon';
 import { useLayout, type Layout } from '../../ui/layout';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import { useAppNavigation } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
-import { ErrorState, Loading } from '../../ui/states';
 import { SvgView } from '../../ui/svg-view';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
@@ -110,7 +110,8 @@ function Street({ residents }: { residents: Schemas['ChildProfile'][] }): ReactN
 
 export function ProfilePickerScreen(): ReactNode {
   const { isWide, isPhone } = useLayout();
-  const { data, error, refetch } = useChildren();
+  const query = useChildren();
+  const { data } = query;
   const isOneRow = isWide || (data?.items.length ?? 0) < 2;
   return (
     <Screen backdrop={village(isOneRow ? 0.52 : 0.28)} back={false}>
@@ -126,8 +127,7 @@ export function ProfilePickerScreen(): ReactNode {
         </View>
       </View>
       {data && <Street residents={data.items} />}
-      {!data &&
-        (error ? <ErrorState message={failureText(error)} onRetry={refetch} /> : <Loading />)}
+      {!data && <LoadingOrError query={query} explain={failureText} />}
       {!isPhone && (
         <View style={styles.snail}>
           <Icon name="noto:snail" size={56} />

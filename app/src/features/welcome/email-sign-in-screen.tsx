@@ -106,7 +106,7 @@ export function EmailSignInScreen(): ReactNode {
   );
   const step = { isSending: sending.isPending, sendCode: sending.mutate };
   return (
-    <Screen backdrop="parent" title={words.title} maxWidth={560}>
+    <Screen backdrop="doorstep" title={words.title} maxWidth={560}>
       {sentTo ? <CodeStep email={sentTo} {...step} /> : <AddressStep {...step} />}
     </Screen>
   );

@@ -1,12 +1,12 @@
 // The night sky, and the book out of which a story rises.
 import type { Character } from '@storytelling/art/cast/look';
 import { lookOf } from '@storytelling/art/cast/look-of';
-import { arch, box, oval, path, sparkle } from '@storytelling/art/draw/geometry';
+import { arch, box, oval, repeat, sparkle } from '@storytelling/art/draw/geometry';
 import { shaded } from '@storytelling/art/draw/light';
 import { line, patch, place, shape, svgDocument, type Placement } from '@storytelling/art/draw/svg';
 import { drawFigure } from '@storytelling/art/puppet/figure';
 import { castle } from '@storytelling/art/scenery/parts/buildings';
-import { puff, starField, type Backdrop } from '../../ui/backdrops';
+import { hills, puff, starField, type Backdrop } from '../../ui/backdrops';
 import { color } from '../../ui/tokens';
 
 const RAINBOW = ['#FF7F8E', '#FFAE5C', '#FFE272', '#84DB9B', '#74C4F5'];
@@ -16,15 +16,12 @@ export const dusk: Backdrop = {
   dark: true,
   draw: (width, height) =>
     shaded(box(0, 0, width, height), '#1D1652', '#7449B5') +
-    starField(width, height * 0.75, 0.85) +
-    shape(
-      path`M0 ${height - 130}q${width * 0.17} -80 ${width * 0.4} 0T${width} ${height - 180}V${height}H0Z`,
-      '#3A2885',
-    ) +
-    shape(
-      path`M0 ${height - 96}q${width * 0.25} -44 ${width * 0.52} -14T${width} ${height - 124}V${height}H0Z`,
-      color.night,
-    ),
+    // No stars behind the words, which are beside the book or under it.
+    (width > height
+      ? starField(width * 0.6, height * 0.7, 0.9) + starField(width, 110, 0.9)
+      : starField(width, height * 0.4, 0.9)) +
+    hills(width, height, 150, '#3A2885') +
+    hills(width, height, 100, color.night),
 };
 
 function cheering(look: Character['look'], placement: Placement): string {
@@ -63,10 +60,14 @@ const book = (): string =>
 export const storybookSvg = (): string =>
   svgDocument(
     [0, 30, 720, 720],
-    patch(oval(360, 420, 330), '#C9A4FF', 0.12) +
+    patch(arch(360, 620, 640, 510), '#C9A4FF', 0.13) +
       land() +
       book() +
-      line('M330 108Q420 150 508 122', color.white, 3, 0.2) +
+      patch(
+        repeat(13, (dot) => oval(334 + dot * 14, 108 + 26 * Math.sin(dot / 4.6), 1.8)),
+        color.white,
+        0.7,
+      ) +
       shape(sparkle(650, 240, 16) + sparkle(44, 290, 12), '#FFE272') +
       cheering(
         { kind: 'dragon', outfit: 'none', extras: [] },

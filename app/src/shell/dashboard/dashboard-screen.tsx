@@ -1,6 +1,6 @@
 // The Parent Dashboard: a frame around tabs that come from several features.
 import type { FunctionComponent, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ApprovalsTab } from '../../features/approvals/approvals-tab';
 import { ChildrenTab } from '../../features/children/children-tab';
@@ -9,6 +9,7 @@ import { FriendRequestsTab } from '../../features/oversight/friend-requests-tab'
 import { SubscriptionTab } from '../../features/subscription/subscription-tab';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
+import { KeyboardRoom } from '../../ui/keyboard-room';
 import { useLayout } from '../../ui/layout';
 import { Owl } from '../../ui/owl';
 import type { DashboardTab, ScreenProps } from '../../ui/routes';
@@ -18,7 +19,7 @@ import { TabBar } from './tab-bar';
 
 const words = t.family.dashboard;
 
-const panels: Partial<Record<DashboardTab, FunctionComponent>> = {
+const panels: Record<DashboardTab, FunctionComponent> = {
   approvals: ApprovalsTab,
   friendRequests: FriendRequestsTab,
   comments: CommentsTab,
@@ -33,9 +34,9 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'ParentDashbo
   const Panel = panels[current];
   const tabBar = <TabBar current={current} onSelect={(tab) => navigation.setParams({ tab })} />;
   return (
-    <KeyboardAvoidingView
+    <KeyboardRoom
       role="main"
-      behavior="padding"
+
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <View
@@ -73,12 +74,12 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'ParentDashbo
         aria-label={words.tabs[current]}
         style={[styles.rest, !isPhone && { marginBottom: insets.bottom }]}
       >
-        {Panel && <Panel />}
+        <Panel />
       </View>
       {isPhone && (
         <View style={[styles.bottomBar, { paddingBottom: insets.bottom }]}>{tabBar}</View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 

@@ -13,7 +13,7 @@ export const children = {
   overviewOf: (nickname: string): string => `Stories and friends of ${nickname}`,
   profile: 'Profile',
   nickname: 'Nickname',
-  nicknameHint: 'Other children see it. Leave out the surname.',
+  nicknameHint: 'Others see it, so no surname.',
   birthYear: 'Birth year',
   birthYearHint: 'Only you see it.',
   invalidBirthYear: (example: number): string => `Type a year such as ${example}.`,
@@ -53,7 +53,7 @@ export const children = {
   requestChoices: {
     open: {
       label: 'Allowed',
-      description: 'Your child can accept. You are told at once, and can say no.',
+      description: 'Your child can accept. You are told, and can say no.',
     },
     ask_first: {
       label: 'Ask me first',
@@ -69,7 +69,7 @@ export const children = {
     },
     picturesOn: {
       label: 'AI pictures',
-      description: 'Have a page painted from its words. Drawing always works.',
+      description: 'Have a page’s picture painted from its words.',
     },
   },
   added: (nickname: string): string => `${nickname}’s house is ready.`,

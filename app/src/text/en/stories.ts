@@ -21,7 +21,6 @@ const themes = {
 export const stories = {
   newStory: 'New Story',
   empty: 'Start your first tale!',
-  emptyHint: 'Your books will live on this shelf.',
   begin: 'Let’s begin',
   more: (title: string): string => `More about ${title}`,
   read: 'Read',

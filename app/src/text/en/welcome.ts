@@ -28,9 +28,10 @@ export const welcome = {
   },
   setup: {
     title: 'Parent Setup',
+    greeting: 'Welcome! Two short steps: first you, then your first young author.',
     aboutYou: 'About you',
     name: 'Your name',
-    nameHint: 'Your children see it on your notes, such as Mum or Dad.',
+    nameHint: 'What your children call you. They see it on your notes.',
     pinHint:
       'The PIN keeps approvals, settings and purchases for grown-ups. Pick one that your children won’t guess.',
     noticeTitle: 'Before you start',
