@@ -6,6 +6,7 @@ import { ok } from '@storytelling/dev/families/caller';
 import { addChild, befriend, newChild } from '@storytelling/dev/families/family';
 import { writeStory } from '@storytelling/dev/families/story';
 import { zipSync } from 'fflate';
+import sharp from 'sharp';
 import { sync } from '../server/story-calls';
 import { startTestStack } from '../support/stack';
 import { emptyDataFolder, look, theFamily, viewsFile } from './data-folder';
@@ -18,6 +19,11 @@ await befriend(mia, leo);
 
 const shared = await writeStory(mia, { characters: [{ name: 'Pip', age: 7, emotion: 'brave' }] });
 await shared.illustrate(0, 'cartoon');
+// Full-size files would add half a megabyte to the repository with each release.
+const pictures = join(dataDir, 'illustrations', shared.id);
+for (const file of (await readdir(pictures)).map((name) => join(pictures, name))) {
+  await writeFile(file, await sharp(file).resize(32).toBuffer());
+}
 await shared.publish('everyone');
 const comment = { id: randomUUID(), text: 'I love the key!' };
 await ok(leo.put(`${shared.path}/like`));

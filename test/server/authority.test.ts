@@ -66,8 +66,8 @@ test.for(routes)('$method $path admits exactly: $needs', async ({ method, path, 
   }
 });
 
-test('only signing in, notices, signed pictures and operations are open to anyone', () => {
+test('only signing in, notices, links that carry a pass and operations are open to anyone', () => {
   const open = routes.filter(({ needs }) => needs === 'anyone').map(({ path }) => path);
-  const meantToBeOpen = /^\/(auth\/|pictures\/|account\/notice$|health$|openapi\.json$|ws$)|\/notifications\b/;
+  const meantToBeOpen = /^\/(auth\/|pictures\/|exports\/|account\/notice$|health$|openapi\.json$|ws$)|\/notifications\b/;
   expect(open.filter((path) => !meantToBeOpen.test(path))).toEqual([]);
 });

@@ -122,6 +122,7 @@ export function filesOfPicture(id: string) {
 }
 
 export async function pictureFiles(folder: string) {
-  const entries = await readdir(join(folder, 'illustrations'), { recursive: true, withFileTypes: true });
+  // A story's folder can vanish while it is being listed.
+  const entries = await vi.waitFor(() => readdir(join(folder, 'illustrations'), { recursive: true, withFileTypes: true }), 30_000);
   return entries.filter((entry) => entry.isFile()).map(({ name }) => name).sort();
 }

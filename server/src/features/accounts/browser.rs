@@ -23,7 +23,9 @@ const MALFORMED_FORM: Refusal =
 
 pub fn register(r: &mut Registry) {
     r.post("/auth/browser/start", start, "Begin a sign-in in the browser");
-    r.post("/auth/browser/callback", callback, "Where the provider sends the browser").answers(303);
+    r.post("/auth/browser/callback", callback, "Where the provider sends the browser")
+        .answers(303)
+        .produces(410, "text/html");
     r.post("/auth/browser/finish", finish, "Swap the browser's one-time code for the ID token");
 }
 
