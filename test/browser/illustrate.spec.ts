@@ -145,8 +145,10 @@ test('reopening a story fetches no picture twice, though its signed URL has chan
     const before = replies;
     await button(page, /Fetched once/).click();
     await expect.poll(() => replies).toBeGreaterThan(before);
+    await button(page, 'Next').click();
     await expect(page.getByRole('img', { name: /page 1/i }).locator('img')).toBeVisible();
-    await page.goBack();
+    await button(page, 'Previous').click();
+    await button(page, 'Back').click();
   }
   expect(fetched.map((path) => path.split('/').at(-1)).sort()).toEqual([
     'page.webp',

@@ -34,3 +34,9 @@ test('none of the service’s failures costs a slot', async () => {
   }
   expect((await story.draft()).imagesUsed).toBe(0);
 });
+
+test('the doctor tries the painter and the store without painting', async () => {
+  service.play('ok');
+  expect(await stack.server.command('doctor')).toMatch(/painters[^]*picture store/);
+  expect(service.received).toEqual([]);
+});

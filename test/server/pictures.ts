@@ -1,4 +1,5 @@
 // What the tests of pictures share.
+import { equal } from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -27,5 +28,8 @@ export const filesOf = (stack, story) =>
 /** Spends slots on pictures that are then discarded. */
 export async function useSlots(story, count) {
   const pictures = await Promise.all(Array.from({ length: count }, () => story.paint(0, 'cartoon')));
-  for (const { id } of pictures) await ok(story.author.delete(`/illustrations/${id}`));
+  for (const { id, status } of pictures) {
+    equal(status, 'ready');
+    await ok(story.author.delete(`/illustrations/${id}`));
+  }
 }

@@ -11,7 +11,7 @@ import type { PaintRequest } from '../request';
 import type { LocalSettings } from '../settings';
 import { STYLE_WORDS } from '../styles';
 import { modelFolder } from './model-files';
-import { type RunNetwork, startNetworks } from './networks';
+import { requireRuntime, type RunNetwork, startNetworks } from './networks';
 import { noiseSchedule, sample, SCENERY, stepsOf } from './sampler';
 import { loadTokenizer } from './tokenizer';
 
@@ -21,6 +21,7 @@ const MOST_THINGS = 2;
 const GROUND_MARGIN = 32;
 
 export async function localEngine(settings: LocalSettings, loading: Loading): Promise<Engine> {
+  requireRuntime();
   const folder = await modelFolder(settings, loading);
   const schedule = await readFile(join(folder, 'scheduler/scheduler_config.json'), 'utf8');
   const steps = stepsOf(noiseSchedule.parse(JSON.parse(schedule)), settings.LOCAL_STEPS);

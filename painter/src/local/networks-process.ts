@@ -3,10 +3,10 @@ import { on } from 'node:events';
 import { join } from 'node:path';
 import type * as Onnx from 'onnxruntime-common';
 import { NETWORKS } from './model-files';
-import { type Message, type Network, type Numbers, type RunNetwork, RUNTIME } from './networks';
+import { type Network, type Numbers, type RunNetwork, RUNTIME } from './networks';
 
 const [folder = '', threads] = process.argv.slice(2);
-const tell = (message: Message) => process.send?.(message);
+const tell = (message: 'ready' | Numbers) => process.send?.(message);
 
 // Exports of one model disagree on whether token ids and timesteps are floats or integers.
 function tensor({ Tensor }: typeof Onnx, type: string, { data, dims }: Numbers): Onnx.Tensor {
@@ -35,8 +35,4 @@ async function serve(onnx: typeof Onnx): Promise<void> {
   }
 }
 
-// The runtime is large and only this engine needs it, so it is not installed by default.
-await import(RUNTIME).then(serve, (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'ERR_MODULE_NOT_FOUND') throw error;
-  tell('noRuntime');
-});
+await serve(await import(RUNTIME));

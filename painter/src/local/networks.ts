@@ -1,6 +1,7 @@
 // The model's three networks. ONNX Runtime blocks whoever calls it, so they run in a child process.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { extname } from 'node:path';
 import { BadSettings } from '../settings';
 import type { NETWORKS } from './model-files';
@@ -20,12 +21,18 @@ export interface Networks {
   alive(): boolean;
 }
 
-/** The child process's first message is `ready` or `noRuntime`. */
-export type Message = 'ready' | 'noRuntime' | Numbers;
-
+/** Large, and needed by this engine alone, so it is not installed by default. */
 export const RUNTIME = 'onnxruntime-node';
 // Its install script only fetches GPU libraries.
 export const INSTALL_RUNTIME = `npm install --no-save --ignore-scripts ${RUNTIME}@1.31.1`;
+
+export function requireRuntime(): void {
+  try {
+    createRequire(import.meta.url).resolve(RUNTIME);
+  } catch {
+    throw new BadSettings(`PAINTER: local needs ONNX Runtime (300 MB). Run: ${INSTALL_RUNTIME}`);
+  }
+}
 
 export async function startNetworks(
   folder: string,
@@ -37,20 +44,15 @@ export async function startNetworks(
   const ended = once(child, 'exit').then(([code, killedBy]) => {
     throw new Error(`The model's process ended (${killedBy ?? code}).`);
   });
-  const nextMessage = async (): Promise<Message> =>
-    (await Promise.race([once(child, 'message'), ended]))[0];
+  const nextMessage = async () => (await Promise.race([once(child, 'message'), ended]))[0];
 
-  if ((await nextMessage()) === 'noRuntime') {
-    child.kill();
-    throw new BadSettings(
-      `PAINTER: local needs ONNX Runtime (300 MB). Run \`${INSTALL_RUNTIME}\`.`,
-    );
-  }
+  // The first message says that the networks are loaded.
+  await nextMessage();
   return {
     alive: () => child.connected,
     async run(...call) {
       child.send(call);
-      return (await nextMessage()) as Numbers;
+      return nextMessage();
     },
   };
 }

@@ -110,3 +110,16 @@ export function draftOf(id: string, record: StoryRecord, progress: Progress): Dr
     ...progress,
   };
 }
+
+/** Being painted or undecided. One whose page is gone is offered on any, since its slot is spent. */
+export function pictureOnEasel(
+  { pictures, pages }: Draft,
+  pageId: string,
+): DraftPicture | undefined {
+  return pictures.find(
+    (picture) =>
+      (picture.pageId === pageId || !pages.some(({ id }) => id === picture.pageId)) &&
+      (picture.status === 'generating' || picture.undecided) &&
+      !pages.some(({ image }) => image?.id === picture.id),
+  );
+}

@@ -6,6 +6,7 @@ import { line, place, shape, svgDocument } from '@storytelling/art/draw/svg';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../text/t';
+import { useLayout } from '../../ui/layout';
 import { SvgView } from '../../ui/svg-view';
 import { color, space } from '../../ui/tokens';
 import { Section } from './section';
@@ -52,6 +53,7 @@ function shelfSvg(used: number): string {
 }
 
 export function PaintPots({ used, locked }: { used: number; locked: boolean }): ReactNode {
+  const { width, height } = useLayout();
   return (
     <Section
       large
@@ -60,13 +62,18 @@ export function PaintPots({ used, locked }: { used: number; locked: boolean }): 
       aside={t.illustrate.potRule}
       style={styles.pots}
     >
-      <SvgView svg={shelfSvg(used)} width="100%" style={[styles.shelf, locked && styles.locked]} />
+      <SvgView
+        svg={shelfSvg(used)}
+        width="100%"
+        style={[styles.shelf, width > height && styles.low, locked && styles.locked]}
+      />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   pots: { flexGrow: 1, flexShrink: 1, gap: space.xs },
+  low: { maxWidth: 520 },
   locked: { opacity: 0.35 },
-  shelf: { maxWidth: 560, aspectRatio: SHELF.width / SHELF.height },
+  shelf: { aspectRatio: SHELF.width / SHELF.height },
 });

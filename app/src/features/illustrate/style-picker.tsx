@@ -7,7 +7,7 @@ import { styleExamples } from '../../../generated/style-examples';
 import { Bitmap } from '../../platform/graphics';
 import { t } from '../../text/t';
 import { Icon } from '../../ui/icon';
-import { useIsPhone } from '../../ui/layout';
+import { useLayout } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Tile, TileGroup } from '../../ui/tile';
 import { radius, space } from '../../ui/tokens';
@@ -27,7 +27,7 @@ interface StylePickerProps {
 }
 
 export function StylePicker({ picked, onPick }: StylePickerProps): ReactNode {
-  const isPhone = useIsPhone();
+  const { isPhone, isWide } = useLayout();
   const words = t.illustrate;
   return (
     <Section name={words.pickStyle} icon="ph:paint-brush" aside={words.examples}>
@@ -42,7 +42,7 @@ export function StylePicker({ picked, onPick }: StylePickerProps): ReactNode {
             onPress={() => onPick(style)}
             style={styles.tile}
           >
-            <View style={[styles.example, !isPhone && styles.matted]}>
+            <View style={[styles.example, !isPhone && styles.matted, isWide && styles.low]}>
               <Bitmap source={styleExamples[style]} />
             </View>
             <View style={styles.name}>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.thumbnail,
     overflow: 'hidden',
   },
+  low: { aspectRatio: 16 / 9 },
   matted: { marginTop: space.xs, marginHorizontal: space.sm },
   name: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import type { Api, Schemas } from '@storytelling/api';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useOnlineGuard } from '../../data/connection-hooks';
 import { useDrafts } from '../../data/draft-hooks';
-import type { Draft, DraftPicture } from '../../data/drafts/draft';
+import { pictureOnEasel, type Draft } from '../../data/drafts/draft';
 import { useApi, useServerAction, useServerQuery } from '../../data/server-hooks';
 import { refusalOf, unwrap } from '../../data/server/failure';
 import { newId } from '../../platform/ids';
@@ -25,16 +25,6 @@ export interface Painting {
   discard(id: string): void;
 }
 
-/** A picture whose page has been deleted is offered on any page, since its slot is spent. */
-function leftOnEasel({ pictures, pages }: Draft, pageId: string): DraftPicture | undefined {
-  return pictures.find(
-    (picture) =>
-      (picture.pageId === pageId || !pages.some(({ id }) => id === picture.pageId)) &&
-      (picture.status === 'generating' || picture.undecided) &&
-      !pages.some(({ image }) => image?.id === picture.id),
-  );
-}
-
 export function usePainting(draft: Draft, pageId: string, pageNumber: number): Painting {
   const api = useApi('child');
   const drafts = useDrafts();
@@ -53,7 +43,7 @@ export function usePainting(draft: Draft, pageId: string, pageNumber: number): P
   const picture = latest ?? watched;
   const onEasel =
     picture?.status === 'generating' || picture?.status === 'ready' ? picture : undefined;
-  const left = leftOnEasel(draft, pageId);
+  const left = pictureOnEasel(draft, pageId);
   if (!onEasel && left && left.id !== watched?.id) watch(left);
 
   const path = { id: draft.id };

@@ -8,7 +8,7 @@ export const illustrate = {
   emptyPage: 'This page has no words yet.',
   feeling: (emotion: string, name: string): string => `${emotion} ${name}`,
   genre: (genre: string): string => `${genre} story`,
-  keptPrivate: 'Real names and private details stay secret from the painter.',
+  keptPrivate: 'Your name and private details stay secret from the painter.',
   parts: { who: 'Who', where: 'Where', what: 'What' },
   found: (part: string, words: string[]): string => `${part}: ${words.join(', ')}`,
   missing: (part: string): string => `${part}?`,

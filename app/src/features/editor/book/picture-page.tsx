@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraftPart, useDrafts } from '../../../data/draft-hooks';
 import { cellKey } from '../../../data/drafts/cells';
+import { pictureOnEasel } from '../../../data/drafts/draft';
 import { t } from '../../../text/t';
 import { Button, type ButtonProps } from '../../../ui/button';
 import { confirm } from '../../../ui/confirm';
@@ -29,16 +30,7 @@ export function PicturePage({
   const characters = useCast(storyId);
   const image = usePagePart(storyId, pageId, (page) => page.image) ?? null;
   const drawing = usePagePart(storyId, pageId, (page) => page.drawing) ?? null;
-  const onEasel = useDraftPart(
-    storyId,
-    ({ pictures, pages }) =>
-      pictures.find(
-        (picture) =>
-          picture.pageId === pageId &&
-          (picture.status === 'generating' || picture.undecided) &&
-          !pages.some((page) => page.image?.id === picture.id),
-      )?.status,
-  );
+  const onEasel = useDraftPart(storyId, (draft) => pictureOnEasel(draft, pageId)?.status);
   const words = t.editor.picture;
 
   const illustrate = (): void => navigation.navigate('Illustrate', { storyId, pageId });
