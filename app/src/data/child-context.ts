@@ -21,8 +21,13 @@ export function sendingErrand(context: ChildContext, send: () => Promise<void>):
   return new Errand(context.device, send, {
     when: context.isOnline,
     onTrouble(error) {
-      const kind = failureOf(error)?.kind;
-      if (kind === 'timeout' || kind === 'server') context.device.notify({ kind: 'delayed' });
+      const failure = failureOf(error);
+      if (failure?.kind === 'timeout' || failure?.kind === 'server') {
+        context.device.notify({ kind: 'delayed' });
+      } else if (failure?.kind === 'refused' && failure.status === 409) {
+        // Something is full, and only the child can make room.
+        context.device.notify({ kind: 'refused', code: failure.problem.code });
+      }
     },
   });
 }

@@ -10,9 +10,7 @@ export interface Clock {
 export type Socket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'>;
 
 /** What happened in the background that the child should hear about. */
-export type Notice =
-  | { kind: 'delayed' }
-  | { kind: 'refused'; action: 'finish' | 'like' | 'comment' | 'report'; code: string };
+export type Notice = { kind: 'delayed' } | { kind: 'refused'; code: string };
 
 export interface Device {
   serverUrl: string;

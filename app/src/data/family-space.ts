@@ -1,7 +1,7 @@
 // Everything on this tablet that is one account's. It lives from sign-in to sign-out and holds its
 // own token, so a late reply or a retry can never cross into the next account.
 import type { Api, Schemas } from '@storytelling/api';
-import { QueryObserver } from '@tanstack/react-query';
+import { QueryObserver, type QueryFilters } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { ChildSpace } from './child-space';
 import type { Device } from './device';
@@ -16,6 +16,9 @@ import { StorageHealth } from './storage/health';
 type Children = { items: Schemas['ChildProfile'][] };
 
 const STORY_EVENTS = ['story_changed', 'story_decided', 'approval_needed'];
+
+/** A story changes at every pause in typing, and the profiles never change with it. */
+const ALL_BUT_CHILDREN: QueryFilters = { predicate: (query) => query.queryKey[0] !== '/children' };
 
 interface FamilySession {
   accountId: string;
@@ -39,7 +42,7 @@ export class FamilySpace {
     private readonly device: Device,
     private readonly connection: Connection,
     private readonly session: FamilySession,
-    private readonly refetchQueries: () => unknown,
+    private readonly refetchQueries: (filters?: QueryFilters) => unknown,
   ) {
     this.token = session.token;
     this.folder = subfolder(device.storage, session.accountId);
@@ -143,7 +146,9 @@ export class FamilySpace {
   }
 
   private hear({ type, id }: LiveEvent): void {
-    void this.refetchQueries();
+    // A child may have been deleted, or the plan may have room for more stories.
+    if (type === 'account_changed') return void this.catchUp();
+    void this.refetchQueries(type === 'story_changed' ? ALL_BUT_CHILDREN : undefined);
     const stores = this.spaces.map((space) => space.drafts);
     if (STORY_EVENTS.includes(type)) {
       const owner = stores.find((drafts) => drafts.draft(id));

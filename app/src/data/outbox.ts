@@ -116,9 +116,12 @@ export class Outbox {
         const code = finalRefusalCode(error);
         if (!code) throw error;
         // A comment's words go back to their box, however much later the child looks.
-        if (entry.kind === 'comment') this.put({ ...entry, refusedWith: code });
-        else this.remove(entry.id);
-        this.context.device.notify({ kind: 'refused', action: entry.kind, code });
+        if (entry.kind === 'comment') {
+          this.put({ ...entry, refusedWith: code });
+        } else {
+          this.remove(entry.id);
+          this.context.device.notify({ kind: 'refused', code });
+        }
       }
       await this.storing.run();
     }

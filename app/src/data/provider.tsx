@@ -17,8 +17,7 @@ import { TabletContext, type Toast } from './tablet-context';
 
 function announce(notice: Notice, toast: Toast): void {
   if (notice.kind === 'delayed') toast(t.sync.delayed, 'info');
-  // A refused comment is explained in its own box.
-  else if (notice.action !== 'comment') toast(refusalText(notice.code), 'error');
+  else toast(refusalText(notice.code), 'error');
 }
 
 function realDevice(toast: Toast): Device {

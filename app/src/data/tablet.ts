@@ -1,5 +1,6 @@
 // The root of the data layer: who is signed in, which child is at the tablet, and whether a parent is.
 import type { Schemas } from '@storytelling/api';
+import type { QueryFilters } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { ChildSpace } from './child-space';
 import type { Device } from './device';
@@ -65,10 +66,10 @@ export class Tablet {
     }
   }
 
-  readonly refetchQueries = async (): Promise<void> => {
+  readonly refetchQueries = async (filters?: QueryFilters): Promise<void> => {
     const { family, parent } = this.now;
     const owners = [family, parent, ...(family?.spaces ?? [])];
-    await Promise.all(owners.map((owner) => owner?.actor.queries.invalidateQueries()));
+    await Promise.all(owners.map((owner) => owner?.actor.queries.invalidateQueries(filters)));
   };
 
   readonly signIn = async ({ token, account }: Schemas['SignedIn']): Promise<void> => {

@@ -103,7 +103,7 @@ export class StorySync {
     } catch (error) {
       const code = finalRefusalCode(error);
       if (!code || code === 'not_found' || refusalOf(error)?.status === 410) throw error;
-      context.device.notify({ kind: 'refused', action: 'finish', code });
+      context.device.notify({ kind: 'refused', code });
       this.outdated = true;
     }
     await this.story.commit((record) => ({ ...record, finish: undefined }));

@@ -7,6 +7,9 @@ const ANSWER_MS = 8_000;
 const POLL_MS = 60_000;
 const LONGEST_RECONNECT_WAIT_MS = 30_000;
 
+/** The server closes with 4000 plus the status that a request would get. */
+const SESSION_OVER = [4401, 4410];
+
 export interface LiveEvent {
   type: string;
   id: string;
@@ -37,7 +40,11 @@ export class LiveEvents {
     this.socket = socket;
     socket.onopen = () => socket.send(JSON.stringify({ token: this.listener.token() }));
     socket.onmessage = ({ data }) => this.hear(JSON.parse(String(data)) as LiveEvent);
-    socket.onclose = () => this.reconnectLater();
+    socket.onclose = ({ code }) => {
+      this.reconnectLater();
+      // Any request will now learn why.
+      if (SESSION_OVER.includes(code)) this.listener.onGap();
+    };
     this.next(ANSWER_MS, () => this.reconnectLater());
   }
 

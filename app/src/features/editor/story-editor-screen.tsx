@@ -21,15 +21,20 @@ import { StoryNotices } from './status/story-notices';
 import { StoryTitle } from './story-title';
 import { CharacterStrip } from './strips/character-strip';
 import { PageStrip } from './strips/page-strip';
+import { TitleSheet } from './title-sheet';
+
+/** A landscape header narrower than this needs its room for the title. */
+const ROOMY_WIDTH = 1150;
 
 function Desk({ storyId, editable }: { storyId: string; editable: boolean }): ReactNode {
   const navigation = useAppNavigation();
-  const { size, isPhone, isWide, margin } = useLayout();
+  const { size, isPhone, isWide, width, margin } = useLayout();
   const keyboard = useKeyboard();
   const desk = useRef<ScrollView>(null);
   const order = usePageOrder(storyId);
   const [chosenId, turnTo] = useState<string>();
-  const [flights, setFlights] = useState(0);
+  const [flying, setFlying] = useState(false);
+  const [renaming, setRenaming] = useState(false);
 
   const index = Math.max(
     0,
@@ -39,19 +44,23 @@ function Desk({ storyId, editable }: { storyId: string; editable: boolean }): Re
   // Held by id, so that another tablet's reordering never moves the child to a different page.
   if (chosenId === undefined) turnTo(pageId);
   const page = { storyId, pageId, number: index + 1, editable };
-  const mainAction = <MainAction storyId={storyId} onFinish={() => setFlights(flights + 1)} />;
+  const mainAction = (
+    <MainAction storyId={storyId} flying={flying} onFinish={() => setFlying(true)} />
+  );
 
   const header = {
     back: t.common.tabs.MyStories,
     onBack: () => navigation.popTo('MyStories'),
-    title: <StoryTitle storyId={storyId} editable={editable} />,
+    title: (
+      <StoryTitle storyId={storyId} onRename={editable ? () => setRenaming(true) : undefined} />
+    ),
     actions: (
       <>
         <Button
           label={t.editor.read}
           spokenLabel={t.editor.readAsBook}
           icon="ph:book-open"
-          iconOnly={isPhone}
+          iconOnly={isPhone || (isWide && width < ROOMY_WIDTH)}
           onPress={() => navigation.navigate('StoryReader', { storyId })}
         />
         {isWide && mainAction}
@@ -92,8 +101,8 @@ function Desk({ storyId, editable }: { storyId: string; editable: boolean }): Re
         />
       </ScrollView>
       {!keyboard.open && (
-        <View style={[styles.strips, styles[size], { paddingHorizontal: margin }]}>
-          <View style={[styles.row, styles[size]]}>
+        <View style={[styles.strips, isPhone && styles.phoneStrips, { paddingHorizontal: margin }]}>
+          <View style={[styles.row, isWide && styles.spread]}>
             <PageStrip {...page} onTurn={turnTo} />
             {size !== 'portrait' && <CharacterStrip storyId={storyId} editable={editable} />}
           </View>
@@ -106,7 +115,8 @@ function Desk({ storyId, editable }: { storyId: string; editable: boolean }): Re
           {isPhone && mainAction}
         </View>
       )}
-      {flights > 0 && <PaperPlane key={flights} />}
+      {flying && <PaperPlane onGone={() => setFlying(false)} />}
+      {renaming && <TitleSheet storyId={storyId} onClose={() => setRenaming(false)} />}
     </Screen>
   );
 }
@@ -129,10 +139,8 @@ export function StoryEditorScreen({ route }: ScreenProps<'StoryEditor'>): ReactN
 const styles = StyleSheet.create({
   desk: { flexGrow: 1, gap: space.sm, paddingBottom: space.xs },
   typing: { paddingTop: space.sm },
-  strips: { paddingTop: space.xs, paddingBottom: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  spread: { justifyContent: 'space-between', gap: space.xl },
-  landscape: { columnGap: space.xxxl },
-  portrait: {},
-  phone: { gap: space.sm, marginBottom: space.xs },
+  strips: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.sm },
+  phoneStrips: { paddingTop: 0, paddingBottom: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  spread: { justifyContent: 'space-between', gap: space.xxl },
 });

@@ -76,7 +76,7 @@ export const editor = {
     sent: 'Hooray! Your story has flown to your parent.',
   },
   waiting: {
-    sent: 'Your story is with your parent. It stays just as it is while they read it.',
+    sent: 'Your parent has your story. It can’t change while they read it.',
     queued: 'Your story is ready to fly to your parent as soon as it can.',
     takeBack: 'Take it back',
     takenBack: 'It’s yours again. Keep writing!',

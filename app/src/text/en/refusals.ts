@@ -33,6 +33,8 @@ export const refusals = {
   return_url_not_allowed: 'Sign-in isn’t set up for this address. Open the app at its usual one.',
   sign_in_failed: 'That sign-in didn’t work. Please try again.',
   request_closed: 'That request isn’t open any more.',
+  saved_words_full: 'This story has too many saved words. Throw some away to make room.',
+  story_limit: 'Your shelf is full. Delete an old story to make room for this one.',
   story_deleted: 'That story has been deleted.',
   story_waiting: 'This story is with your grown-up just now.',
   too_short: 'Write a little more first.',

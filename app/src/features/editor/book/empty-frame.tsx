@@ -10,23 +10,25 @@ import { color, lip, radius, space } from '../../../ui/tokens';
 
 const MOST_SHOWN = 3;
 
-export function EmptyFrame({
-  characters,
-  words,
-}: {
+interface EmptyFrameProps {
   characters: DraftCharacter[];
+  /** The height of one figure. */
+  size: number;
   words: string;
-}): ReactNode {
+}
+
+export function EmptyFrame({ characters, size, words }: EmptyFrameProps): ReactNode {
   return (
     <View style={styles.frame}>
       <View style={styles.cast}>
-        {characters.length === 0 && <Owl size={120} />}
+        {characters.length === 0 && <Owl size={size * 0.75} />}
         {characters.slice(0, MOST_SHOWN).map((character) => (
           <SvgView
             key={character.id}
             svg={puppetSvg(character)}
-            width="42%"
-            style={styles.puppet}
+            width={size}
+            height={size}
+            style={{ marginHorizontal: -size / 7 }}
           />
         ))}
       </View>
@@ -41,7 +43,7 @@ const styles = StyleSheet.create({
   frame: {
     flex: 1,
     justifyContent: 'center',
-    gap: space.lg,
+    gap: space.sm,
     padding: space.md,
     borderWidth: 3,
     borderStyle: 'dashed',
@@ -50,5 +52,4 @@ const styles = StyleSheet.create({
     backgroundColor: color.cream,
   },
   cast: { flexDirection: 'row', justifyContent: 'center', alignItems: 'flex-end' },
-  puppet: { aspectRatio: 1, marginHorizontal: '-6%' },
 });

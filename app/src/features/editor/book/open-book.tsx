@@ -22,7 +22,7 @@ function Spread({ typing, picture, writing }: OpenBookProps): ReactNode {
   const translateX = opacity.interpolate({ inputRange: [0, 1], outputRange: [space.md, 0] });
   return (
     <Animated.View style={[styles.spread, styles[size], { opacity, transform: [{ translateX }] }]}>
-      {(isWide || !typing) && <View style={isWide && styles.half}>{picture}</View>}
+      {(isWide || !typing) && picture}
       <View style={isWide ? styles.half : styles.spread}>{writing}</View>
     </Animated.View>
   );

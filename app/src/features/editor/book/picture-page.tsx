@@ -5,16 +5,19 @@ import { useDraftPart, useDrafts } from '../../../data/draft-hooks';
 import { cellKey } from '../../../data/drafts/cells';
 import { pictureOnEasel } from '../../../data/drafts/draft';
 import { t } from '../../../text/t';
-import { Button, type ButtonProps } from '../../../ui/button';
+import { Button } from '../../../ui/button';
 import { confirm } from '../../../ui/confirm';
+import { Icon } from '../../../ui/icon';
 import { useLayout } from '../../../ui/layout';
 import { PagePicture } from '../../../ui/page-picture';
 import { useAppNavigation } from '../../../ui/routes';
-import { radius, space } from '../../../ui/tokens';
+import { Tile } from '../../../ui/tile';
+import { radius, space, TARGET } from '../../../ui/tokens';
 import { useCast, usePagePart, type OpenPage } from '../open-page';
 import { EmptyFrame } from './empty-frame';
 
 const SHAPE = 4 / 3;
+const TALLEST = 360;
 
 export function PicturePage({
   storyId,
@@ -26,7 +29,7 @@ export function PicturePage({
   const navigation = useAppNavigation();
   const drafts = useDrafts();
   const { size, isPhone, isWide } = useLayout();
-  const [room, setRoom] = useState<number>();
+  const [room, setRoom] = useState({ width: 0, height: 0 });
   const characters = useCast(storyId);
   const image = usePagePart(storyId, pageId, (page) => page.image) ?? null;
   const drawing = usePagePart(storyId, pageId, (page) => page.drawing) ?? null;
@@ -55,18 +58,20 @@ export function PicturePage({
     if (image && !(await takeOffPicture(words.drawInsteadTitle))) return;
     navigation.navigate('Drawing', { storyId, pageId });
   };
-  const way = {
-    size: isPhone ? 'medium' : 'huge',
-    style: [styles.way, !isPhone && styles.tile],
-  } satisfies Partial<ButtonProps>;
+  const ways = [
+    { label: words.illustrate, icon: 'noto:artist-palette', tone: 'lilac', onPress: illustrate },
+    { label: words.draw, icon: 'noto:crayon', tone: 'mint', onPress: draw },
+  ] as const;
+
+  // On a tall page the picture takes what the words can spare, up to its full width.
+  const waysBelow = editable && isPhone ? TARGET + space.sm : 0;
+  const tall = !isWide && { maxHeight: Math.min(TALLEST, room.width / SHAPE) + waysBelow };
+  const fitted = { width: Math.min(room.width, room.height * SHAPE) };
 
   return (
-    <View style={styles[size]}>
-      <View
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-        style={[styles.wall, !isPhone && styles.fill]}
-      >
-        <View style={[styles.frame, isWide && [styles.hung, { maxWidth: room && room * SHAPE }]]}>
+    <View style={[styles[size], room.width > 0 && tall]}>
+      <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={styles.wall}>
+        <View style={[styles.frame, image || drawing ? fitted : StyleSheet.absoluteFill]}>
           {image || drawing ? (
             <PagePicture
               image={image}
@@ -75,7 +80,11 @@ export function PicturePage({
               label={words.label(number)}
             />
           ) : (
-            <EmptyFrame characters={characters} words={editable ? words.invitation : words.none} />
+            <EmptyFrame
+              characters={characters}
+              size={Math.min(room.width * 0.42, room.height * 0.58)}
+              words={editable ? words.invitation : words.none}
+            />
           )}
           {editable && (image || drawing) && (
             <Button
@@ -101,14 +110,27 @@ export function PicturePage({
       </View>
       {editable && !typing && (
         <View style={size === 'portrait' ? styles.waysBeside : styles.waysBelow}>
-          <Button
-            label={words.illustrate}
-            icon="noto:artist-palette"
-            tone="lilac"
-            onPress={illustrate}
-            {...way}
-          />
-          <Button label={words.draw} icon="noto:crayon" tone="mint" onPress={draw} {...way} />
+          {ways.map((way) =>
+            size === 'portrait' ? (
+              <Tile
+                key={way.label}
+                label={way.label}
+                labelVariant="large"
+                tint={way.tone}
+                onPress={way.onPress}
+                style={styles.way}
+              >
+                <Icon name={way.icon} size={64} />
+              </Tile>
+            ) : (
+              <Button
+                key={way.label}
+                {...way}
+                size={isPhone ? 'medium' : 'huge'}
+                style={[styles.way, styles.squared]}
+              />
+            ),
+          )}
         </View>
       )}
     </View>
@@ -117,23 +139,15 @@ export function PicturePage({
 
 const styles = StyleSheet.create({
   landscape: { flex: 1, gap: space.xl, paddingTop: space.xs },
-  portrait: { flexDirection: 'row', gap: space.xl },
-  phone: { gap: space.sm },
-  fill: { flex: 1 },
-  wall: { alignItems: 'center', justifyContent: 'center' },
-  frame: {
-    width: '100%',
-    maxWidth: 480,
-    aspectRatio: SHAPE,
-    borderRadius: radius.tile,
-    overflow: 'hidden',
-  },
+  portrait: { flexGrow: 20, minHeight: 240, flexDirection: 'row', gap: space.xl },
+  phone: { flexGrow: 20, minHeight: 196, gap: space.sm },
+  wall: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   // Out of the flow, so that the book sets the picture's height and not the other way round.
-  hung: { position: 'absolute' },
+  frame: { position: 'absolute', borderRadius: radius.tile, overflow: 'hidden' },
   corner: { position: 'absolute', top: space.sm, right: space.sm },
-  news: { position: 'absolute', top: space.sm, left: space.sm },
+  news: { position: 'absolute', top: space.sm, left: space.sm, maxWidth: '75%' },
   waysBelow: { flexDirection: 'row', gap: space.md },
-  waysBeside: { width: 220, gap: space.xl, paddingBottom: space.xs },
-  way: { flex: 1, paddingHorizontal: space.sm },
-  tile: { borderRadius: radius.tile },
+  waysBeside: { width: 208, gap: space.xl, paddingBottom: space.xs },
+  way: { flex: 1 },
+  squared: { paddingHorizontal: space.sm, borderRadius: radius.tile },
 });

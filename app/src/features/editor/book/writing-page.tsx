@@ -22,6 +22,9 @@ import { WritingTools } from '../tools/writing-tools';
 import { RuledLines } from './ruled-lines';
 import { usePageWriter, type PageWriter } from './use-page-writer';
 
+/** The half line shows that there is more to scroll to. */
+const LEAST_LINES = 3.5;
+
 type PageAddress = Pick<OpenPage, 'storyId' | 'pageId'>;
 
 function TextBox({
@@ -59,6 +62,7 @@ function UndoAndRedo({
   onTurn: (pageId: string) => void;
 }): ReactNode {
   const drafts = useDrafts();
+  const isPhone = useIsPhone();
   const can = useDraftPart(storyId, ({ canUndo, canRedo }) => ({ undo: canUndo, redo: canRedo }));
   const travel = (direction: 'undo' | 'redo'): void => {
     const changed = drafts
@@ -73,7 +77,7 @@ function UndoAndRedo({
       key={direction}
       label={t.editor[direction]}
       icon={direction === 'undo' ? 'ph:arrow-counter-clockwise' : 'ph:arrow-clockwise'}
-      iconOnly={direction === 'redo'}
+      iconOnly={isPhone && direction === 'redo'}
       tone="quiet"
       size="small"
       disabled={!can?.[direction]}
@@ -112,7 +116,7 @@ export function WritingPage({
 
   return (
     <>
-      <View style={[styles.sheet, { minHeight: letters.lineHeight * (typing ? 2 : 3) }]}>
+      <View style={[styles.sheet, { minHeight: letters.lineHeight * (typing ? 2 : LEAST_LINES) }]}>
         <RuledLines
           lineHeight={letters.lineHeight}
           scrolled={scrolled}
@@ -141,12 +145,12 @@ export function WritingPage({
               setFocused(false);
               void drafts.sync(storyId);
             }}
-            style={[styles.input, letters, styles[directionOf(language)]]}
+            style={[styles.input, letters, directionOf(language) === 'rtl' && styles.rtl]}
           />
         )}
       </View>
       {editable && (
-        <View style={styles.foot}>
+        <View style={[styles.foot, typing && styles.docked]}>
           <UndoAndRedo storyId={storyId} onTurn={onTurn} />
           {!typing && <PageSettingsButton storyId={storyId} />}
           <Counter storyId={storyId} pageId={pageId} />
@@ -179,9 +183,9 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  ltr: {},
   rtl: { writingDirection: 'rtl', textAlign: 'right' },
   foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  docked: { marginBottom: space.sm },
   history: { paddingHorizontal: space.xs },
   faded: { opacity: 0.45 },
   counter: { flex: 1, textAlign: 'right' },

@@ -17,6 +17,8 @@ import { FINISHED_PAGE_LENGTH } from '../story-limits';
 
 interface MainActionProps {
   storyId: string;
+  /** Finish was tapped a moment ago, so a tap in the same place is only its echo. */
+  flying: boolean;
   onFinish: () => void;
 }
 
@@ -63,7 +65,7 @@ function Finish({ storyId, onFinish }: MainActionProps): ReactNode {
   );
 }
 
-function TakeBack({ storyId }: { storyId: string }): ReactNode {
+function TakeBack({ storyId, flying }: MainActionProps): ReactNode {
   const drafts = useDrafts();
   const isOnline = useOnlineGuard();
   const cheer = (): void => showToast(t.editor.waiting.takenBack, 'success');
@@ -85,6 +87,7 @@ function TakeBack({ storyId }: { storyId: string }): ReactNode {
       label={t.editor.waiting.takeBack}
       icon="ph:arrow-u-up-left"
       size="large"
+      disabled={flying}
       busy={asking.isPending}
       onPress={takeBack}
     />
@@ -104,10 +107,11 @@ function Reopen({ storyId }: { storyId: string }): ReactNode {
   );
 }
 
-export function MainAction({ storyId, onFinish }: MainActionProps): ReactNode {
+export function MainAction(props: MainActionProps): ReactNode {
+  const { storyId } = props;
   const story = useDraftPart(storyId, ({ status, editable }) => ({ status, editable }));
-  if (story?.status === 'pending') return <TakeBack storyId={storyId} />;
-  if (story?.status === 'draft') return <Finish storyId={storyId} onFinish={onFinish} />;
+  if (story?.status === 'pending') return <TakeBack {...props} />;
+  if (story?.status === 'draft') return <Finish {...props} />;
   return story?.editable ? null : <Reopen storyId={storyId} />;
 }
 

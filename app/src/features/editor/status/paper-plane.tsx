@@ -1,15 +1,17 @@
 // Finishing: the story flies off as a paper plane, through a burst of stars.
 import { around, star } from '@storytelling/art/draw/geometry';
 import { shape, svgDocument } from '@storytelling/art/draw/svg';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Animated, Easing, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { NATIVE_DRIVER, useReducedMotion } from '../../../ui/motion';
 import { SvgView } from '../../../ui/svg-view';
 import { color } from '../../../ui/tokens';
 
-/** It hovers for the first part, then flies for 700 ms. */
-const DURATION_MS = 1100;
-const TAKE_OFF = 4 / 11;
+/** The stars burst and the plane draws back; then it flies. */
+const STAGES = [
+  { toValue: 1, duration: 400, easing: Easing.out(Easing.cubic) },
+  { toValue: 2, duration: 700, easing: Easing.in(Easing.quad) },
+];
 
 const PLANE = svgDocument(
   [0, 0, 120, 100],
@@ -27,36 +29,30 @@ const STARS = [...STAR_COLORS, ...STAR_COLORS, ...STAR_COLORS].map((fill, index)
   return { x, y, svg, size: 30 + (index % 5) * 6 };
 });
 
-export function PaperPlane(): ReactNode {
+export function PaperPlane({ onGone }: { onGone: () => void }): ReactNode {
   const { width, height } = useWindowDimensions();
   const still = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
-  const [flown, setFlown] = useState(false);
+  const leave = useEffectEvent(onGone);
 
   useEffect(() => {
-    const flight = Animated.timing(progress, {
-      toValue: 1,
-      duration: DURATION_MS,
-      easing: Easing.linear,
-      useNativeDriver: NATIVE_DRIVER,
-    });
-    flight.start(({ finished }) => finished && setFlown(true));
+    const flight = Animated.sequence(
+      STAGES.map((stage) =>
+        Animated.timing(progress, { ...stage, useNativeDriver: NATIVE_DRIVER }),
+      ),
+    );
+    flight.start(({ finished }) => finished && leave());
     return () => flight.stop();
   }, [progress]);
-  if (flown) return null;
 
   /** From the start, by way of take-off, to the end. */
-  const through = (
-    outputRange: number[],
-    easing = Easing.in(Easing.quad),
-  ): Animated.AnimatedInterpolation<number> =>
-    progress.interpolate({ inputRange: [0, TAKE_OFF, 1], outputRange, easing });
-  const burst = Easing.out(Easing.cubic);
-  const opacity = progress.interpolate({ inputRange: [0, 0.1, 0.8, 1], outputRange: [0, 1, 1, 0] });
+  const through = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
+    progress.interpolate({ inputRange: [0, 1, 2], outputRange });
+  const opacity = progress.interpolate({ inputRange: [0, 0.5, 1.6, 2], outputRange: [0, 1, 1, 0] });
   const flying = [
     { translateX: through([0, -24, width * 0.6]) },
     { translateY: through([0, 16, -height * 0.6]) },
-    { scale: through([0.4, 1, 0.5], burst) },
+    { scale: through([0.4, 1, 0.5]) },
   ];
 
   return (
@@ -64,10 +60,7 @@ export function PaperPlane(): ReactNode {
       {STARS.map(({ x, y, size, svg }, index) => {
         const transform = still
           ? [{ translateX: x }, { translateY: y }]
-          : [
-              { translateX: through([0, x, x * 1.15], burst) },
-              { translateY: through([0, y, y + 40], burst) },
-            ];
+          : [{ translateX: through([0, x, x * 1.15]) }, { translateY: through([0, y, y + 40]) }];
         return (
           <Animated.View key={index} style={[styles.star, { opacity, transform }]}>
             <SvgView svg={svg} width={size} height={size} />
