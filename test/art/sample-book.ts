@@ -1,26 +1,7 @@
 // A nine-page book with one cast, in a young writer's spelling.
-export const cast = [
-  {
-    name: 'Pip',
-    age: 7,
-    emotion: 'brave',
-    look: {
-      kind: 'child',
-      skin: 'caramel',
-      hair: 'puffs',
-      hairColor: 'black',
-      outfit: 'raincoat',
-      extras: [],
-    },
-  },
-  {
-    name: 'Fig',
-    age: 3,
-    emotion: 'curious',
-    look: { kind: 'fox', skin: 'orange', outfit: 'none', extras: ['scarf'] },
-  },
-  { name: 'Ember', age: 200, emotion: 'silly', trait: 'a friendly dragon' },
-];
+import { ember, fig, pip } from '@storytelling/dev/demo/cast';
+
+export const cast = [pip, fig, ember];
 
 export const pages = [
   'One morning Pip woke up and fownd a map on her bed.',

@@ -47,6 +47,8 @@ const EVERYDAY: Record<Gender | 'anyone', { hairs: Hair[]; young: Outfit[]; grow
   },
 };
 
+const YOUNG_HAIRS: Hair[] = ['puffs', 'braids', 'spiky'];
+
 function kindAtAge(age: number): Kind {
   if (age < 2) return 'baby';
   if (age < 16) return 'child';
@@ -62,9 +64,7 @@ export function dress(role: Partial<Role>, random: Random): Look {
   const skin = role.skin ?? (isPerson(kind) ? tone : USUAL_FUR[kind]);
   const isFair = skin === 'ivory' || skin === 'peach';
   const hairColor = random.pick(isFair ? HAIR_COLORS.slice(0, 4) : HAIR_COLORS.slice(0, 1));
-  const hair = random.pick(
-    isGrown ? hairs.filter((style) => style !== 'puffs' && style !== 'spiky') : hairs,
-  );
+  const hair = random.pick(isGrown ? hairs.filter((style) => !YOUNG_HAIRS.includes(style)) : hairs);
   const outfit = kind === 'baby' ? 'pyjamas' : random.pick(isGrown ? grown : young);
   return {
     kind,

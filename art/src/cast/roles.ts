@@ -17,25 +17,35 @@ const grownUp: Traits = { kind: 'grown_up' };
 
 const ROLES: Record<string, Traits> = {
   'girl daughter granddaughter niece': { kind: 'child', gender: 'she' },
-  'boy son grandson nephew': { kind: 'child', gender: 'he' },
+  'boy son grandson nephew': { kind: 'child', gender: 'he', outfit: 'stripes' },
   'sister sis didi akka': { kind: 'child', gender: 'she' },
   'brother bro bhaiya': { kind: 'child', gender: 'he' },
-  'child kid pupil student classmate learner': { kind: 'child' },
-  'friend cousin twin': { kind: 'child' },
+  'child kid pupil student classmate learner teenager youth grandchild': { kind: 'child' },
+  'friend cousin twin sibling': { kind: 'child' },
   'player footballer goalkeeper': { kind: 'child', outfit: 'football' },
   'baby toddler': { kind: 'baby' },
   'mother mum mom mummy mommy mama mamma mam amma ma maa stepmother': woman,
   'father dad daddy papa appa baba stepfather': man,
   'aunt auntie aunty': woman,
   uncle: man,
-  'woman lady wife mrs madam': woman,
+  'woman lady wife mrs madam midwife': { ...woman, outfit: 'tunic' },
   'man husband mr gentleman': man,
   parent: grownUp,
+  'human traveller traveler tourist owner leader president mayor priest customer passenger':
+    grownUp,
+  'artist painter singer musician dancer actor drummer storyteller': {
+    ...grownUp,
+    extras: ['scarf'],
+  },
+  'coach referee': { ...grownUp, outfit: 'football' },
+  'ninja spy': { outfit: 'bolt', extras: ['scarf'] },
+  ballerina: { gender: 'she', hair: 'bun', outfit: 'heart' },
   'person adult neighbour neighbor villager visitor guest stranger driver': grownUp,
   'grandma granny grandmother gran nan nana nani dadi ajji gogo': {
     kind: 'grandparent',
     gender: 'she',
     hair: 'bun',
+    outfit: 'heart',
     extras: ['glasses'],
   },
   'grandpa grandad granddad grandfather grampa thatha grandparent elder': {
@@ -46,14 +56,18 @@ const ROLES: Record<string, Traits> = {
   'teacher principal headteacher headmaster librarian': { ...grownUp, extras: ['glasses'] },
   'doctor dr vet dentist scientist professor': { ...grownUp, outfit: 'doctor' },
   nurse: { ...grownUp, outfit: 'doctor' },
-  'farmer gardener shepherd': { ...grownUp, outfit: 'dungarees', extras: ['sun_hat'] },
+  'farmer gardener shepherd herder zookeeper': {
+    ...grownUp,
+    outfit: 'dungarees',
+    extras: ['sun_hat'],
+  },
   'explorer hunter fisherman cowboy ranger': { ...man, outfit: 'tunic', extras: ['sun_hat'] },
   'builder carpenter mechanic worker woodcutter': {
     ...grownUp,
     outfit: 'dungarees',
     extras: ['cap'],
   },
-  'chef baker shopkeeper seller waiter barber tailor potter servant': {
+  'chef baker shopkeeper seller waiter barber tailor potter servant maid merchant trader butcher': {
     ...grownUp,
     outfit: 'apron',
   },
@@ -86,6 +100,7 @@ const ROLES: Record<string, Traits> = {
   dragon: { kind: 'dragon' },
   'rabbit bunny': { kind: 'rabbit' },
   hare: { kind: 'rabbit', skin: 'brown' },
+  animals: { kind: 'bear' },
   bear: { kind: 'bear' },
   'cat kitten kitty': { kind: 'cat' },
   'dog puppy pup doggy': { kind: 'dog' },
@@ -112,8 +127,8 @@ const ROLES: Record<string, Traits> = {
   owl: { kind: 'owl' },
   penguin: { kind: 'penguin' },
   'alien martian': { kind: 'alien' },
-  'monster beast creature': { kind: 'monster' },
-  'troll ogre goblin': { kind: 'monster', skin: 'green' },
+  'monster beast creature giant vampire': { kind: 'monster' },
+  'troll ogre goblin zombie': { kind: 'monster', skin: 'green' },
   yeti: { kind: 'monster', skin: 'white' },
 };
 

@@ -141,17 +141,9 @@ export const ANIMALS = {
     ),
     nose:
       shape(
-        tube(
-          [
-            [0, 14],
-            [16, 52],
-            [52, 26],
-          ],
-          23,
-          14,
-        ),
-        darken(fur, 0.17),
-      ) + line('M-4 20q6 1 11-4M4 32q6-1 9-7', darken(fur, 0.3), 2),
+        'M-11 4Q-14 34 22 36Q66 38 74-4Q66-12 57-7Q50 16 26 14Q12 12 11 4Q0-2-11 4Z',
+        darken(fur, 0.2),
+      ) + line('M4 26q5-4 5-11M20 31q3-6 2-13M38 30q0-7-2-12', darken(fur, 0.4), 2),
     tail: line('M-40 70q-18 2-22 18', fur, 6),
     torso: plainTorso(fur, lighten(fur, 0.35)),
   }),

@@ -31,7 +31,7 @@ const HIPS_BELOW_NECK = 76;
 const HEAD_ABOVE_NECK = 45;
 const SOLE = 8;
 /** Poses that take a character out of a wheelchair. */
-const OFF_THE_GROUND: readonly PoseName[] = ['sleep', 'swim', 'ride'];
+const OFF_THE_GROUND: readonly PoseName[] = ['swim', 'ride'];
 
 const buildOf = ({ kind }: Look): Build => BUILDS[isPerson(kind) ? kind : 'creature'];
 

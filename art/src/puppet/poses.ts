@@ -71,7 +71,6 @@ const DOING = {
   swim:  { arms: [[-56, 24, -66, 60], [70, 2, 82, -42]], stance: 'trailing', tilt: -36, lean: 58 },
   fly:   { arms: [[-62, 14, -96, 22], [68, 2, 84, -42]], stance: 'trailing', tilt: -26, lean: 42 },
   tumble: { arms: [[-66, 20, -84, 58], [66, 6, 82, -34]], stance: 'floor', tilt: 12, lean: -31 },
-  sleep: { arms: [[-38, 50, 4, 48], [48, 44, 22, 30]], stance: 'together', tilt: 14, lean: -86 },
 } satisfies Record<string, Pose>;
 
 export type PoseName = Emotion | keyof typeof DOING;

@@ -44,27 +44,33 @@ export function castMember(company: Company, castIndex: number): Actor | undefin
 export const wholeCast = (company: Company): Actor[] =>
   company.cast.flatMap((_, index) => castMember(company, index) ?? []);
 
-/** Their look comes from their label alone, so "Mum" is the same on every page, and takes after the hero. */
+/** Relatives take after the hero: a child's have the child's skin, and a fox's are foxes in clothes. */
+function familyLikeness(
+  { actors, cast }: Company,
+  { kind: age, gender }: Partial<Role>,
+): Partial<Role & Qualities> {
+  const looks = [
+    ...actors.map(({ look }) => look),
+    ...(actors.length > 0 ? [] : cast.map((member) => lookOf(member))),
+  ];
+  const { kind, skin } = looks.find((look) => isPerson(look.kind)) ?? looks[0] ?? {};
+  if (!kind || isPerson(kind)) return { skin };
+  if (age === 'baby' || age === 'child') return { kind, skin, size: 'small' };
+  return { kind, skin, size: 'big', outfit: gender === 'she' ? 'spots' : 'shirt' };
+}
+
+/** Their look comes from their label, so "Mum" is the same on every page. */
 export function newcomer(
   company: Company,
   label: string,
   role: Partial<Role>,
   qualities: Qualities = { count: 1 },
 ): Actor {
-  const hero = [
-    ...company.cast.map((member) => lookOf(member)),
-    ...company.actors.map(({ look }) => look),
-  ].find(({ kind }) => isPerson(kind));
-  const isCreature = role.kind && !isPerson(role.kind);
-  const fur = isCreature && qualities.color ? COLORS[qualities.color].fur : role.skin;
-  const skin = RELATIVES.has(role.name ?? '') ? hero?.skin : fur;
-  return enter(company, {
-    label,
-    ...qualities,
-    gender: role.gender,
-    look: dress({ ...role, skin }, seededRandom(`the ${label}`)),
-  });
+  const hasFur = !isPerson(role.kind ?? 'child');
+  const skin = hasFur && qualities.color ? COLORS[qualities.color].fur : role.skin;
+  const { size = qualities.size, ...likeness } = RELATIVES.has(role.name ?? '')
+    ? familyLikeness(company, role)
+    : {};
+  const look = dress({ ...role, skin, ...likeness }, seededRandom(`the ${label}`));
+  return enter(company, { ...qualities, label, size, gender: role.gender, look });
 }
-
-export const isNamed = (word: Word): boolean =>
-  word.castIndex !== undefined || word.isName === true;

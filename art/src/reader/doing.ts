@@ -1,18 +1,34 @@
 // Works out what each actor does and feels, by following the subject of each clause.
-import { isDenied, leadUpTo, linkIn } from './context';
-import type { Actor, SeenThing } from './reading';
 import { isPerson } from '../cast/look';
+import { isDenied, leadUpTo, linkIn, neighboursOf } from './context';
+import type { Actor, SeenThing } from './reading';
 import { ACTIONS, type Action } from './vocabulary/doings';
-import { ONTO, wordSet } from './vocabulary/qualities';
+import { wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
 const NOT_SUBJECTS = wordSet('his her my our him me us');
 const JOINS = wordSet('and but so then when while because until as that who');
+const BEING = wordSet('was were is are');
+const ONTO = wordSet('on onto in into aboard by');
+const PAST = wordSet('to with past over from after towards');
+const ON_A_STRING = wordSet('balloon kite');
+const HAVING = wordSet('had has have having');
+const MEALS = wordSet('breakfast lunch dinner supper feast meal picnic snack');
+const ABOARD = wordSet('ride sit sleep');
 const RIDEABLE_SIZE = 180;
 
-function act(actor: Actor, action: Action): void {
-  if (!actor.action || ACTIONS.indexOf(action) < ACTIONS.indexOf(actor.action))
-    actor.action = action;
+interface Clause {
+  subjects: Actor[];
+  verb?: Action;
+  /** Whether the next actor starts a new subject, joins the present one, or is only an object. */
+  next: 'new' | 'joining' | 'object';
+}
+
+function act(actors: readonly Actor[], action: Action): void {
+  for (const actor of actors) {
+    if (!actor.action || ACTIONS.indexOf(action) < ACTIONS.indexOf(actor.action))
+      actor.action = action;
+  }
 }
 
 function canCarry(mount: SeenThing | Actor): boolean {
@@ -25,17 +41,39 @@ function canCarry(mount: SeenThing | Actor): boolean {
 }
 
 /** "Rode a horse", "flew the rocket", "sat on the dragon", "went by bus", but not "stood by the bus". */
-function isBoarded(mount: SeenThing | Actor, lead: readonly Word[], verb?: Action): boolean {
+function isBoarded(mount: SeenThing | Actor, lead: readonly Word[]): boolean {
   const link = linkIn(lead, ONTO);
   const isVehicle = 'sort' in mount && mount.sort === 'vehicle';
   if (link === 'by') return isVehicle && lead[0]?.text === 'by';
   if (link) return isVehicle || link.startsWith('on');
-  const isDirect = !lead.some(({ text }) => /^(to|with|past|over|from|after|towards)$/.test(text));
-  return (
-    isDirect &&
-    lead.some(({ means }) => means.action === verb) &&
-    (verb === 'ride' || (verb === 'fly' && isVehicle))
-  );
+  const isRidden = ({ means }: Word): boolean =>
+    means.action === 'ride' || (means.action === 'fly' && isVehicle);
+  return !linkIn(lead, PAST) && lead.some(isRidden);
+}
+
+function noteActors(clause: Clause, word: Word, lead: readonly Word[], actors: Actor[]): void {
+  if (lead.some(({ means }) => means.lemma === 'chase')) act(actors, 'flee');
+  if (clause.verb === 'hug')
+    for (const subject of clause.subjects)
+      subject.partner ??= actors.find((actor) => actor !== subject);
+  if (NOT_SUBJECTS.has(word.text)) {
+    // In "Dad drove us", everyone is aboard.
+    if (clause.verb === 'ride') clause.subjects = [...clause.subjects, ...actors];
+  } else if (clause.next !== 'object' && !word.isPossessive) {
+    clause.subjects = clause.next === 'new' ? actors : [...clause.subjects, ...actors];
+    clause.next = 'joining';
+  }
+}
+
+function noteThing(clause: Clause, thing: SeenThing, after: Word | undefined): void {
+  // In "the bird flew off", nobody else flies.
+  if (clause.next === 'new' && after?.means.action) clause.subjects = [];
+  const [holder] = clause.subjects;
+  const canBeHeld = thing.habitat === 'hand' || ON_A_STRING.has(thing.name);
+  if (!holder || !canBeHeld || thing.isWished || clause.verb === 'look') return;
+  holder.object ??= thing;
+  // Whoever flies a kite stays on the ground.
+  if (thing.name === 'kite') for (const flier of clause.subjects) flier.action = 'play';
 }
 
 /** Fills in each actor's `action`, `feeling`, `mount` and `object`. */
@@ -44,58 +82,43 @@ export function followActions(
   actorsAt: ReadonlyMap<Word, Actor[]>,
   thingAt: ReadonlyMap<Word, SeenThing>,
 ): void {
-  let subjects: Actor[] = [];
-  let verb: Action | undefined;
-  /** Whether the next actor starts a new subject, joins the present one, or is only an object. */
-  let slot: 'new' | 'joining' | 'object' = 'new';
-
+  // The subject outlives its sentence, as in "Pip stopped. Then ran."
+  let clause: Clause = { subjects: [], next: 'new' };
   words.forEach((word, at) => {
     const lead = leadUpTo(words, at);
-    const before = words[at - 1];
-    if (before?.sentence !== word.sentence) [slot, verb] = ['new', undefined];
-    else if (slot === 'object' && (before.clause !== word.clause || JOINS.has(word.text)))
-      slot = 'new';
+    const [before, after] = neighboursOf(words, at);
+    if (words[at - 1]?.sentence !== word.sentence)
+      clause = { subjects: clause.subjects, next: 'new' };
+    else if (clause.next === 'object' && (!before || JOINS.has(word.text))) clause.next = 'new';
 
-    // In "Dad drove us", everyone is aboard.
-    if (verb === 'ride' && /^(us|me)$/.test(word.text))
-      subjects = [...subjects, ...(actorsAt.get(word) ?? [])];
-    const actors = NOT_SUBJECTS.has(word.text) ? undefined : actorsAt.get(word);
-    const thing = thingAt.get(word);
-    const target = thing ?? actors?.[0];
-    if (target && canCarry(target) && isBoarded(target, lead, verb)) {
-      for (const rider of subjects.filter((subject) => subject !== target)) rider.mount ??= target;
-    } else if (actors && slot !== 'object' && !word.isPossessive) {
-      subjects = slot === 'new' ? actors : [...subjects, ...actors];
-      slot = 'joining';
-    } else if (thing && slot === 'new' && words[at + 1]?.means.action) {
-      // In "the bird flew off", nobody else flies.
-      subjects = [];
-    } else if (
-      thing &&
-      (thing.habitat === 'hand' || /balloon|kite/.test(thing.name)) &&
-      verb !== 'look' &&
-      subjects[0]
-    ) {
-      // Whoever flies a kite stays on the ground.
-      if (thing.name === 'kite') for (const flier of subjects) flier.action = 'play';
-      subjects[0].object ??= thing;
-    }
+    const [actors, thing] = [actorsAt.get(word), thingAt.get(word)];
+    // In "Pip saw a bear eating", it is the bear that eats.
+    if ((actors ?? thing?.sort === 'animal') && after?.means.action && after.text.endsWith('ing'))
+      clause.next = 'new';
+    const mount = thing ?? (NOT_SUBJECTS.has(word.text) ? undefined : actors?.[0]);
+    if (mount && canCarry(mount) && isBoarded(mount, lead)) {
+      for (const rider of clause.subjects) if (rider !== mount) rider.mount ??= mount;
+    } else if (actors) noteActors(clause, word, lead, actors);
+    else if (thing) noteThing(clause, thing, after);
+    if (MEALS.has(word.text) && linkIn(lead, HAVING)) act(clause.subjects, 'eat');
 
     const { action, feeling } = word.means;
-    if (action || /^(was|were|is|are)$/.test(word.text))
-      [slot, verb] = [subjects.length > 0 && before?.text !== 'there' ? 'object' : 'new', action];
-    if (isDenied(lead)) {
-      if (feeling === 'happy') for (const subject of subjects) subject.feeling = 'sad';
-      return;
+    if (action || BEING.has(word.text)) {
+      clause.verb = action;
+      clause.next = clause.subjects.length > 0 && before?.text !== 'there' ? 'object' : 'new';
     }
-    if (action && !word.isSpoken) for (const subject of subjects) act(subject, action);
-    if (feeling) {
-      const next = words[at + 1];
-      const described =
-        next?.clause === word.clause && !NOT_SUBJECTS.has(next.text)
-          ? actorsAt.get(next)
-          : undefined;
-      for (const actor of described ?? subjects) actor.feeling = feeling;
-    }
+    if (action && !word.isSpoken && !isDenied(lead)) act(clause.subjects, action);
+
+    const felt = isDenied(lead) ? feeling === 'happy' && 'sad' : feeling;
+    const described = after && !NOT_SUBJECTS.has(after.text) ? actorsAt.get(after) : undefined;
+    if (felt) for (const actor of described ?? clause.subjects) actor.feeling = felt;
   });
+
+  // With a vehicle on the page, whoever rides, sits or sleeps is taken to do so aboard it.
+  const vehicle = [...thingAt.values()].find(
+    ({ sort, isWished }) => sort === 'vehicle' && !isWished,
+  );
+  const isAbed = words.some(({ means }) => means.place === 'bedroom' || means.place === 'home');
+  for (const actor of isAbed ? [] : [...actorsAt.values()].flat())
+    if (ABOARD.has(actor.action ?? '')) actor.mount ??= vehicle;
 }

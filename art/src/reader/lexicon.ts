@@ -71,12 +71,13 @@ export const LEXICON: ReadonlyMap<string, Meaning> = buildLexicon();
 const IRREGULAR_PLURALS = new Map(Object.entries({
   children: 'child', people: 'person', men: 'man', women: 'woman', mice: 'mouse', geese: 'goose',
   fishermen: 'fisherman', policemen: 'policeman', firemen: 'fireman', family: 'parent',
+  animals: 'animals',
 }));
 
 type Ending = readonly [ending: RegExp, replacement: string];
 
 // prettier-ignore
-const PLURAL_ENDINGS: Ending[] = [[/s$/, ''], [/(s|x|z|ch|sh|o)es$/, '$1'], [/ies$/, 'y'], [/ves$/, 'f'], [/ves$/, 'fe']];
+const PLURAL_ENDINGS: Ending[] = [[/(...)s$/, '$1'], [/(s|x|z|ch|sh|o)es$/, '$1'], [/ies$/, 'y'], [/ves$/, 'f'], [/ves$/, 'fe']];
 // prettier-ignore
 const VERB_ENDINGS: Ending[] = [[/(ed|ing)$/, 'e'], [/(ed|ing)$/, ''], [/(.)\1(ed|ing)$/, '$1'], [/ied$/, 'y']];
 // prettier-ignore

@@ -2,7 +2,8 @@
 import type { Character } from '../cast/look';
 import { roleOf } from '../cast/look-of';
 import type { Gender } from '../cast/roles';
-import { castMember, isNamed, newcomer, wholeCast, type Company } from './company';
+import { castMember, newcomer, wholeCast, type Company } from './company';
+import { isNamed, leadUpTo, phraseOf } from './context';
 import type { Actor } from './reading';
 import { wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
@@ -17,13 +18,16 @@ const PRONOUNS = {
 const genderOf = ({ text }: Word): Gender | undefined =>
   (['she', 'he'] as const).find((gender) => PRONOUNS[gender].has(text));
 
-/** The gender of the first pronoun after a name, unless someone else comes between. */
+/** The gender of the next pronoun round from a name, unless someone else comes between. */
 export function genderAfter(words: readonly Word[], at: number): Gender | undefined {
-  const next = words.slice(at + 1).find((word) => word.means.role ?? genderOf(word));
+  const next = [...words.slice(at + 1), ...words.slice(0, at)].find(
+    (word) => word.means.role ?? genderOf(word),
+  );
   return next && genderOf(next);
 }
 
-const isSomeone = (word: Word): boolean => isNamed(word) || word.means.thing?.sort === 'animal';
+const isSomeone = (word: Word): boolean =>
+  !word.isSpoken && (isNamed(word) || word.means.thing?.sort === 'animal');
 
 function thirdPerson(company: Company, gender: Gender, isSubject: boolean): Actor | undefined {
   const { words, cast, actors } = company;
@@ -51,15 +55,7 @@ function thirdPerson(company: Company, gender: Gender, isSubject: boolean): Acto
 function narratorOf(company: Company): Actor | undefined {
   const { words, cast } = company;
   const introduced = words.find(
-    (word, at) =>
-      isNamed(word) &&
-      /\b(my name is|i am|i|im)$/.test(
-        words
-          .slice(Math.max(0, at - 3), at)
-          .filter(({ clause }) => clause === word.clause)
-          .map(({ text }) => text)
-          .join(' '),
-      ),
+    (word, at) => isNamed(word) && /\b(my name is|i am|i|im)$/.test(phraseOf(leadUpTo(words, at))),
   );
   if (introduced) return castMember(company, introduced.castIndex ?? -1);
   const unnamed = cast.findIndex((_, index) => words.every(({ castIndex }) => castIndex !== index));

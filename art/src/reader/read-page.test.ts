@@ -39,6 +39,7 @@ describe('who', () => {
   test.each([
     ['PIP and fig went out.', ['Pip', 'Fig']],
     ['The pipe made a figure.', []],
+    ['Then, Zola\r\ncame home.', ['Zola']],
     ['Pip met Ember the dragon.', ['Pip', 'Ember']],
     ['The fox woke the dragon.', ['Fig', 'Ember']],
     ['Once there was a girl called Pip.', ['Pip']],
@@ -49,12 +50,26 @@ describe('who', () => {
     ['Pip and I met Grandpa and Zola.', ['Pip', 'Fig', 'grandpa', 'Zola']],
     ["Pip wore her mum's hat.", ['Pip']],
     ['Pip roared like a lion.', ['Pip']],
+    ['Pip was with her mum.', ['Pip', 'mother']],
+    ['Pip ran. She was a real hero.', ['Pip']],
+    ['Ember met a red dragon.', ['Ember', 'dragon']],
   ])('%s', (text, present) => expect(who(text)).toEqual(present));
 
   test('each does and feels their own thing', () => {
     expect(read('Pip ate an apple and Fig slept. Ember came. He was not happy.').who).toMatchObject(
       [{ action: 'eat', object: { name: 'apple' } }, { action: 'sleep' }, { feeling: 'sad' }],
     );
+  });
+
+  test('what someone is seen doing is not done by the one who sees it', () => {
+    expect(read('Pip saw a bear eating honey.').who).toMatchObject([
+      { action: 'look' },
+      { action: 'eat', object: { name: 'honey' } },
+    ]);
+  });
+
+  test('a hug goes to whoever is hugged', () => {
+    expect(read('Ember waved. Pip hugged her mum.').who[1]?.partner?.label).toBe('mother');
   });
 
   test('riders are on their mounts, and bystanders are not', () => {
@@ -70,6 +85,7 @@ describe('who', () => {
     const [pip, mother] = read('Pip hugged Mum.').who;
     expect(mother?.look.skin).toBe(pip?.look.skin);
     expect(read('Mummy was at the shop.').who[0]?.look).toEqual(mother?.look);
+    expect(read('Fig hugged his mum.').who[1]?.look.kind).toBe('fox');
   });
 });
 
@@ -135,7 +151,13 @@ describe('what', () => {
     fc.assert(
       fc.property(
         anyThing,
-        fc.constantFrom('had no', 'didn’t have a', 'never saw the', 'came without a'),
+        fc.constantFrom(
+          'had no',
+          'didn’t have a',
+          'never saw the',
+          'saw no sign of a',
+          'came without a',
+        ),
         (name, denial) => {
           expect(things(`Pip ${denial} ${name}.`)).toEqual([]);
         },

@@ -1,7 +1,7 @@
 // Reads a page of a child's story into a scene: who is there, where, when, and with what.
 import type { Character } from '../cast/look';
 import type { Place } from '../scenery/places';
-import { isAbsent, isDenied, leadUpTo, qualitiesOf } from './context';
+import { isAbsent, isDenied, isWished, leadUpTo, qualitiesOf } from './context';
 import { followActions } from './doing';
 import type { Actor, Mention, PageReading, Question, SeenThing } from './reading';
 import { PLACE_WORDS } from './vocabulary/settings';
@@ -9,6 +9,8 @@ import { findWhere } from './where';
 import { findWho } from './who';
 import { wordsOf, type Word } from './words';
 
+/** Most striking first. */
+const WEATHERS = ['rainbow', 'storm', 'snow', 'rain', 'fog', 'wind', 'cloudy'] as const;
 const GROWTH = { big: 1.45, small: 0.75 };
 const WEATHER_EMOJI = {
   clear: '☀️',
@@ -29,13 +31,24 @@ function findThings(words: readonly Word[], actors: readonly Actor[]): Map<Word,
     const lead = leadUpTo(words, at);
     if (!thing || isAbsent(lead) || (role && actors.some(({ look }) => look.kind === role.kind)))
       return;
-    const { count, color, size } = qualitiesOf(word, lead);
+    const { count, isCounted, color, size } = qualitiesOf(word, lead);
     const earlier = [...thingAt.values()].find(
       (seen) => seen.name === thing.name && (!color || seen.color === color),
     );
+    const seen = earlier ?? {
+      ...thing,
+      count,
+      color,
+      size: thing.size * (size ? GROWTH[size] : 1),
+      isWished: true,
+    };
     thingAt.set(
       word,
-      earlier ?? { ...thing, count, color, size: thing.size * (size ? GROWTH[size] : 1) },
+      Object.assign(
+        seen,
+        isCounted && { count, isCounted },
+        !isWished(lead) && { isWished: false },
+      ),
     );
   });
   return thingAt;
@@ -93,7 +106,12 @@ export function readPage(text: string, cast: readonly Character[]): PageReading 
   for (const actor of actors)
     if (scenery.some((thing) => thing === actor.mount)) delete actor.mount;
 
-  const affirmed = words.filter((word, at) => meant.has(word) || !isDenied(leadUpTo(words, at)));
+  const affirmed = words.filter((word, at) => {
+    const lead = leadUpTo(words, at);
+    const isToCome =
+      word.means.weather && (isWished(lead) || lead.some(({ text }) => text === 'will'));
+    return meant.has(word) || !(isDenied(lead) || isToCome);
+  });
   const mentions = affirmed.flatMap((word) =>
     mentionOf(word, meant.get(word)?.[0], naming.includes(word) ? place : null, thingAt.get(word)),
   );
@@ -104,14 +122,16 @@ export function readPage(text: string, cast: readonly Character[]): PageReading 
       mentions.some(({ role }) => role === 'what') ||
       actors.some(({ action }) => action && !/walk|look|talk|hold/.test(action)),
   };
-  // Of several times or weathers, the page ends up in the last.
+  // Of several times or feelings, the page ends up in the last.
   const latest = affirmed.map(({ means }) => means).reverse();
   return {
     who: actors,
     place,
     things,
+    action: affirmed.find(({ means }) => means.action)?.means.action,
+    feeling: latest.find(({ feeling }) => feeling)?.feeling,
     time: latest.find(({ time }) => time)?.time ?? null,
-    weather: latest.find(({ weather }) => weather)?.weather ?? null,
+    weather: WEATHERS.find((sort) => latest.some(({ weather }) => weather === sort)) ?? null,
     mentions,
     missing: isUnderstood
       ? (['who', 'where', 'what'] as const).filter((question) => !isAnswered[question])

@@ -6,7 +6,7 @@ import type { Qualities } from './context';
 import type { Action } from './vocabulary/doings';
 import type { Thing } from './vocabulary/thing';
 
-export type SeenThing = Thing & Omit<Qualities, 'size'>;
+export type SeenThing = Thing & Omit<Qualities, 'size'> & { isWished?: boolean };
 
 /** Someone present: one of the cast, or anyone else whom the page mentions. */
 export interface Actor extends Qualities {
@@ -23,6 +23,8 @@ export interface Actor extends Qualities {
   /** What they ride, and what they hold, eat or play with. Both are among the page's own. */
   mount?: SeenThing | Actor;
   object?: SeenThing;
+  /** Whom they hug. */
+  partner?: Actor;
 }
 
 export type Question = 'who' | 'where' | 'what';
@@ -44,6 +46,9 @@ export interface PageReading {
   /** Named on the page, or else suggested by what is in it. */
   place: Place | null;
   things: SeenThing[];
+  /** The first thing done and the last thing felt, by anyone: all there is to go on if nobody is named. */
+  action?: Action;
+  feeling?: Emotion;
   time: TimeOfDay | null;
   weather: Weather | null;
   /** In page order, never overlapping. */

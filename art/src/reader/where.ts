@@ -9,7 +9,8 @@ import { INTERIORS } from './vocabulary/settings';
 import type { Word } from './words';
 
 const LEAVING = wordSet('from left out after before near');
-const WEIGHT = { suggested: 1, left: 2, named: 4, entered: 6 };
+const BESIDE = wordSet('by beside near');
+const WEIGHT = { suggested: 1, inhabited: 1.5, left: 2, named: 4, entered: 6 };
 
 /** What someone does narrows a place down: at home, sleepers are in the bedroom. */
 const NARROWER: Partial<Record<Place, Partial<Record<Action, Place>>>> = {
@@ -35,11 +36,18 @@ const NARROWER: Partial<Record<Place, Partial<Record<Action, Place>>>> = {
 
 function namedBy({ means }: Word, lead: readonly Word[]): Place | undefined {
   const link = linkIn(lead, INTO);
+  if (means.place === 'sea' && linkIn(lead, BESIDE)) return 'beach';
   const isOnTheWay =
     lead[0]?.text === 'way' || /walk|run|fly|ride/.test(lead[0]?.means.action ?? '');
   if (means.lemma === 'home' && isOnTheWay) return 'garden';
   if (means.place === 'castle' && link && link !== 'in') return 'castle_hall';
   return (link && INTERIORS.get(means.lemma ?? '')) || means.place;
+}
+
+function weightOf({ means }: Word, lead: readonly Word[], isNamed: boolean): number {
+  if (!isNamed) return means.thing?.home ? WEIGHT.inhabited : WEIGHT.suggested;
+  if (linkIn(lead, LEAVING)) return WEIGHT.left;
+  return linkIn(lead, TOWARDS) ? WEIGHT.entered : WEIGHT.named;
 }
 
 export function findWhere(
@@ -57,18 +65,12 @@ export function findWhere(
     if (own) named.set(word, own);
     else if (counted.has(word.means.lemma)) return;
     counted.add(word.means.lemma);
-    const how = !own
-      ? 'suggested'
-      : linkIn(lead, LEAVING)
-        ? 'left'
-        : linkIn(lead, TOWARDS)
-          ? 'entered'
-          : 'named';
     // A place that is only talked about counts for less, and of two equals the later one wins.
     scores.set(
       place,
       (scores.get(place) ?? 0) +
-        WEIGHT[how] * (word.isSpoken || (own && word.means.isPlural) ? 0.6 : 1) +
+        weightOf(word, lead, own !== undefined) *
+          (word.isSpoken || (own && word.means.isPlural) ? 0.6 : 1) +
         at / 1e4,
     );
   });

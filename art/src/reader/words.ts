@@ -1,7 +1,9 @@
 // Splits a page into words, and finds what each one means.
+import { findCastNames } from './cast-names';
+import { isNamed } from './context';
 import { LEXICON, lookUp, type Meaning } from './lexicon';
 import { isCommonWord, isRealWord, respell } from './respell';
-import { findCastNames } from './cast-names';
+import { withSense } from './senses';
 import { DETERMINERS, MANY, NEGATIONS } from './vocabulary/qualities';
 
 export interface Word {
@@ -23,7 +25,7 @@ export interface Word {
 }
 
 const PIECES =
-  /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’]\p{L}+)?|\p{Extended_Pictographic}|[.!?\n,;:"“”]/gu;
+  /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’]\p{L}+)?|\p{Extended_Pictographic}|[.!?,;:"“”]|\n(?=\s*\p{Lu})/gu;
 const OPENS_SPEECH =
   /^(i|im|we|you|can|lets?|what|where|why|please|hello|hi|help|look|oh|yes|no)\b/;
 const LONGEST_PHRASE = 3;
@@ -77,7 +79,7 @@ function withCast(words: readonly Word[], page: string, names: readonly string[]
 
 /** "Jack" and "Tom" are in the dictionary, so only their place in the sentence shows that they are names. */
 function isUsedAsName(word: Word, before?: Word, after?: Word): boolean {
-  if (isCommonWord(word.text) || /(ly|day)$/.test(word.text) || NEGATIONS.has(word.text))
+  if (isCommonWord(word.text) || /(ly|day|[^s]s)$/.test(word.text) || NEGATIONS.has(word.text))
     return false;
   const acts =
     after?.clause === word.clause &&
@@ -132,34 +134,6 @@ function joinPhrases(words: readonly Word[]): Word[] {
   return joined;
 }
 
-/** Tells "a saw" from "she saw", "an orange" from "an orange cat", and "a dark cave" from night. */
-function settle(word: Word, at: number, words: readonly Word[]): Word {
-  const [before, after] = [words[at - 1], words[at + 1]].map((other) =>
-    other?.clause === word.clause ? other : undefined,
-  );
-  const { thing, place, role, suggests, action, ...rest } = word.means;
-  const followsDeterminer =
-    before &&
-    (DETERMINERS.has(before.text) ||
-      before.isPossessive ||
-      before.means.color ||
-      before.means.size ||
-      before.means.count ||
-      before.text === 'of' ||
-      before.text === 'by');
-  const precedesNoun = after && !after.means.action && (after.means.thing || after.means.role);
-  if (rest.color && precedesNoun) return { ...word, means: { color: rest.color } };
-  if (word.text === 'baby' && precedesNoun && after.means.role?.kind !== 'child')
-    return { ...word, means: { size: 'small' } };
-  if (word.text === 'dark' && (after?.means.color || after?.text === 'hair'))
-    return { ...word, means: {} };
-  if (rest.needsDeterminer && !followsDeterminer && !(rest.isPlural && !action))
-    return { ...word, means: { ...rest, action } };
-  return followsDeterminer && thing
-    ? { ...word, means: { ...rest, thing, place, role, suggests } }
-    : word;
-}
-
 /** Short words that English is full of and its neighbours are not. */
 const TELLTALES = /^(the|and|was|is|they|she|with|of|it|you|this|went)$/;
 
@@ -177,8 +151,8 @@ export function wordsOf(
 ): { words: Word[]; isUnderstood: boolean } {
   const written = withCast(split(page), page, castNames);
   const understood = written.map(understand);
-  if (written.length <= 1 || isEnglish(understood))
-    return { words: joinPhrases(understood).map(settle), isUnderstood: true };
+  if (understood.every(isNamed) || isEnglish(understood))
+    return { words: joinPhrases(understood).map(withSense), isUnderstood: true };
   const words = written
     .filter(({ text }) => !/[\p{L}\p{N}]/u.test(text))
     .map((word) => ({ ...word, means: LEXICON.get(word.text) ?? {} }));

@@ -1,12 +1,13 @@
 // Any named place, at any time of day and in any weather.
 import { isOneOf } from '../cast/look';
-import { channels, fromChannels, mix } from '../draw/color';
+import { channels, mix } from '../draw/color';
 import { oval } from '../draw/geometry';
 import { glow, recolor } from '../draw/light';
 import { seededRandom } from '../draw/random';
 import { patch, place as put, svgDocument } from '../draw/svg';
+import { relight } from './lighting';
 import { bathtub, bed } from './parts/furniture';
-import { HEIGHT, INDOORS, OUTDOORS, PLACES, WIDTH, type Place, type TimeOfDay } from './places';
+import { HEIGHT, OUTDOORS, PLACES, WIDTH, type Place } from './places';
 import type { Conditions, Layers, Setting } from './setting';
 import { COUNTRYSIDE } from './settings/countryside';
 import { HALLS } from './settings/halls';
@@ -27,32 +28,6 @@ const SETTINGS: Record<Place, Setting> = {
   ...HALLS,
 };
 
-/** The light's colour multiplies a surface's; the air's is then added to it. */
-const LIGHTS: Record<TimeOfDay, { light: string; air: string }> = {
-  day: { light: '#ffffff', air: '#000000' },
-  dawn: { light: '#fff3e2', air: '#0c0406' },
-  dusk: { light: '#f5c4ac', air: '#1c0820' },
-  night: { light: '#5675a8', air: '#0c1034' },
-};
-
-/** Shows a daylight drawing at another time. `strength` below 1 keeps faces and lit rooms bright. */
-export function relight(drawing: string, time: TimeOfDay, strength: number): string {
-  if (time === 'day' || strength === 0) return drawing;
-  const [light, air] = [channels(LIGHTS[time].light), channels(LIGHTS[time].air)];
-  return recolor(drawing, (color) => {
-    const lit = channels(color).map(
-      (value, at) => (value * (light[at] ?? 0)) / 255 + (air[at] ?? 0),
-    );
-    return mix(color, fromChannels(lit), strength);
-  });
-}
-
-/** How far the time of day reaches into a place. */
-export function exposureOf(place: Place): number {
-  if (isOneOf(OUTDOORS, place)) return 1;
-  return isOneOf(INDOORS, place) ? 0.62 : 0;
-}
-
 /** Whitens everything green, the lighter greens most. */
 const snowedOn = (drawing: string): string =>
   recolor(drawing, (color) => {
@@ -69,8 +44,8 @@ export function drawBackdrop(place: Place, conditions: Conditions): Layers {
   const cover = (layer: string): string =>
     weather === 'snow' && place !== 'snow' && isOneOf(OUTDOORS, place) ? snowedOn(layer) : layer;
   const layers = SETTINGS[place](conditions);
-  const back = relight(cover(layers.back), time, exposureOf(place));
-  const front = relight(cover(layers.front), time, exposureOf(place));
+  const back = relight(cover(layers.back), place, time);
+  const front = relight(cover(layers.front), place, time);
   if (!isOneOf(OUTDOORS, place)) return { back, front };
   const fireflyCount = time === 'night' && FIREFLY_HAUNTS.includes(place) ? 14 : 0;
   const fireflies = scatter(

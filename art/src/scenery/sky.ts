@@ -9,7 +9,7 @@ import { strip, type Conditions } from './setting';
 
 const CLEAR_SKY: Record<TimeOfDay, readonly [high: string, low: string]> = {
   day: ['#5fb9f0', '#eaf8ec'],
-  dawn: ['#8cc0f2', '#ffe3b8'],
+  dawn: ['#8ecbff', '#ffe4d6'],
   dusk: ['#8f68c4', '#ffc277'],
   night: ['#161a52', '#4673ba'],
 };
@@ -91,6 +91,11 @@ function sunOrMoon({ time, random }: Conditions): string {
   );
 }
 
+const lightning = (random: Random): string =>
+  scatter(random, 2, 190, 230, (x, y) =>
+    place(shape('M0 0L-44 120H-6L-40 250 58 92H14L50 0Z', '#ffe65c'), { x, y }),
+  );
+
 const farBirds = (random: Random): string =>
   place(
     line(
@@ -116,19 +121,14 @@ export function drawSky(conditions: Conditions): string {
       : mix(mix(WHITE, low, 0.25), '#6f79a0', Math.max(0, gloom - 0.3));
   const cloudCount = gloom ? 7 : time === 'night' ? 2 : 4;
   return (
-    patch(strip(-20), low) +
     shaded(strip(-20, 520), high, low) +
+    patch(strip(516), low) +
     (time === 'night' && !gloom ? stars(random, 460) : '') +
     (gloom > 0.3 ? '' : sunOrMoon(conditions)) +
     (time === 'night' || gloom ? '' : farBirds(random)) +
     (weather === 'rainbow' ? rainbow(random.between(440, 600), 540, 470) : '') +
-    (weather === 'storm'
-      ? place(shape('M0 0L-44 120H-6L-40 250 58 92H14L50 0Z', '#ffe65c'), {
-          x: random.between(200, 820),
-          y: 130,
-        })
-      : '') +
-    scatter(random, cloudCount, 60, 250, (x, y) =>
+    (weather === 'storm' ? lightning(random) : '') +
+    scatter(random, cloudCount, 60, gloom ? 180 : 250, (x, y) =>
       cloud(x, y, random.between(0.5, 1) + gloom * 0.7, cloudColor, random.chance(0.5)),
     )
   );

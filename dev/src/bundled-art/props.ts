@@ -1,4 +1,4 @@
-// The pictures of things: Noto Emoji, read from its package on first use.
+// The pictures of things: nearly all are Noto Emoji, read from its package on first use.
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { INK, WHITE, channels, mix } from '@storytelling/art/draw/color';
@@ -6,6 +6,7 @@ import { place } from '@storytelling/art/draw/svg';
 import { THINGS } from '@storytelling/art/reader/lexicon';
 import type { SeenThing } from '@storytelling/art/reader/reading';
 import { COLORS } from '@storytelling/art/reader/vocabulary/qualities';
+import { STORY_PROPS } from './story-props';
 
 /** Draws a thing `size` high, standing on the origin. Like the puppet, it faces right. */
 export type DrawProp = (
@@ -47,6 +48,16 @@ function dyed(body: string, dye: string): string {
   });
 }
 
+/** Drops the shapes that fade out, such as a candle's halo, which must not be outlined. */
+function withoutGlows(body: string): string {
+  const fading = [...body.matchAll(/Gradient id="([^"]+)".*?Gradient>/g)].filter(([gradient]) =>
+    gradient.includes('stop-opacity'),
+  );
+  return body.replace(/<(?:path|circle|ellipse)[^>]*\/>/g, (shape) =>
+    fading.some(([, id]) => shape.includes(`#${id})`)) ? '' : shape,
+  );
+}
+
 async function readBodies(): Promise<Map<string, string>> {
   const [{ icons }, names] = await Promise.all([
     readNoto<{ icons: Record<string, { body: string }> }>('icons.json'),
@@ -70,12 +81,15 @@ const FRAME = 'x="-76" y="-134" width="152" height="152" viewBox="-12 -12 152 15
 export async function propPainter(outline: number): Promise<DrawProp> {
   const pictures = await (bodies ??= readBodies());
   return ({ picture, color, sort }, size) => {
+    const own = STORY_PROPS.get(picture);
+    if (own) return place(own, { scale: size / 200 });
     const body = pictures.get(picture) ?? '';
     const painted = color
       ? dyed(body, COLORS[color].paint).replace(/id="|url\(#|href="#/g, `$&${color}`)
       : body;
     const scale = size / NOTO_SIZE;
-    const edge = outline > 0 ? `<g stroke-width="${(2 * outline) / scale}">${painted}</g>` : '';
+    const edge =
+      outline > 0 ? `<g stroke-width="${(2 * outline) / scale}">${withoutGlows(painted)}</g>` : '';
     const face = `<g stroke="none" stroke-width="1" stroke-opacity="1" paint-order="normal">${painted}</g>`;
     const facesLeft = sort === 'animal' || (sort === 'vehicle' && !FACING_RIGHT.includes(picture));
     return place(`<svg ${FRAME}>${edge}${face}</svg>`, { scale, flip: facesLeft });

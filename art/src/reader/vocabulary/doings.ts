@@ -16,17 +16,18 @@ export const ACTION_WORDS = {
   dance: 'dance twirl spin spun celebrate',
   kick: 'kick score dribble',
   climb: 'climb',
-  sing: 'sing sang sung hum whistle',
+  sing: 'sing sang sung hum',
   paint: 'paint draw drew',
   write: 'write wrote',
-  dig: 'dig dug plant bury plough till_the harvest',
+  dig: 'dig dug plant bury plough harvest',
   sweep: 'sweep swept clean tidy',
   build: 'build built fix mend repair',
   fish: 'fishing fished',
   hide: 'hide hid hidden peek peep',
   fall: 'fall fell tumble slip tripped',
   jump: 'jump leap leapt hop bounce skip juggle',
-  run: 'run ran race chase rush hurry dash escape flee fled',
+  flee: 'flee fled escape ran_away run_away',
+  run: 'run ran race chase rush hurry dash',
   play: 'play',
   sit: 'sit sat rest wait relax',
   hold: 'hold held carry find found take took pick give gave bring brought buy bought grab catch caught get got has had have open show throw threw sell sold wear wore use make made share feed fed win won steal stole love collect',
@@ -40,12 +41,14 @@ export type Action = keyof typeof ACTION_WORDS;
 export const ACTIONS = Object.keys(ACTION_WORDS) as Action[];
 
 export const FEELING_WORDS: Record<Emotion, string> = {
-  happy: 'happy happily glad smile laugh cheer excited joy delighted hooray yay enjoy pleased grin',
-  sad: 'sad sadly cry tears sob weep wept unhappy lonely upset sorry sick ill hurt miserable pain sadness died tired hungry',
+  happy:
+    'happy happily glad smile laugh cheer excited joy delighted hooray yay enjoy pleased grin thrilled cheerful clap relieved fell_in_love',
+  sad: 'sad sadly cry tears sob weep wept unhappy lonely upset sorry sick ill hurt miserable pain sadness died tired hungry bored embarrassed ashamed disappointed sigh',
   brave: 'brave bravely courage proud bold fearless rescue fight fought',
   scared:
     'scared afraid frightened terrified scream fear worried nervous tremble shiver shocked panic lost',
-  angry: 'angry angrily furious mad grumpy annoyed growl roar yell argue quarrel scold',
-  curious: 'curious wonder puzzled confused surprised amazed think thought',
+  angry:
+    'angry angrily furious mad grumpy annoyed growl roar yell argue quarrel glare shouted_at scold complain grumble moan sulk jealous frown stomp',
+  curious: 'curious wonder puzzled confused surprised amazed think thought hope',
   silly: 'silly funny giggle joke tickle cheeky naughty goofy',
 };

@@ -24,7 +24,7 @@ export const FOOD: ThingEntry[] = [
   ),
   ...things({ habitat: 'hand', size: 115, sort }, `🎂 cake birthday birthday_cake`),
   ...things(
-    { habitat: 'hand', size: 80 },
+    { habitat: 'hand', size: 80, home: 'kitchen' },
     `🫖 teapot kettle, 🍽 plate dish, 🥄 spoon, 🍴 fork knife, 🥢 chopstick, 🫙 jar, 🍼 bottle, 🧊 ice_cube`,
   ),
 ];

@@ -85,7 +85,8 @@ export const LIVING_THINGS: ThingEntry[] = [
   ...things({ habitat: 'afloat', size: 140, sort, home: 'river' }, `🦢 swan, 🦦 otter`),
   ...things(
     { habitat: 'distance', size: 400 },
-    `🌳 tree oak branch, 🌲 pine fir, 🌴 palm_tree coconut_tree, 🎋 bamboo`,
+    `🌳 tree oak branch, 🌲 pine fir, 🌴 palm_tree coconut_tree, 🎋 bamboo,
+    🍎 apple_tree fruit_tree, 🥭 mango_tree, 🍊 orange_tree, 🍋 lemon_tree, 🍒 cherry_tree, 🍐 pear_tree`,
   ),
   ...things(
     { habitat: 'ground', size: 150 },
@@ -93,7 +94,7 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 85 },
-    `🍄 mushroom toadstool, 🌱 seed seedling sprout sapling beanstalk, 🪺 nest, 🐾 footprint pawprint tracks, 🕸 web cobweb, 🦪 oyster pearl clam`,
+    `🍄 mushroom toadstool, 🌱 seed seedling sprout sapling, 🪺 nest, 🐾 footprint pawprint tracks, 🕸 web cobweb, 🦪 oyster pearl clam`,
   ),
   ...things(
     { habitat: 'hand', size: 85 },

@@ -6,7 +6,8 @@ export const MADE_THINGS: ThingEntry[] = [
     { habitat: 'distance', size: 300 },
     `🏰 castle palace tower, 🏡 house cottage, 🛖 hut, 🏚 haunted_house shed ruin, 🏫 school, 🏥 hospital, 🏪 shop, 🏨 hotel, 🏭 factory,
     🏢 office building? skyscraper, 🏛 museum university college, ⛪ church, 🕌 mosque, 🛕 temple, 🕍 synagogue, 🏟 stadium, 🎪 circus,
-    🎡 ferris_wheel, 🎢 roller_coaster rollercoaster, 🎠 carousel merry_go_round, lighthouse lighthouse, 🌪 tornado hurricane, 🏗 crane?, 🗽 statue_of_liberty, 🗼 eiffel_tower, 🏯 pagoda, 🏤 post_office, ⛰ mountain, 🌋 volcano lava`,
+    🎡 ferris_wheel, 🎢 roller_coaster rollercoaster, 🎠 carousel merry_go_round, lighthouse lighthouse, 🌪 tornado hurricane, 🏗 crane?, 🗽 statue_of_liberty, 🗼 eiffel_tower, 🏯 pagoda, 🏤 post_office, ⛰ mountain,
+    treehouse treehouse tree_house, beanstalk beanstalk, pyramid pyramid, igloo igloo, 🌋 volcano lava`,
   ),
   ...things(
     { habitat: 'ground', size: 330, sort: 'vehicle', home: 'road' },
@@ -38,20 +39,23 @@ export const MADE_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'air', size: 150 },
-    `🌙 moon, 🌞 sun, 🪐 planet saturn jupiter, 🌍 earth globe, ☄️ comet meteor asteroid shooting_star, 🛰 satellite, 🪁 kite`,
+    `🌙 moon, 🌞 sun, 🪐 planet saturn jupiter, 🌍 earth globe, ☄️ comet meteor asteroid shooting_star, 🛰 satellite, 🪁 kite, hot-air-balloon hot_air_balloon`,
   ),
   ...things(
     { habitat: 'air', size: 95 },
-    `⭐ star, 🎈 balloon, 🫧 bubble, ✨ magic spell? sparkle glitter magical, 🎶 music song tune, 💖 heart, 🎉 party celebration firework confetti, ❄️ snowflake`,
+    `⭐ star, 🎈 balloon, 🫧 bubble, ✨ magic spell? sparkle glitter magical, 🎶 music song tune, 💖 love_heart hearts, 🎉 party celebration firework confetti wedding, ❄️ snowflake`,
   ),
   ...things(
     { habitat: 'ground', size: 250 },
-    `⛺ tent camp camping, ⛄ snowman snowmen, 🎄 christmas_tree christmas, 🚪 door, 🪜 ladder, ⛲ fountain, 🗿 statue, 🛋 sofa couch, 🛏 bed, 🥅 goal net, 🛝 slide?`,
+    `⛺ tent camp camping, ⛄ snowman snowmen, 🎄 christmas_tree christmas, 🚪 door, 🪜 ladder, ⛲ fountain, 🗿 statue, 🛋 sofa couch, 🛏 bed, 🥅 goal net, 🛝 slide?,
+    bridge bridge, well well? wishing_well, portal portal time_machine, scarecrow scarecrow, trampoline trampoline`,
   ),
+  ...things({ habitat: 'ground', size: 175 }, `treasure-chest treasure treasure_chest`),
   ...things(
     { habitat: 'ground', size: 150 },
     `🏖 sandcastle sand_castle, 🪑 chair stool bench, 📺 television tv telly movie film, 🪞 mirror, 🔭 telescope, 🎹 piano, 🔥 fire campfire bonfire flame, 🪨 rock? stone boulder,
-    treasure-chest treasure treasure_chest, 🚦 traffic_light, 🪧 sign? signpost, 📮 postbox mailbox, 🚽 toilet, 🖥 computer, 🛢 barrel oil, 🎿 ski`,
+     🚦 traffic_light, 🪧 sign? signpost, 📮 postbox mailbox, 🚽 toilet, 🖥 computer, 🛢 barrel oil, 🎿 ski,
+    cauldron cauldron, cage cage, puddle puddle, fence fence gate, table table desk`,
   ),
   ...things(
     { habitat: 'ground', size: 110 },
@@ -78,13 +82,13 @@ export const MADE_THINGS: ThingEntry[] = [
   ...things(
     { habitat: 'hand', size: 72 },
     `🔑 key, 🔒 lock? padlock, 💎 gem diamond jewel crystal ruby emerald, 💍 ring?, 📿 necklace bead bracelet bangle, 👑 crown tiara, 🪙 coin penny rupee, 👛 purse wallet,
-    🏅 medal, 🧭 compass, 🔍 magnifying_glass clue, 🔦 torch flashlight, 🕯 candle, 🪔 lamp diya diwali, 💡 bulb, 🔔 bell, ⏰ clock alarm, ⌚ watch?, ⏳ hourglass,
+    🏅 medal, 🧭 compass, 🔎 magnifying_glass clue, 🔦 torch flashlight, 🕯 candle, 🪔 lamp diya diwali, 💡 bulb, 🔔 bell, ⏰ clock alarm, ⌚ watch?, ⏳ hourglass,
     📱 phone mobile tablet, ☎️ telephone, 📷 camera, 🎤 microphone, 🎧 headphone, 🎮 video_game controller, 🎲 dice, 🧩 puzzle jigsaw, ♟ chess, 🪀 yoyo yo_yo,
     ✉️ letter envelope card invitation message, 📝 note? paper list? exam, 📓 notebook, ✏️ pencil, 🖊 pen, 🖍 crayon chalk, 🖌 paintbrush brush?, 📏 ruler, ✂️ scissors, 🎟 ticket,
     🔨 hammer tool, 🪚 saw?, 🔧 spanner wrench, 🪛 screwdriver, ⚙️ machine cog invention, 🧲 magnet, 🔋 battery, 🧪 potion experiment science, 💊 medicine pill, 🩹 plaster bandage,
     🩺 stethoscope, 🌡 thermometer, 💉 injection, 🧼 soap, 🧽 sponge, 🪥 toothbrush, 🪮 comb, 🧴 shampoo, 🧶 wool yarn, 🧵 thread string, 🪡 needle, 🪢 rope knot, ⛓ chain, 🎀 ribbon,
     👒 hat, 🧢 cap, 🎩 top_hat, ⛑ helmet, 👓 glasses spectacles, 🕶 sunglasses, 🥽 goggles, 🎭 mask, 🧣 scarf, 🧤 glove mitten, 🧦 sock, 👟 shoe trainer sneaker,
     🥾 boot wellies, 🩴 sandal slipper, ⛸ skate?, 🪇 rattle maraca, 🩰 ballet_shoes, 🛼 roller_skate, 🥊 boxing, 🏓 ping_pong table_tennis, 🤿 snorkel, 🩱 swimsuit, 👔 tie?, 🥋 karate judo, 👘 kimono,
-    💄 lipstick, 📅 calendar, 📎 paperclip, 📌 pin?, 📣 megaphone, 🧻 toilet_paper tissue, 🔌 plug?, 🔩 bolt? screw? nail?, 💿 cd dvd, 🕹 joystick, 🃏 playing_cards, 💌 valentine, eraser eraser, 💧 water?`,
+    💄 lipstick, 📅 calendar, 📎 paperclip, 📌 pin?, 📣 megaphone, 🧻 toilet_paper tissue, 🔌 plug?, 🔩 screw?, 💿 cd dvd, 🕹 joystick, 🃏 playing_cards, 💌 valentine, eraser eraser, 💧 water?`,
   ),
 ];

@@ -51,7 +51,7 @@ export const DETERMINERS = wordSet(
   'a an the my your his her its our their some this another every each any no',
 );
 export const INTO = wordSet('in inside into entered');
-export const ONTO = wordSet('on onto in into aboard by');
+
 export const TOWARDS = wordSet(
   'in inside into at to on through across near by under over up along around reached',
 );

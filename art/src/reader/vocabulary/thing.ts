@@ -6,7 +6,7 @@ export type Habitat = 'hand' | 'ground' | 'distance' | 'air' | 'afloat' | 'water
 
 export interface Thing {
   name: string;
-  /** Its emoji, or its Noto name where the emoji is too new for tablets' fonts. */
+  /** Its emoji, or the name of its picture where tablets' fonts have none. */
   picture: string;
   habitat: Habitat;
   /** Its height, where a child's is 250. */

@@ -3,7 +3,7 @@ import { GOLD, WHITE, darken, lighten } from '../../draw/color';
 import { arch, box, oval, path, peak, repeat } from '../../draw/geometry';
 import { glow, glowing } from '../../draw/light';
 import { line, paired, patch, place, shape } from '../../draw/svg';
-import { WIDTH, type TimeOfDay } from '../places';
+import type { TimeOfDay } from '../places';
 
 export const BRIGHTS = ['#f2686b', '#ffc94d', '#5cc2a8', '#6bb4ee', '#a688e0', '#ff9d6b'] as const;
 export const bright = (index: number): string => BRIGHTS[index % BRIGHTS.length] ?? WHITE;
@@ -199,20 +199,3 @@ export const lampPost = (x: number, y: number, time: TimeOfDay): string =>
       shape('M-21-272H21L14-230H-14Z', pane(time)),
     { x, y },
   );
-
-/** Two swags of flags across the top of the picture. */
-export const bunting = (y: number): string =>
-  repeat(2, (swag) => {
-    const left = (swag * WIDTH) / 2;
-    return (
-      line(path`M${left} ${y}q256 120 512 0`, '#8a6a58', 2.5) +
-      repeat(8, (index) => {
-        const share = (index + 0.5) / 8;
-        return place(shape('M-21 0H21L0 48Z', bright(index + swag * 2)), {
-          x: left + share * 512,
-          y: y + 240 * share * (1 - share),
-          rotate: 25 - share * 50,
-        });
-      })
-    );
-  });

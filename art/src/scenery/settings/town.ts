@@ -4,16 +4,8 @@ import { around, box, oval, path, repeat, star } from '../../draw/geometry';
 import { hazy, shaded } from '../../draw/light';
 import type { Random } from '../../draw/random';
 import { line, paired, patch, place, shape } from '../../draw/svg';
-import {
-  WOOD,
-  bigTop,
-  bright,
-  bunting,
-  fence,
-  lampPost,
-  stall,
-  townhouse,
-} from '../parts/buildings';
+import { WOOD, bigTop, bright, fence, lampPost, stall, townhouse } from '../parts/buildings';
+import { bunting } from '../parts/party';
 import { hill, pebbles, rock, trail } from '../parts/land';
 import { broadLeaf, corners, flowers, grassBlades } from '../parts/plants';
 import { acacia, bush, palm, tree } from '../parts/trees';

@@ -34,7 +34,7 @@ const storybook: Style = {
   scenery: (drawing) => drawing,
   piece: (drawing) => `<g filter="url(#round)">${outlined(drawing, glowing(INK), 0.9, 0.16)}</g>`,
   overlay: ROUNDING,
-  finish: gouache,
+  finish: async (flat) => gouache(await saturated(flat, 1.14)),
 };
 
 const STYLES = new Map<string, Style>([

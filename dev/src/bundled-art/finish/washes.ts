@@ -3,7 +3,7 @@ import { HEIGHT, WIDTH } from '@storytelling/art/scenery/places';
 import { imageOf, loadPaper, type Pixels } from './paper';
 
 const PAPER_WHITE = [255, 252, 243];
-const LAMPLIGHT = [1.02, 0.995, 0.95];
+const LAMPLIGHT = [1.03, 1.01, 0.975];
 const AREA = WIDTH * HEIGHT;
 const ROW = WIDTH * 3;
 
@@ -59,7 +59,7 @@ export async function gouache(flat: Pixels): Promise<Pixels> {
   const painted = new Uint8ClampedArray(AREA * 3);
   for (let at = 0; at < AREA; at += 1) {
     const fromCentre = ((at % WIDTH) / WIDTH - 0.5) ** 2 + (at / AREA - 0.5) ** 2;
-    const density = (grain[at] ?? 0) * 0.13 + (strokes[at] ?? 0) * 0.12 + fromCentre * 0.7 - 0.05;
+    const density = (grain[at] ?? 0) * 0.13 + (strokes[at] ?? 0) * 0.12 + fromCentre * 0.7 - 0.09;
     const shade = 1 - fromCentre * fromCentre * 0.3;
     for (let channel = 0; channel < 3; channel += 1) {
       painted[at * 3 + channel] =

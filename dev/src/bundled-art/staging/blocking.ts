@@ -52,8 +52,12 @@ export function blockLeads(
   stage: Stage,
 ): { placed: Placed[]; zoom: number } {
   const { random } = stage;
-  // When everyone is on the move, the hero goes in front.
-  const leads = cast.every(({ faces }) => faces === 'onward') ? [...cast].reverse() : cast;
+  // When everyone is on the move, the hero goes in front, or whoever is being chased.
+  const isProcession = cast.every(({ faces }) => faces === 'onward' || faces === 'away');
+  const isFleeing = ({ faces }: Piece): number => Number(faces === 'away');
+  const leads = isProcession
+    ? [...cast].reverse().sort((a, b) => isFleeing(a) - isFleeing(b))
+    : cast;
   const shot = chooseShot(leads, dressing.length, random);
   const depths = random.pick(DEPTHS);
   const wanted = leads.map((piece, at) => {
@@ -80,7 +84,7 @@ export function blockLeads(
   const span = WIDTH - 2 * MARGIN;
   const bulky = dressing.filter(({ zone, height }) => zone !== 'air' && height > 120);
   const kept = Math.min(
-    leads.length > 2 ? 120 : 340,
+    340 / Math.max(1, leads.length),
     bulky.length * 170 + (stage.place === 'castle' ? 340 : 0),
   );
   const fit = Math.min(
@@ -102,7 +106,8 @@ export function blockLeads(
     const x = left + (piece.width * scale) / 2;
     left += piece.width * scale + gap;
     const height = piece.height * scale;
-    const looksBack = piece.faces === 'inward' && at > 0 && at >= leads.length / 2;
+    const isOnTheRight = at > 0 && at >= leads.length / 2;
+    const looksBack = !isProcession && piece.faces === (isOnTheRight ? 'inward' : 'away');
     return {
       piece,
       scale,

@@ -4,20 +4,17 @@ import { oval, path } from '@storytelling/art/draw/geometry';
 import { glow } from '@storytelling/art/draw/light';
 import type { Random } from '@storytelling/art/draw/random';
 import { line, patch, place, shape } from '@storytelling/art/draw/svg';
-import {
-  drawBackdrop,
-  emptyCentrepiece,
-  exposureOf,
-  relight,
-} from '@storytelling/art/scenery/backdrops';
+import { drawBackdrop, emptyCentrepiece } from '@storytelling/art/scenery/backdrops';
+import { relight } from '@storytelling/art/scenery/lighting';
 import { SAND } from '@storytelling/art/scenery/parts/land';
 import { HEIGHT, WIDTH, type Place } from '@storytelling/art/scenery/places';
+import { partyDecorations } from '@storytelling/art/scenery/parts/party';
 import { cloud } from '@storytelling/art/scenery/sky';
+import { above } from './acting';
 import { blockLeads } from './blocking';
 import { piecesOf } from './pieces';
 import { dressStage } from './dressing';
 import { WATER_BAND, type Piece, type Placed, type Stage } from './stage';
-import { above } from './rides';
 
 /** How a style treats the scenery, and each piece in front of it. */
 export interface Brush {
@@ -78,7 +75,6 @@ export function compose(stage: Stage, decor: Random, brush: Brush): string {
   const { place: where, time, weather, random } = stage;
   const { leads, dressing, usesCentrepiece } = piecesOf(stage);
   const { placed, zoom } = blockLeads(leads, dressing, stage);
-  const exposure = exposureOf(where);
 
   const { back, front } = drawBackdrop(where, { time, weather, random: decor });
   const camera = {
@@ -100,8 +96,9 @@ export function compose(stage: Stage, decor: Random, brush: Brush): string {
     .map(({ piece, ...placement }) => {
       const lit = relight(
         supported(piece, where, brush),
+        where,
         time,
-        exposure * (piece.zone === 'distance' ? 0.85 : 0.2),
+        piece.zone === 'distance' ? 0.85 : 0.16,
       );
       return place(lit, placement);
     });
@@ -111,13 +108,14 @@ export function compose(stage: Stage, decor: Random, brush: Brush): string {
       x,
       y - piece.height * scale * 0.55,
       piece.height * scale * 0.95,
-      '#fff6d8',
-      time === 'night' ? 0.36 : 0.4,
+      time === 'night' ? '#b8f0e0' : '#fff6d8',
+      0.36,
     ),
   );
-  const furniture = usesCentrepiece ? '' : relight(emptyCentrepiece(where), time, exposure);
+  const furniture = usesCentrepiece ? '' : relight(emptyCentrepiece(where), where, time);
   return (
     framed(back + furniture) +
+    (stage.isParty ? brush.scenery(partyDecorations(random)) : '') +
     haloes.join('') +
     pieces.join('') +
     framed(front, WATER_BAND[where] ? 1 : FOREGROUND_ZOOM)

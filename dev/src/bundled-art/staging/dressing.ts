@@ -2,7 +2,7 @@
 import { WIDTH } from '@storytelling/art/scenery/places';
 import { WATER_BAND, groundBand, type Piece, type Placed, type Stage } from './stage';
 
-const TRIES = 60;
+const TRIES = 90;
 
 function overlap(a: Placed, b: Placed): number {
   const reach = (a.piece.width * a.scale + b.piece.width * b.scale) / 2 + 12;
@@ -62,8 +62,16 @@ export function dressStage(
   );
   const taken = [...leads];
   for (const piece of [...dressing].sort((a, b) => b.height - a.height)) {
-    const spots = Array.from({ length: TRIES }, () => trySpot(piece, size, stage));
-    taken.push(spots.reduce((best, spot) => (cost(spot, taken) < cost(best, taken) ? spot : best)));
+    const spots = Array.from({ length: TRIES }, (_, attempt) => {
+      // On a crowded stage it is better small than hidden.
+      const shrink = attempt % 3 === 2 ? 0.66 : 1;
+      const spot = trySpot(piece, size * shrink, stage);
+      return {
+        spot,
+        cost: cost(spot, taken) / shrink ** 2 + (1 - shrink) * piece.width * piece.height,
+      };
+    });
+    taken.push(spots.reduce((best, other) => (other.cost < best.cost ? other : best)).spot);
   }
   return taken;
 }

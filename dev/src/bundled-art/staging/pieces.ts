@@ -1,13 +1,13 @@
 // Sorts a scene's players and things into the pieces that lead the picture and those that dress it.
 import { isOneOf } from '@storytelling/art/cast/look';
-import { INDOORS } from '@storytelling/art/scenery/places';
 import { LEXICON } from '@storytelling/art/reader/lexicon';
 import type { SeenThing } from '@storytelling/art/reader/reading';
-import type { Player } from '../scene';
-import { soloPiece } from './acting';
-import type { Piece, Stage } from './stage';
+import { INDOORS, type Place } from '@storytelling/art/scenery/places';
+import type { Player } from '../players';
 import { ridePiece, seatsOn } from './rides';
-import { TABLEAUX, type Tableau } from './tableaux';
+import { solo } from './solo';
+import type { Piece, Stage, Tableau } from './stage';
+import { TABLEAUX } from './tableaux';
 import {
   isOutOfPlace,
   isPerching,
@@ -17,62 +17,57 @@ import {
   thoughtPiece,
 } from './thing-pieces';
 
-export interface Pieces {
+interface Pieces {
   leads: Piece[];
   dressing: Piece[];
   usesCentrepiece: boolean;
 }
 
-const MOST_LEADS = 4;
+const MOST_LEADING_PLAYERS = 4;
 const MOST_DRESSING = 14;
+const MOST_OF_A_KIND = 10;
+const GROUNDLESS: readonly Place[] = ['sea', 'sky', 'underwater'];
 
-/** Nobody stands on the open sea: whoever is not swimming or flying is given a boat. */
-function mountOf(player: Player, boat: SeenThing | undefined): Player['mount'] {
-  return player.mount ?? (player.action === 'swim' || player.action === 'fly' ? undefined : boat);
-}
-
+/** Nobody stands on the open sea, so there is a boat there even if the page has none. */
 function boatFor({ place, things }: Stage): SeenThing | undefined {
   const plain = LEXICON.get('boat')?.thing;
   if (place !== 'sea' || !plain) return undefined;
-  return (
-    things.find(({ habitat, sort }) => habitat === 'afloat' && sort === 'vehicle') ?? {
-      ...plain,
-      count: 1,
-    }
-  );
+  const named = things.find(({ habitat, sort }) => habitat === 'afloat' && sort === 'vehicle');
+  return named ?? { ...plain, count: 1 };
 }
 
 function arrangePlayers(stage: Stage): Tableau[] {
   const boat = boatFor(stage);
+  const mountOf = ({ mount, action }: Player): Player['mount'] =>
+    mount ?? (action === 'swim' || action === 'fly' ? undefined : boat);
   const tableaux: Tableau[] = [];
   const isFree = (one: Player | SeenThing): boolean =>
     !tableaux.some(({ shows }) => shows.includes(one));
-  // Whoever needs a partner chooses first.
-  const needsOthers = ({ mount, action }: Player): number =>
-    Number(mount !== undefined || action === 'hug');
-  for (const player of [...stage.players].sort((a, b) => needsOthers(b) - needsOthers(a))) {
-    if (!isFree(player)) continue;
+  const arrange = (player: Player): Tableau => {
     const others = stage.players.filter((other) => other !== player && isFree(other));
-    const mount = mountOf(player, boat);
-    if (mount && (mount === boat || isFree(mount))) {
-      const riders = [player, ...others.filter((other) => mountOf(other, boat) === mount)].slice(
-        0,
-        seatsOn(mount),
+    const mount = mountOf(player);
+    if (!mount || (mount !== boat && !isFree(mount)))
+      return (
+        (player.action && TABLEAUX[player.action]?.(player, others, stage)) ?? solo(player, stage)
       );
-      tableaux.push({ piece: ridePiece(mount, riders, stage), shows: [...riders, mount] });
-      continue;
-    }
-    const tableau = (player.action && TABLEAUX[player.action]?.(player, others, stage)) ?? {
-      piece: soloPiece(player, stage),
-      shows: [player],
-    };
-    tableaux.push(tableau);
-  }
+    const riders = [player, ...others]
+      .filter((one) => mountOf(one) === mount)
+      .slice(0, seatsOn(mount));
+    return { piece: ridePiece(mount, riders, stage), shows: [...riders, mount] };
+  };
+  // Whoever needs a partner chooses first.
+  const needingOthers = stage.players.filter(({ mount, action }) => mount ?? action === 'hug');
+  for (const player of [...needingOthers, ...stage.players])
+    if (isFree(player)) tableaux.push(arrange(player));
   return tableaux;
 }
 
-const mostOf = ({ habitat, size, isCounted }: SeenThing): number =>
-  habitat === 'distance' && !isCounted ? 2 : size > 200 ? 4 : 10;
+/** How many more to draw. One apple in the hand stands for "apples", but "five apples" are five. */
+function stillToShow({ count, isCounted, habitat, size }: SeenThing, shown: number): number {
+  if (shown > 0 && habitat === 'hand' && !isCounted) return 0;
+  const most = size > 200 ? 4 : MOST_OF_A_KIND;
+  return Math.min(count, habitat === 'distance' && !isCounted ? 2 : most) - shown;
+}
 
 /** The first of each kind of thing is worth a place among the leads. */
 function loosePieces(
@@ -85,68 +80,56 @@ function loosePieces(
       habitat === 'hand' && (sort === 'food' || (isIndoors && sort !== 'ball')),
   );
   const spread =
-    small.length > (isIndoors ? 0 : 1) && !/sea|sky|underwater/.test(stage.place) ? small : [];
+    small.length > (isIndoors ? 0 : 1) && !GROUNDLESS.includes(stage.place) ? small : [];
+  // With little else to look at, a ladybird is drawn larger than life.
+  const closeUp = stage.players.length === 0 ? 170 : 100;
   const singles = loose.flatMap((thing, at) => {
     if (spread.includes(thing)) return [];
     const isWorthy = loose.indexOf(thing) === at;
-    const size = Math.max(thing.size, stage.players.length === 0 && loose.length <= 3 ? 170 : 0);
+    if (isWorthy && isPerching(thing, stage)) return { piece: perchPiece(thing, stage), isWorthy };
     return {
-      piece:
-        isWorthy && isPerching(thing, stage)
-          ? perchPiece(thing, stage)
-          : thingPiece(thing, size, stage),
+      piece: thingPiece(thing, Math.max(thing.size, loose.length > 3 ? 0 : closeUp), stage),
       isWorthy,
     };
   });
-  return spread.length > 0
-    ? [...singles, { piece: spreadPiece(spread.slice(0, 10), stage), isWorthy: true }]
-    : singles;
+  if (spread.length === 0) return singles;
+  return [
+    ...singles,
+    { piece: spreadPiece(spread.slice(0, MOST_OF_A_KIND), stage), isWorthy: true },
+  ];
+}
+
+function isImagined(thing: SeenThing, stage: Stage): boolean {
+  const [hero] = stage.players;
+  const isDreamt = hero?.action === 'sleep' && stage.place === 'bedroom' && thing.size > 150;
+  return isOutOfPlace(thing, stage) || isDreamt || Boolean(hero && thing.isWished);
+}
+
+function hasRoomFor(piece: Piece, leads: readonly Piece[]): boolean {
+  const across = leads.reduce((sum, { width }) => sum + width, piece.width);
+  return leads.length <= MOST_LEADING_PLAYERS && across < (piece.height > 160 ? 1000 : 760);
 }
 
 export function piecesOf(stage: Stage): Pieces {
-  const drawn: unknown[] = [];
-  const tableaux = arrangePlayers({
-    ...stage,
-    drawProp: (thing, size) => {
-      drawn.push(thing);
-      return stage.drawProp(thing, size);
-    },
-  });
-  const shown = new Set([...drawn, ...tableaux.flatMap(({ shows }) => shows)]);
-  const leads = tableaux.slice(0, MOST_LEADS).map(({ piece }) => piece);
-  const dressing = tableaux.slice(MOST_LEADS).map(({ piece }) => piece);
+  const tableaux = arrangePlayers(stage);
+  const leads = tableaux.map(({ piece }) => piece);
+  const dressing = leads.splice(MOST_LEADING_PLAYERS);
+  const shown = tableaux.flatMap(({ shows }) => shows);
 
-  const isDreaming = stage.players[0]?.action === 'sleep' && stage.place === 'bedroom';
   const imagined = stage.things.filter(
-    (thing) =>
-      !shown.has(thing) && (isOutOfPlace(thing, stage) || (isDreaming && thing.size > 150)),
+    (thing) => !shown.includes(thing) && isImagined(thing, stage),
   );
   if (imagined.length > 0) dressing.push(thoughtPiece(imagined, stage));
 
   const loose = stage.things
     .filter((thing) => !imagined.includes(thing))
     .flatMap((thing) => {
-      // One apple in the hand stands for "apples", but "five apples" are all shown.
-      const wanted =
-        shown.has(thing) && !thing.isCounted && thing.habitat === 'hand'
-          ? 1
-          : Math.min(thing.count, mostOf(thing));
-      return Array.from(
-        {
-          length:
-            wanted -
-            Math.max(Number(shown.has(thing)), drawn.filter((one) => one === thing).length),
-        },
-        () => thing,
-      );
+      const length = stillToShow(thing, shown.filter((one) => one === thing).length);
+      return Array.from({ length }, () => thing);
     });
   for (const { piece, isWorthy } of loosePieces(loose, stage)) {
-    const hasRoom =
-      leads.length <= MOST_LEADS &&
-      leads.reduce((sum, { width }) => sum + width, piece.width) <
-        (piece.height > 160 ? 1000 : 760);
-    const isStar = stage.players.length === 0 && piece.zone !== 'distance';
-    (hasRoom && isWorthy && (piece.zone === 'ground' || isStar) ? leads : dressing).push(piece);
+    const canLead = tableaux.length > 0 ? piece.zone === 'ground' : piece.zone !== 'distance';
+    (isWorthy && canLead && hasRoomFor(piece, leads) ? leads : dressing).push(piece);
   }
   return {
     leads,

@@ -1,40 +1,13 @@
 // Players aboard a vehicle, astride an animal or a bicycle, or on a dragon's back.
-import { box } from '@storytelling/art/draw/geometry';
 import { place } from '@storytelling/art/draw/svg';
 import { SADDLE, drawOnAllFours } from '@storytelling/art/puppet/all-fours';
 import { drawHead } from '@storytelling/art/puppet/head';
 import type { SeenThing } from '@storytelling/art/reader/reading';
 import { COLORS } from '@storytelling/art/reader/vocabulary/qualities';
-import type { Player } from '../scene';
-import { expressionOf, figureOf } from './acting';
+import type { Player } from '../players';
+import { bustOf, expressionOf, figureOf } from './acting';
 import type { Piece, Stage } from './stage';
 import { VEHICLES, type Vehicle } from './vehicles';
-
-/** Keeps what is above `y`. */
-export function above(drawing: string, y: number): string {
-  const id = `above${Math.round(y)}`;
-  return `<clipPath id="${id}"><path d="${box(-900, y - 1200, 1800, 1200)}"/></clipPath><g clip-path="url(#${id})">${drawing}</g>`;
-}
-
-/** A player from the waist up, with the head's centre at the origin. */
-export function bustOf(
-  player: Player,
-  stage: Stage,
-  acting: Parameters<typeof figureOf>[2],
-): string {
-  const { drawing, head } = figureOf(
-    {
-      ...player,
-      look: {
-        ...player.look,
-        extras: player.look.extras.filter((extra) => extra !== 'wheelchair'),
-      },
-    },
-    stage,
-    acting,
-  );
-  return above(place(drawing, { x: -head[0], y: -head[1] }), 128);
-}
 
 function aboard(vehicle: Vehicle, riders: readonly Player[], stage: Stage): Piece {
   const { back, front, seats, passengerScale, isClosed, climb = 0, width, height, zone } = vehicle;
@@ -107,12 +80,30 @@ function astride(mount: SeenThing, riders: readonly Player[], stage: Stage): Pie
   };
 }
 
+function scooting(scooter: SeenThing, riders: readonly Player[], stage: Stage): Piece {
+  const each = riders.map((rider, at) =>
+    place(
+      place(figureOf(rider, stage, { pose: 'hug' }).drawing, { x: -22, y: -40 }) +
+        stage.drawProp(scooter, 190),
+      { x: (at - (riders.length - 1) / 2) * 220 },
+    ),
+  );
+  return {
+    drawing: each.join(''),
+    width: riders.length * 220,
+    height: 310,
+    zone: 'ground',
+    faces: 'onward',
+  };
+}
+
 export function ridePiece(
   mount: SeenThing | Player,
   riders: readonly Player[],
   stage: Stage,
 ): Piece {
   if ('look' in mount) return onCreature(mount, riders, stage);
+  if (mount.name === 'scooter') return scooting(mount, riders, stage);
   const vehicle = VEHICLES.get(mount.name)?.(mount.color && COLORS[mount.color].paint);
   return vehicle ? aboard(vehicle, riders, stage) : astride(mount, riders, stage);
 }

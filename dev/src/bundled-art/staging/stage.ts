@@ -1,6 +1,8 @@
 // What staging works with: pieces, each a figure, a thing or a group that moves as one.
 import type { Random } from '@storytelling/art/draw/random';
+import type { SeenThing } from '@storytelling/art/reader/reading';
 import type { Place } from '@storytelling/art/scenery/places';
+import type { Player } from '../players';
 import type { DrawProp } from '../props';
 import type { Scene } from '../scene';
 
@@ -12,10 +14,17 @@ export interface Piece {
   width: number;
   height: number;
   zone: Zone;
-  /** It turns to the others, or keeps to the way that everyone is going, or is never mirrored. */
-  faces: 'inward' | 'onward' | 'fixed';
+  /** It turns to the others or from them, keeps to the way that everyone is going, or is never mirrored. */
+  faces: 'inward' | 'away' | 'onward' | 'fixed';
   /** Its lower part can leave the frame in a close-up. */
   canBeCropped?: boolean;
+}
+
+export interface Tableau {
+  piece: Piece;
+  /** Everyone and everything that it shows, once for each copy. */
+  shows: (Player | SeenThing)[];
+  usesCentrepiece?: boolean;
 }
 
 export interface Placed {

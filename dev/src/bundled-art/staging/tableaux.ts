@@ -1,12 +1,11 @@
 // Actions that take furniture, scenery or a partner: each makes one piece of its players.
 import { isOneOf } from '@storytelling/art/cast/look';
 import { GOLD, WHITE } from '@storytelling/art/draw/color';
-import { around, box, heart, oval, path, repeat } from '@storytelling/art/draw/geometry';
+import { box, heart, oval, path, repeat } from '@storytelling/art/draw/geometry';
 import { glowing } from '@storytelling/art/draw/light';
 import { line, patch, place, shape } from '@storytelling/art/draw/svg';
 import { heightOf } from '@storytelling/art/puppet/figure';
 import { drawHead } from '@storytelling/art/puppet/head';
-import type { SeenThing } from '@storytelling/art/reader/reading';
 import type { Action } from '@storytelling/art/reader/vocabulary/doings';
 import { CENTREPIECES } from '@storytelling/art/scenery/backdrops';
 import { WOOD } from '@storytelling/art/scenery/parts/buildings';
@@ -15,17 +14,11 @@ import { rock } from '@storytelling/art/scenery/parts/land';
 import { bush, tree } from '@storytelling/art/scenery/parts/trees';
 import { INDOORS } from '@storytelling/art/scenery/places';
 import { rainbow } from '@storytelling/art/scenery/sky';
-import type { Player } from '../scene';
-import { figureOf, sizeOf, soloPiece } from './acting';
-import { WATER_BAND, type Piece, type Stage } from './stage';
-import { bustOf } from './rides';
-
-export interface Tableau {
-  piece: Piece;
-  /** Everyone and everything that it shows. */
-  shows: (Player | SeenThing)[];
-  usesCentrepiece?: boolean;
-}
+import type { Player } from '../players';
+import { bustOf, figureOf, sizeOf } from './acting';
+import { WATER_BAND, type Piece, type Stage, type Tableau } from './stage';
+import { fruitTree } from './thing-pieces';
+import { solo } from './solo';
 
 /** `others` are the players not yet in any piece. Gives nothing where the place does not suit. */
 type Arrange = (player: Player, others: readonly Player[], stage: Stage) => Tableau | undefined;
@@ -44,13 +37,24 @@ const SNORES = line(
     (index) =>
       path`M${index * 34} ${-index * 40}h${18 + index * 6}l${-18 - index * 6} ${20 + index * 6}h${18 + index * 6}`,
   ),
-  glowing('#fff3bd'),
+  glowing('#ffc933'),
   5.5,
 );
 
+const BLANKET =
+  shape('M-70 4Q-84-84-14-88Q40-70 84-72Q150-66 156 4Z', '#ef7d7d') +
+  line('M-8-80Q-26-40-16 0M44-68Q30-34 38 0M98-64Q88-30 96 0', WHITE, 8, 0.6);
+
+function napping(player: Player): Tableau {
+  const head = place(drawHead(player.look, 'asleep'), { x: -92, y: -76, rotate: -34, scale: 0.95 });
+  const drawing =
+    shape(oval(-100, -22, 70, 28), WHITE) + head + BLANKET + place(SNORES, { x: -10, y: -150 });
+  return { piece: { ...grounded(drawing, 340, 240), faces: 'fixed' }, shows: [player] };
+}
+
 const inBed: Arrange = (player, _, stage) => {
   const bed = stage.place === 'bathroom' ? undefined : CENTREPIECES[stage.place]?.();
-  if (!bed) return undefined;
+  if (!bed) return player.action === 'sleep' ? napping(player) : undefined;
   const sleeper =
     player.action === 'sleep'
       ? place(drawHead(player.look, 'asleep'), { x: -126, y: -176, rotate: -38, scale: 0.95 }) +
@@ -66,7 +70,7 @@ const inBed: Arrange = (player, _, stage) => {
     : '';
   return {
     piece: { ...grounded(bed.back + sleeper + toy + bed.front, 470, 340), faces: 'fixed' },
-    shows: [player],
+    shows: player.object ? [player, player.object] : [player],
     usesCentrepiece: true,
   };
 };
@@ -115,7 +119,8 @@ const atTable: Arrange = (player, others, stage) => {
   };
 };
 
-const embrace: Arrange = (player, [partner], stage) => {
+const embrace: Arrange = (player, others, stage) => {
+  const partner = others.find((other) => other === player.partner) ?? others[0];
   if (!partner || player.object) return undefined;
   const hugging = (one: Player, side: number): string =>
     place(figureOf(one, stage, { pose: 'hug', expression: one.feeling ?? 'happy' }).drawing, {
@@ -164,12 +169,7 @@ const upHigh: Arrange = (player, _, stage) => {
     trees.length === 0 && /mountains|snow|cave|space|desert|beach|meadow/.test(stage.place);
   const { drawing } = figureOf(player, stage, { pose: 'climb' });
   const fruit = isRocky ? undefined : stage.things.find(({ sort }) => sort === 'food');
-  const crop = fruit
-    ? repeat(fruit.count, (at) => {
-        const [x, y] = around(34, -312, 70 + (at * 360) / fruit.count, 100, 72);
-        return place(stage.drawProp(fruit, 48), { x, y });
-      })
-    : '';
+  const climbed = fruit ? fruitTree(fruit, fruit.count, 470, stage) : tree(stage.random, 0, 0, 470);
   const piece = isRocky
     ? grounded(
         rock(70, 0, 330) + place(drawing, { x: -70, y: -74, scale: 0.9 }) + rock(-110, 4, 150),
@@ -177,22 +177,25 @@ const upHigh: Arrange = (player, _, stage) => {
         330,
       )
     : grounded(
-        tree(stage.random, 30, 0, 470) + crop + place(drawing, { x: -34, y: -56, scale: 0.82 }),
+        place(climbed, { x: 30 }) + place(drawing, { x: -34, y: -56, scale: 0.82 }),
         350,
         470,
       );
-  return { piece, shows: [player, ...trees] };
+  return {
+    piece,
+    shows: [player, ...trees, ...(fruit ? Array.from({ length: fruit.count }, () => fruit) : [])],
+  };
 };
 
 /** The player as usual, with something more drawn in front of them. */
 const withScenery =
   (extraWidth: number, draw: (stage: Stage, height: number) => string): Arrange =>
   (player, _, stage) => {
-    const solo = soloPiece(player, stage);
-    const drawing = place(solo.drawing + draw(stage, solo.height), { x: -extraWidth / 2 });
+    const { piece, shows } = solo(player, stage);
+    const drawing = place(piece.drawing + draw(stage, piece.height), { x: -extraWidth / 2 });
     return {
-      piece: { ...solo, drawing, width: solo.width + extraWidth, canBeCropped: false },
-      shows: [player],
+      piece: { ...piece, drawing, width: piece.width + extraWidth, canBeCropped: false },
+      shows,
     };
   };
 
@@ -206,13 +209,17 @@ const EASEL =
 const withBall: Arrange = (player, _, stage) => {
   const ball = stage.things.find(({ sort }) => sort === 'ball');
   const isFirst = stage.players.find(({ action }) => action === player.action) === player;
-  if (!isFirst || (!ball && stage.place !== 'pitch')) return undefined;
-  const solo = soloPiece({ ...player, action: 'kick', object: undefined }, stage);
+  if (!isFirst || (!ball && player.action !== 'kick')) return undefined;
+  const { piece } = solo({ ...player, action: 'kick', object: undefined }, stage);
   const flying =
     place(stage.drawProp(ball ?? { picture: '⚽' }, 66), { x: 160, y: -44 }) +
     line('M104-56l16-8M110-36l14-6', WHITE, 4, 0.8);
   return {
-    piece: { ...solo, drawing: place(solo.drawing + flying, { x: -45 }), width: solo.width + 90 },
+    piece: {
+      ...piece,
+      drawing: place(piece.drawing + flying, { x: -45 }),
+      width: piece.width + 90,
+    },
     shows: ball ? [player, ball] : [player],
   };
 };

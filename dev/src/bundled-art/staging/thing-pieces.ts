@@ -1,7 +1,7 @@
 // Makes pieces of the things that nobody holds or rides, each in a spot that suits it.
 import { isOneOf } from '@storytelling/art/cast/look';
 import { WHITE, mix } from '@storytelling/art/draw/color';
-import { leaf, oval, path, ring } from '@storytelling/art/draw/geometry';
+import { around, leaf, oval, path, repeat, ring } from '@storytelling/art/draw/geometry';
 import { glow, recolor } from '@storytelling/art/draw/light';
 import { line, patch, place, shape } from '@storytelling/art/draw/svg';
 import type { SeenThing } from '@storytelling/art/reader/reading';
@@ -33,7 +33,22 @@ const DRAWN_HERE = new Map<string, (stage: Stage, size: number, paint?: string) 
 const SHINING =
   /^(fire|treasure|gem|star|magic|wand|key|lantern|lamp|candle|crystal ball|crown|potion|ring)$/;
 
+export function fruitTree(
+  fruit: SeenThing,
+  count: number,
+  height: number,
+  { random, drawProp }: Stage,
+): string {
+  const crop = repeat(count, (at) => {
+    const [x, y] = around(0, -height * 0.66, 70 + (at * 360) / count, height * 0.21, height * 0.15);
+    return place(drawProp(fruit, height / 10), { x, y });
+  });
+  return tree(random, 0, 0, height) + crop;
+}
+
 export function drawThing(thing: SeenThing, size: number, stage: Stage): string {
+  if (thing.name.endsWith(' tree') && !DRAWN_HERE.has(thing.name))
+    return fruitTree(thing, 6, size, stage);
   const own = DRAWN_HERE.get(thing.name)?.(stage, size, thing.color && COLORS[thing.color].paint);
   const shine = SHINING.test(thing.name) ? glow(0, -size / 2, size * 1.1, '#ffe9a0', 0.7) : '';
   return own ?? shine + stage.drawProp(thing, size);
@@ -42,7 +57,8 @@ export function drawThing(thing: SeenThing, size: number, stage: Stage): string 
 function zoneOf({ habitat, name }: SeenThing, { place: where }: Stage): Zone {
   if (name === 'door' && isOneOf(INDOORS, where)) return 'distance';
   if (habitat === 'water' || habitat === 'afloat') return where === 'underwater' ? 'air' : 'water';
-  if (habitat === 'hand') return where === 'sky' ? 'air' : 'ground';
+  if (habitat === 'hand' || name === 'owl' || name === 'parrot')
+    return where === 'sky' ? 'air' : 'ground';
   return habitat;
 }
 
@@ -138,7 +154,7 @@ export function thoughtPiece(things: readonly SeenThing[], stage: Stage): Piece 
     place(drawThing(thing, 108, stage), { x: (at - (shown.length - 1) / 2) * 116, y: -80 }),
   );
   return {
-    drawing: shape(oval(-60, -30, 14) + oval(-84, -6, 8), WHITE) + bubble + contents.join(''),
+    drawing: shape(oval(60, -30, 14) + oval(84, -6, 8), WHITE) + bubble + contents.join(''),
     width: 190 * stretch,
     height: 220,
     zone: 'air',

@@ -1,0 +1,116 @@
+// Whom "Mum", "the dragon" or "a pirate" stands for: one of the cast, someone new, or nobody present.
+import { isPerson, type Character } from '../cast/look';
+import { lookOf, roleOf } from '../cast/look-of';
+import type { Role } from '../cast/roles';
+import { castMember, newcomer, wholeCast, type Company } from './company';
+import {
+  isAbsent,
+  isNamed,
+  leadUpTo,
+  neighboursOf,
+  otherHalf,
+  phraseOf,
+  qualitiesOf,
+} from './context';
+import type { Actor } from './reading';
+import { COLORS, wordSet } from './vocabulary/qualities';
+import type { Word } from './words';
+
+const DESCRIBES =
+  /(?<!\b(?:there|it|this|here) )\b(?:be|became|become|am|are|were|is|was)(?: (?:an?|the|my|his|her|best|good)(?: \w+){0,2})?$/;
+const HUMAN_ACTIONS = wordSet('talk read write cook dance sing paint ride sleep');
+const PLAIN_WORDS = wordSet('girl boy child man woman baby');
+const SUBJECT_PRONOUNS = wordSet('i we she he they');
+
+/** A dog that is only mentioned stays on four legs. One that talks, or is called Dog, stands up. */
+function actsHuman(words: readonly Word[], role: Role): boolean {
+  return words.some((word, at) => {
+    if (word.means.role !== role) return false;
+    const rest = words.slice(at + 1).filter(({ clause }) => clause === word.clause);
+    const nextSubject = rest.findIndex(
+      (later) => isNamed(later) || later.means.role || SUBJECT_PRONOUNS.has(later.text),
+    );
+    const own = nextSubject < 0 ? rest : rest.slice(0, nextSubject);
+    return (
+      (word.isCapital && !word.means.isPlural) ||
+      /\b(said|asked|replied) the$/.test(phraseOf(leadUpTo(words, at))) ||
+      own.some(({ means }) => means.feeling ?? HUMAN_ACTIONS.has(means.action ?? ''))
+    );
+  });
+}
+
+/** "Mr" in "Mr Fox", "dragon" in "Ember the dragon", "Mum" in "Mum's hat", "hero" in "she was a hero". */
+function addsNobody({ words, actors }: Company, word: Word, at: number, role: Role): boolean {
+  const after = neighboursOf(words, at)[1]?.means;
+  const isTitle = !word.isPossessive && (after?.role ?? after?.thing?.sort === 'animal');
+  if (!word.means.isPlural && (isTitle || otherHalf(words, at, isNamed))) return true;
+  const isNewPerson =
+    isPerson(role.kind ?? 'child') && actors.every(({ label }) => label !== role.name);
+  if (word.isPossessive || word.isSpoken)
+    return (
+      isNewPerson && (actors.length > 0 || words.some((other) => isNamed(other) && !other.isSpoken))
+    );
+  return isNewPerson && actors.length > 0 && DESCRIBES.test(phraseOf(leadUpTo(words, at)));
+}
+
+/** "The boy" or "the child" is one who is here already, as "a boy" is not. */
+function metAlready({ actors }: Company, role: Role, lead: readonly Word[]): Actor | undefined {
+  if (!PLAIN_WORDS.has(role.name) || !lead.some(({ text }) => text === 'the')) return undefined;
+  return actors.find(
+    ({ look, gender = role.gender, label }) =>
+      label !== 'me' && look.kind === role.kind && (role.gender ?? gender) === gender,
+  );
+}
+
+function castMemberFor(company: Company, role: Role, lead: readonly Word[]): Actor | undefined {
+  const plays = (character: Character, index: number): boolean => {
+    const own = roleOf(character);
+    const { kind, skin, outfit, extras } = lookOf(character);
+    const isNamedHere = company.words.some(({ castIndex }) => castIndex === index);
+    const isAnother = ({ text, means }: Word): boolean =>
+      means.color
+        ? COLORS[means.color].fur !== skin
+        : text === 'another' || (isNamedHere && /^an?$/.test(text));
+    if (lead.some(isAnother)) return false;
+    if (own.name === role.name || (!isPerson(kind) && kind === role.kind)) return true;
+    if (isNamedHere || (own.gender && own.gender !== role.gender)) return false;
+    if (role.kind) return kind === role.kind && PLAIN_WORDS.has(role.name);
+    return role.outfit === outfit && (role.extras ?? []).every((extra) => extras.includes(extra));
+  };
+  return castMember(company, company.cast.findIndex(plays));
+}
+
+function parents(company: Company, role: Role): Actor[] {
+  return [
+    newcomer(company, 'mother', { ...role, gender: 'she' }),
+    newcomer(company, 'father', { ...role, gender: 'he' }),
+  ];
+}
+
+/** The role as the word before it changes it: "old man", "baby brother", "King Lion", "lion king". */
+function titled(role: Role, before: Word | undefined): Role {
+  if (before?.text === 'old' && role.kind === 'grown_up') return { ...role, kind: 'grandparent' };
+  const title = before?.isPossessive ? undefined : before?.means.role;
+  if (!title) return role;
+  const keepsKind = title.kind === 'baby' || !isPerson(title.kind ?? 'child');
+  return { ...title, ...role, kind: keepsKind ? title.kind : role.kind };
+}
+
+export function byRole(company: Company, word: Word, at: number, role: Role): Actor[] {
+  const { words, cast } = company;
+  const { isPlural, thing } = word.means;
+  const lead = leadUpTo(words, at);
+  if (isAbsent(lead) || addsNobody(company, word, at, role)) return [];
+
+  const member = isPlural
+    ? undefined
+    : (metAlready(company, role, lead) ?? castMemberFor(company, role, lead));
+  if (member) return [member];
+  if (isPlural && role.name === 'friend' && cast.length > 1) return wholeCast(company);
+  if (isPlural && role.name === 'parent') return parents(company, role);
+
+  const played = titled(role, neighboursOf(words, at)[0]);
+  const isWild = played === role && !isPerson(role.kind ?? 'child') && !actsHuman(words, role);
+  if (isWild && thing) return [];
+  return [Object.assign(newcomer(company, role.name, played, qualitiesOf(word, lead)), { isWild })];
+}

@@ -1,0 +1,74 @@
+// Decides who is painted: the page's actors, their groups filled out, or the cast if it names nobody.
+import {
+  emotionOf,
+  isPerson,
+  type Character,
+  type Emotion,
+  type Look,
+} from '@storytelling/art/cast/look';
+import { dress, lookOf } from '@storytelling/art/cast/look-of';
+import { seededRandom } from '@storytelling/art/draw/random';
+import type { Actor, PageReading } from '@storytelling/art/reader/reading';
+
+/** One figure in the picture. */
+export interface Player extends Actor {
+  /** A cast member's own emotion, for when the page gives no feeling. */
+  temper?: Emotion;
+}
+
+const MOST_PLAYERS = 8;
+const MOST_NEWCOMERS = 4;
+/** Groups are filled out only while there are fewer players than this. */
+const CROWDED = 6;
+const OTHER_ANIMALS = ['rabbit', 'fox', 'mouse'] as const;
+
+/** "Three pigs" are three alike, "children" each their own person, and "the animals" all sorts. */
+function companionLook({ look, label, gender }: Actor, index: number): Look {
+  const random = seededRandom(label + index);
+  const { kind, outfit, extras } = look;
+  if (label === 'animals') return dress({ kind: OTHER_ANIMALS[index] }, random);
+  if (!isPerson(kind)) return look;
+  const uniform = (extras.length > 0 || outfit === 'football') && { outfit, extras };
+  return dress({ kind, gender: gender ?? (index % 2 ? 'he' : 'she'), ...uniform }, random);
+}
+
+const companionsOf = (actor: Actor): Player[] =>
+  Array.from({ length: Math.min(actor.count - 1, OTHER_ANIMALS.length) }, (_, index) => ({
+    ...actor,
+    look: companionLook(actor, index),
+    object: undefined,
+  }));
+
+/** Stands in on a page that names nobody: the cast, or failing that any child, if something is done. */
+function understudies(
+  { things, action, feeling }: PageReading,
+  cast: readonly Character[],
+): Player[] {
+  if (things.some(({ sort }) => sort === 'animal')) return [];
+  // With a thing on the page, as in "the kite flew away", the deed may well be the thing's.
+  const part = {
+    count: 1,
+    feeling,
+    action: things.length === 0 && action !== 'fall' ? action : undefined,
+  };
+  if (cast.length === 0 && (part.action ?? feeling))
+    return [{ ...part, label: 'child', look: dress({}, seededRandom('child')) }];
+  return cast
+    .slice(0, 3)
+    .map((member, castIndex) => ({ ...part, label: member.name, castIndex, look: lookOf(member) }));
+}
+
+export function playersOf(reading: PageReading, cast: readonly Character[]): Player[] {
+  const actors: Player[] = reading.who.length > 0 ? reading.who : understudies(reading, cast);
+  // Changed in place, because a rider's `mount` is one of these very objects.
+  for (const actor of actors) {
+    const character = cast[actor.castIndex ?? -1];
+    if (character) actor.temper = emotionOf(character);
+  }
+  const billed = [
+    ...actors.filter(({ temper }) => temper),
+    ...actors.filter(({ temper }) => !temper).slice(0, MOST_NEWCOMERS),
+  ];
+  const crowd = billed.flatMap(companionsOf).slice(0, Math.max(0, CROWDED - billed.length));
+  return [...billed, ...crowd].slice(0, MOST_PLAYERS);
+}
