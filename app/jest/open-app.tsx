@@ -8,6 +8,8 @@ import type { Device } from '../src/data/device';
 import { serverUrl } from '../src/platform/server-url';
 import { storage } from '../src/platform/storage';
 import { App } from '../src/shell/app';
+// Loaded now, so that a module which fails says why, and compiling it delays no request.
+import '../src/shell/later-screens';
 
 configure({ asyncUtilTimeout: 30_000 });
 // A real server answers when it does, not inside `act`.

@@ -30,7 +30,7 @@ await runCommand(async () => {
   await inTurn({
     'Rust tests': () => cargo('test', '--quiet', '--release'),
     'logic and server tests': 'vitest run',
-    'screens on iOS and Android': 'jest --rootDir app',
+    'screens on iOS and Android': 'npm test --silent --workspace app',
     'browser tests': 'playwright test',
   });
   conclude();
