@@ -8,14 +8,20 @@ import {
   HEADWEAR,
   KINDS,
   OUTFITS,
+  SKIN_TONES,
   isOneOf,
   isPerson,
   type Extra,
   type Kind,
   type Look,
   type Outfit,
+  type Skin,
 } from './look';
 import { dress } from './look-of';
+
+/** People may be a make-believe colour, but none that could be a caricature of a real one. */
+export const skinsFor = (kind: Kind): Skin[] =>
+  isPerson(kind) ? [...SKIN_TONES, 'pink', 'green', 'blue', 'purple'] : [...FURS, 'honey', 'cocoa'];
 
 /** People always wear something. */
 export const outfitsFor = (kind: Kind): Outfit[] =>

@@ -1,12 +1,11 @@
 // Picks a character's look, one drawer at a time. Every tile shows the choice on this very character.
 import { limits } from '@storytelling/api/limits';
-import { outfitsFor, withExtraToggled, withKind } from '@storytelling/art/cast/dress-up';
+import { outfitsFor, skinsFor, withExtraToggled, withKind } from '@storytelling/art/cast/dress-up';
 import {
   EXTRAS,
   HAIRS,
   HAIR_COLORS,
   KINDS,
-  SKINS,
   isPerson,
   type Kind,
   type Look,
@@ -83,7 +82,7 @@ function Choices({
       return (
         <ChoiceGrid
           {...forPart('skin')}
-          ids={SKINS}
+          ids={skinsFor(look.kind)}
           names={choices.skin}
           least={tile}
           picture={(skin) => head({ ...look, skin })}

@@ -27,6 +27,7 @@ const DEPTHS = [
   [0.95, 0.15, 0.35, 1, 0.2],
 ];
 const MARGIN = 60;
+const SPAN = WIDTH - 2 * MARGIN;
 const CLOSE_SCALE = 2.45;
 /** The share of a cropped piece that stays in the frame. */
 const IN_FRAME = 0.8;
@@ -46,6 +47,44 @@ function footing(piece: Piece, depth: number, height: number, { place }: Stage):
   return top + (bottom - top) * depth;
 }
 
+interface Mark {
+  piece: Piece;
+  depth: number;
+  scale: number;
+  isCropped: boolean;
+}
+
+function marksFor(leads: readonly Piece[], shot: Shot, random: Random): Mark[] {
+  const depths = random.pick(DEPTHS);
+  return leads.map((piece, at) => {
+    const isCropped = at < shot.cropped;
+    const depth = shot.cropped > 0 ? 0.5 - at * 0.12 : (depths[at] ?? 0.5);
+    const scale = isCropped ? CLOSE_SCALE - at * 0.2 : shot.scale * (0.68 + 0.32 * depth);
+    return { piece, depth, isCropped, scale };
+  });
+}
+
+const widthOf = (marks: readonly Mark[]): number =>
+  marks.reduce((sum, { piece, scale }) => sum + piece.width * scale, 0);
+
+function headroom({ piece, depth, isCropped }: Mark, stage: Stage): number {
+  if (isCropped) return (HEIGHT - 110) / IN_FRAME;
+  return piece.zone === 'air' ? 480 : footing(piece, depth, 0, stage) - 90;
+}
+
+/** Everyone shrinks together until the tallest and the whole line fit, so sizes stay in proportion. */
+function shrunkToFit(marks: readonly Mark[], width: number, stage: Stage): Mark[] {
+  const upwards = marks.map((mark) => headroom(mark, stage) / (mark.piece.height * mark.scale));
+  const fit = Math.min(1, width / widthOf(marks), ...upwards);
+  return marks.map((mark) => ({ ...mark, scale: mark.scale * fit }));
+}
+
+/** The width that the leads leave free, for bulky things and for a castle behind them. */
+function widthKept(leads: number, dressing: readonly Piece[], { place }: Stage): number {
+  const bulky = dressing.filter(({ zone, height }) => zone !== 'air' && height > 120);
+  return Math.min(340 / Math.max(1, leads), bulky.length * 170 + (place === 'castle' ? 340 : 0));
+}
+
 export function blockLeads(
   cast: readonly Piece[],
   dressing: readonly Piece[],
@@ -59,52 +98,19 @@ export function blockLeads(
     ? [...cast].reverse().sort((a, b) => isFleeing(a) - isFleeing(b))
     : cast;
   const shot = chooseShot(leads, dressing.length, random);
-  const depths = random.pick(DEPTHS);
-  const wanted = leads.map((piece, at) => {
-    const isCropped = at < shot.cropped;
-    const depth = shot.cropped > 0 ? 0.5 - at * 0.12 : (depths[at] ?? 0.5);
-    return {
-      piece,
-      depth,
-      isCropped,
-      scale: isCropped ? CLOSE_SCALE - at * 0.2 : shot.scale * (0.68 + 0.32 * depth),
-    };
-  });
+  const kept = widthKept(leads.length, dressing, stage);
+  const width = Math.min(SPAN - kept, leads.length === 1 ? SPAN * 0.74 : SPAN);
+  const marks = shrunkToFit(marksFor(leads, shot, random), width, stage);
 
-  // Everyone shrinks together until the tallest and the whole line fit, so sizes stay in proportion.
-  const across = wanted.reduce((sum, { piece, scale }) => sum + piece.width * scale, 0);
-  const headroom = wanted.map(({ piece, depth, isCropped, scale }) => {
-    const room = isCropped
-      ? (HEIGHT - 110) / IN_FRAME
-      : piece.zone === 'air'
-        ? 480
-        : footing(piece, depth, 0, stage) - 90;
-    return room / (piece.height * scale);
-  });
-  const span = WIDTH - 2 * MARGIN;
-  const bulky = dressing.filter(({ zone, height }) => zone !== 'air' && height > 120);
-  const kept = Math.min(
-    340 / Math.max(1, leads.length),
-    bulky.length * 170 + (stage.place === 'castle' ? 340 : 0),
-  );
-  const fit = Math.min(
-    1,
-    Math.min(span - kept, leads.length === 1 ? span * 0.74 : span) / across,
-    ...headroom,
-  );
-  const slack = span - across * fit;
+  const slack = SPAN - widthOf(marks);
   const gap = Math.min(slack / (leads.length + 0.5), 120);
-  const spare = slack - gap * (leads.length - 1);
   // With other things to show, the leads keep to one side and leave them the other.
-  let left =
-    MARGIN +
-    spare * (dressing.length + kept > 0 ? random.between(0.04, 0.26) : random.between(0.25, 0.55));
-
+  const inset =
+    dressing.length + kept > 0 ? random.between(0.04, 0.26) : random.between(0.25, 0.55);
+  const start = MARGIN + (slack - gap * (leads.length - 1)) * inset;
   const isMirrored = random.chance(0.4);
-  const placed = wanted.map(({ piece, depth, isCropped, scale: full }, at): Placed => {
-    const scale = full * fit;
-    const x = left + (piece.width * scale) / 2;
-    left += piece.width * scale + gap;
+  const placed = marks.map(({ piece, depth, isCropped, scale }, at): Placed => {
+    const x = start + widthOf(marks.slice(0, at)) + gap * at + (piece.width * scale) / 2;
     const height = piece.height * scale;
     const isOnTheRight = at > 0 && at >= leads.length / 2;
     const looksBack = !isProcession && piece.faces === (isOnTheRight ? 'inward' : 'away');
