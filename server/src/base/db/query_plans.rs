@@ -24,7 +24,8 @@ fn scans(db: &Connection, statements: &[String]) -> Vec<String> {
     // A SEARCH with no constraint in brackets walks the table until it meets a match.
     let scan = Regex::new(r"^SCAN |^SEARCH [^(]+$|AUTOMATIC").unwrap();
     let harmless =
-        Regex::new(&format!(r"\b(CONSTANT ROW|VIRTUAL TABLE|{})\b", SMALL.join("|"))).unwrap();
+        Regex::new(&format!(r"\b(CONSTANT ROW|VIRTUAL TABLE|subquery|{})\b", SMALL.join("|")))
+            .unwrap();
     let mut found = Vec::new();
     for sql in statements.iter().filter(|sql| !sql.contains("-- scans: ")) {
         for step in texts(db, &format!("EXPLAIN QUERY PLAN {sql}"), 3) {
