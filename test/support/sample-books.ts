@@ -39,6 +39,18 @@ export function sampleDrawing(characterIds) {
   };
 }
 
+/** Wavy lines of 30 points each: 400 of them fill a drawing to both of its limits. */
+export function scribbles(lines) {
+  const wave = (line) => (along) => [
+    ((line * 37) % 700) + 260 * along,
+    40 + line * 1.7 + 25 * Math.sin(along * 15 + line),
+  ];
+  return {
+    backdrop: 'forest',
+    items: Array.from({ length: lines }, (_, line) => curve('#2F6BDB', 20, wave(line), 29)),
+  };
+}
+
 /** Exactly as many characters as a page can hold. */
 export const fullPageOf = (sentences) => [...sentences.repeat(1000)].slice(0, 1000).join('');
 

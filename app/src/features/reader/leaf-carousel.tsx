@@ -10,9 +10,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Direction } from '../../text/languages';
 import { useReducedMotion } from '../../ui/motion';
 import type { LeafSize, Size } from './leaf-size';
+import { LeafSlot } from './leaf-slot';
 import type { Leaf } from './leaves';
 import { leafPose } from './page-turn';
-import { PeekingLeaf } from './peeking-leaf';
 
 interface LeafCarouselProps {
   leaves: Leaf[];
@@ -77,13 +77,13 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
       onConfigurePanGesture={configureSwipe}
       onSnapToItem={(at) => at !== slot && carousel.current?.scrollTo({ index: slot })}
       renderItem={({ item, index: at, relativeProgress }) => (
-        <View style={[stage, styles.slot]}>
-          <PeekingLeaf
+        <View style={stage}>
+          <LeafSlot
             progress={relativeProgress}
-            onTap={at === slot ? undefined : () => onTurn(mirrored(at))}
+            onTapBeside={(rightward) => onTurn(index + rightward * binding.side)}
           >
             {renderLeaf(item, at === slot)}
-          </PeekingLeaf>
+          </LeafSlot>
         </View>
       )}
     />
@@ -92,5 +92,4 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
 
 const styles = StyleSheet.create({
   unclipped: { overflow: 'visible' },
-  slot: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
 });

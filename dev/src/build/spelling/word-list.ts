@@ -12,7 +12,7 @@ import { isUnfit } from './unfit-words';
 const require = createRequire(import.meta.url);
 
 /** In SUBTLEX's 51 million words. A rarer word is more often a slip than meant. */
-const FEWEST_USES = 8;
+const FEWEST_USES = 20;
 
 /** CMUdict's two-letter sounds, as the single signs that the app's `sound-slips.ts` uses. */
 const SIGNS: Record<string, string> = {

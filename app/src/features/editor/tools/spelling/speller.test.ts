@@ -47,7 +47,9 @@ test('a real word that sounds like another gets that other on request', () => {
 
 test('an unfit word is not offered, however close the typing comes', () => {
   const unfit =
-    'shit fucking bitch ass sexy penis rape whore damn cocaine suicide idiot naked porn'.split(' ');
+    'shit fucking bitch ass sexy penis rape whore damn cocaine suicide idiot naked porn foreplay'.split(
+      ' ',
+    );
   const nearMisses = unfit.flatMap((word) => [`${word}e`, word.slice(0, -1), word + word.at(-1)]);
   expect(
     nearMisses.flatMap((typed) => suggest(typed)).filter((word) => unfit.includes(word)),
