@@ -57,7 +57,7 @@ describe.each(['openai', 'sdcpp', 'localai'])('%s', (dialect) => {
     expect([api.received.length, faults]).toEqual([1, []]);
   });
 
-  test('a 429 is tried again after its Retry-After', async () => {
+  test('a 429 with a short Retry-After is tried again', async () => {
     const { api, paint } = await paintingThrough(dialect);
     api.play({ retryAfterSeconds: 1 }, 'ok');
     expect(await paint()).toMatchObject({ outcome: 'painted' });

@@ -65,6 +65,6 @@ function withoutWords(error: unknown): unknown {
   if (error instanceof SyntaxError) return new Error('The image service sent broken JSON.');
   if (!(error instanceof APIError) || !error.status) return error;
   if (REFUSAL_CODES.includes(error.code ?? '')) return new UnsafePicture();
-  const codes = [error.status, error.type, error.code, error.param].filter(Boolean);
+  const codes = [...new Set([error.status, error.type, error.code, error.param])].filter(Boolean);
   return new Error(`The image service answered ${codes.join(' ')}`);
 }

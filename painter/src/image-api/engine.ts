@@ -13,10 +13,12 @@ const pictures = z.object({ data: z.tuple([z.object({ b64_json: z.string().min(1
 
 export function imageApiEngine(settings: ImageApiSettings): Engine {
   const call = imageApi(settings);
-  const referenced = (request: PaintRequest) =>
-    figuresOnPage(request)
-      .filter(({ inCast }) => inCast)
-      .slice(0, settings.IMAGE_REFERENCES);
+  const referenced = (request: PaintRequest) => {
+    const figures = figuresOnPage(request);
+    // The model reads every language, so it may find the cast where the page reader finds nobody.
+    const cast = figures.length > 0 ? figures.filter(({ inCast }) => inCast) : request.cast;
+    return cast.slice(0, settings.IMAGE_REFERENCES);
+  };
   const wording = (request: PaintRequest) => promptFor(request, referenced(request));
   return {
     name: `${settings.PAINTER} (${settings.IMAGE_MODEL})`,
