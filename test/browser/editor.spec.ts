@@ -140,4 +140,21 @@ test.describe('on a touch screen', () => {
       await expect(button(page, 'Spelling help')).toBeInViewport({ ratio: 1 });
     }
   });
+
+  test('a title is changed with the keyboard up, and too long a one is explained', async ({
+    page,
+    stack,
+  }) => {
+    const story = await writeStory(await newChild(stack));
+    await openEditor(page, story);
+    await button(page, /^Change the title/).tap();
+    const title = page.getByRole('textbox', { name: 'Title' });
+    await title.fill('W'.repeat(61));
+    await page.setViewportSize({ ...sizes.landscape, height: 400 });
+    await expect(button(page, 'Add page')).toBeHidden();
+    await expect(page.getByText('Use 60 characters or fewer.')).toBeVisible();
+    await title.fill('The Silver Key');
+    await title.press('Enter');
+    await expect.poll(async () => (await story.draft()).cells.title).toBe('The Silver Key');
+  });
 });

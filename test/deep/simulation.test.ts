@@ -10,3 +10,7 @@ test(`seeds ${first} to ${last} of the sync simulation`, { timeout: 0 }, async (
   console.table(reached);
   expect(missed).toEqual([]);
 });
+
+test('100 seeds with two tabs of one browser', { timeout: 0 }, async () => {
+  expect((await simulate(stack, { first: 1, last: 100, tabs: true })).missed).toEqual([]);
+});

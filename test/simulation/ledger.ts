@@ -29,8 +29,8 @@ export class Ledger {
   readonly owed = new Map<string, Typed>();
   /** Texts that may rightly return to a page that they have left. */
   readonly mayReturn = new Set<string>();
-  /** An app was ended while its storage was behind the server, so it will resend old edits. */
-  storageFellBehind = false;
+  /** An app ended while its storage was behind the server, or two tabs may each send one edit. */
+  editsMayRepeat = false;
   private readonly stored = new Set<string>();
   private count = 0;
 

@@ -6,6 +6,7 @@ import { ok } from '@storytelling/dev/families/caller';
 import { unlock, type Child } from '@storytelling/dev/families/family';
 import { cellsOf } from '../../app/src/data/drafts/record';
 import type { TestStack } from '../support/stack';
+import { Disk } from '../tablet/disk';
 import { TestTablet } from '../tablet/test-tablet';
 import { VirtualClock } from '../tablet/virtual-clock';
 import { BrokenPromise, Ledger, marksIn } from './ledger';
@@ -26,6 +27,8 @@ export interface Setting {
   sharedStoryId: string;
   reach: Reach;
   sabotage?: Sabotage;
+  /** The first two tablets are tabs of one browser, and share its storage. */
+  tabs?: boolean;
 }
 
 export class Run {
@@ -33,7 +36,8 @@ export class Run {
   private readonly world: World;
   private readonly network: Network;
   private readonly writers: Writer[];
-  private readonly storageTroubleAt = new Map<Writer, number>();
+  private readonly storageTroubleAt = new Map<Disk, number>();
+  private readonly browserDisk = new Disk();
 
   constructor(
     private readonly seed: number,
@@ -42,6 +46,7 @@ export class Run {
     const { child, reach, sabotage, sharedStoryId } = setting;
     const random = seededRandom(seed);
     const ledger = new Ledger();
+    ledger.editsMayRepeat = setting.tabs === true;
     const witness = new Witness(child, ledger, reach, sabotage);
     let made = 0;
     // Unique on a server that has seen this seed before, yet always sorting the same way.
@@ -76,6 +81,7 @@ export class Run {
     const { random, ledger, newId } = this.world;
     const tablet: TestTablet = new TestTablet(this.setting.child, {
       clock: this.clock,
+      disk: this.setting.tabs && number < 2 ? this.browserDisk : new Disk(),
       fetch: this.network.fetch,
       openSocket: () => this.network.openSocket(() => tablet.connected),
       storageMs: () => random.between(0, 8),
@@ -113,16 +119,16 @@ export class Run {
 
   private mendStorage(writer: Writer) {
     writer.tablet.disk.refusesWrites = false;
-    this.storageTroubleAt.set(writer, this.clock.now());
+    this.storageTroubleAt.set(writer.tablet.disk, this.clock.now());
   }
 
   private hadStorageTrouble(writer: Writer) {
-    const since = this.clock.now() - (this.storageTroubleAt.get(writer) ?? 0);
+    const since = this.clock.now() - (this.storageTroubleAt.get(writer.tablet.disk) ?? 0);
     return writer.tablet.disk.refusesWrites || since < UNSTORED_AT_MOST_MS;
   }
 
   private signInAgain(writer: Writer) {
-    this.world.ledger.storageFellBehind ||= this.hadStorageTrouble(writer);
+    this.world.ledger.editsMayRepeat ||= this.hadStorageTrouble(writer);
     void writer.tablet.signIn();
   }
 
@@ -130,7 +136,7 @@ export class Run {
     const { ledger, reach } = this.world;
     const trouble = this.hadStorageTrouble(writer);
     if (writer.tablet.drafts.hasUnsentWork()) reach('killed with unsent work');
-    ledger.storageFellBehind ||= trouble;
+    ledger.editsMayRepeat ||= trouble;
     ledger.releaseWhere(
       ({ tablet, stored, at }) =>
         tablet === writer.number &&
@@ -223,7 +229,7 @@ export class Run {
     ledger.checkAllAreIn([stories, comments, refusedComments]);
     if (new Set(comments).size < comments.length)
       throw new BrokenPromise(3, 'a comment was posted twice');
-    if (this.writers.length === 1 && !ledger.storageFellBehind && witness.hasSavedWords) {
+    if (this.writers.length === 1 && !ledger.editsMayRepeat && witness.hasSavedWords) {
       throw new BrokenPromise(5, 'there are saved words');
     }
   }

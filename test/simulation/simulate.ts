@@ -4,16 +4,14 @@ import { addChild, newChild, newFamily } from '@storytelling/dev/families/family
 import { writeStory } from '@storytelling/dev/families/story';
 import type { TestStack } from '../support/stack';
 import { RARE_PATHS, type RarePath } from './rare-paths';
-import { Run } from './run';
-import type { Sabotage } from './witness';
+import { Run, type Setting } from './run';
 
-interface Batch {
+interface Batch extends Pick<Setting, 'sabotage' | 'tabs'> {
   first: number;
   last: number;
-  sabotage?: Sabotage;
 }
 
-export async function simulate(stack: TestStack, { first, last, sabotage }: Batch) {
+export async function simulate(stack: TestStack, { first, last, ...variation }: Batch) {
   const reached = Object.fromEntries(RARE_PATHS.map((path) => [path, 0])) as Record<
     RarePath,
     number
@@ -25,10 +23,10 @@ export async function simulate(stack: TestStack, { first, last, sabotage }: Batc
   for (let seed = first; seed <= last; seed++) {
     const child = await addChild(family);
     try {
-      await new Run(seed, { stack, child, sharedStoryId: shared.id, reach, sabotage }).play();
+      await new Run(seed, { stack, child, sharedStoryId: shared.id, reach, ...variation }).play();
     } catch (cause) {
       throw new Error(
-        `Seed ${seed}: ${String(cause)}\nReplay: SEED=${seed} npx vitest run test/simulation -t replay`,
+        `Seed ${seed}: ${String(cause)}\nReplay: ${variation.tabs ? 'TABS=1 ' : ''}SEED=${seed} npx vitest run test/simulation -t replay`,
         { cause },
       );
     }

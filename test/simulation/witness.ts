@@ -51,8 +51,8 @@ export class Witness {
     if (status >= 300 || method === 'GET' || kind !== 'stories' || route === 'like') return answer;
 
     const requestId = body?.batchId ?? body?.requestId ?? body?.id;
-    const isRepeat = requestId !== undefined && this.seenRequests.has(requestId);
-    this.seenRequests.add(requestId);
+    const isRepeat = requestId !== undefined && this.seenRequests.has(id + requestId);
+    this.seenRequests.add(id + requestId);
     if (route === 'comments') {
       if (isRepeat) this.reach('comment repeated');
       return answer;
@@ -120,7 +120,7 @@ export class Witness {
     const returned = live.find(
       (mark) => this.gone.has(after.id + mark) && !this.ledger.mayReturn.has(mark),
     );
-    if (returned && !this.ledger.storageFellBehind) {
+    if (returned && !this.ledger.editsMayRepeat) {
       throw new BrokenPromise(3, `${returned} was written a second time`);
     }
     for (const mark of marksIn(before?.cells))

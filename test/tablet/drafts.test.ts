@@ -117,6 +117,8 @@ describe('syncing', () => {
     const story = await newStory(stack);
     const [writing, idle] = [await tabletWith(story), await tabletWith(story)];
     writing.type('Not sent yet');
+    writing.type('Nor this', 1);
+    putBack(writing.story, `page/${story.pageIds[1]}`, 'An older ending');
     await ok(story.author.delete(story.path));
     await Promise.all([writing.family.catchUp(), idle.family.catchUp()]);
     expect([writing.story.draft?.deleted, idle.disk.holds(FIRST_WORDS)]).toEqual([true, false]);
@@ -125,8 +127,9 @@ describe('syncing', () => {
     await writing.drafts.sync(copy.id);
     expect([await textOnServer(copy), await textOnServer(copy, 1)]).toEqual([
       'Not sent yet',
-      'The end.',
+      'An older ending',
     ]);
+    expect(await savedWords(copy)).toEqual(['Nor this']);
     expect(writing.story.draft).toBeUndefined();
   });
 });

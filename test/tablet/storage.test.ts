@@ -38,10 +38,10 @@ test("100 full stories fit in Android's storage, and all load again", async () =
   expect(tablet.storageWarning).toBe(false);
 });
 
-test('the largest drawings on every page are stored apart from the record, and all sync', async () => {
+test('drawings too large for one request are stored apart from the record, and all sync', async () => {
   const story = await newStory(stack);
   const tablet = await tabletWith(story);
-  const added = Array.from({ length: 18 }, () => ({ id: randomUUID(), text: '' }));
+  const added = Array.from({ length: 10 }, () => ({ id: randomUUID(), text: '' }));
   const pageIds = [...story.pageIds, ...added.map((page) => page.id)];
   tablet.story.edit(withPagesAfter(story.pageIds, story.pageIds[1], added));
   tablet.story.edit(
@@ -51,11 +51,23 @@ test('the largest drawings on every page are stored apart from the record, and a
 
   await tablet.launch();
   await tablet.family.catchUp();
-  expect((await story.draft()).cells[`drawing/${pageIds[19]}`]).toMatchObject({
-    items: [{ size: 20 }],
+  expect((await story.draft()).cells[`drawing/${pageIds[11]}`]).toMatchObject({
+    items: [{ size: 12 }],
   });
   expect([...tablet.disk.records.values()].join().length).toBeLessThan(10_000);
-  expect(tablet.disk.files.size).toBe(20);
+  const files = [...tablet.disk.files.keys()];
+  expect(files).toHaveLength(12);
+
+  let replyBytes = Infinity;
+  tablet.fetch = async (request) => {
+    const reply = await fetch(request);
+    replyBytes = (await reply.clone().text()).length;
+    return reply;
+  };
+  tablet.type('Typing neither fetches nor rewrites them.');
+  await tablet.story.sync();
+  expect(replyBytes).toBeLessThan(10_000);
+  expect([...tablet.disk.files.keys()]).toEqual(files);
 });
 
 test('a drawing whose file has gone is fetched again, not deleted', async () => {
@@ -126,6 +138,22 @@ describe('when storage is full', () => {
     expect(tablet.storageWarning).toBe(false);
     await tablet.launch();
     expect(tablet.text()).toBe('No room for this');
+  });
+
+  test('words outlast being signed out, and are sent once there is room', async () => {
+    const story = await newStory(stack);
+    const tablet = await tabletWith(story);
+    tablet.connected = false;
+    tablet.disk.refusesWrites = true;
+    tablet.type('Only in memory');
+    await tablet.app.signOut();
+    tablet.setConnected(true);
+    await tablet.signIn();
+    await tablet.family.catchUp();
+
+    tablet.disk.refusesWrites = false;
+    await tablet.clock.advance(5_000);
+    await expect.poll(() => textOnServer(story)).toBe('Only in memory');
   });
 
   test('words still reach the server, and older stored ones do not come back over them', async () => {

@@ -109,6 +109,11 @@ export class FamilySpace {
     await Promise.all(this.spaces.map((space) => space.catchUp()));
   }
 
+  async readStorageAgain(): Promise<void> {
+    await Promise.all(this.spaces.map(({ drafts }) => drafts.readStorage()));
+    await this.catchUp();
+  }
+
   followConnection(): void {
     if (!this.connection.isOnline()) return this.events.reconnectLater();
     this.events.connect();

@@ -158,6 +158,10 @@ export class Tablet {
     if (!family) return;
     this.lockParent();
     this.state.setState({ session: null, family: null });
+    // Words that a full storage refused may be stored only after the next sign-in.
+    family.storageHealth.state.subscribe(({ failing }, before) => {
+      if (before.failing && !failing) void this.now.family?.readStorageAgain();
+    });
     await Promise.all([saveSession(this.device, null), family.close()]);
   }
 

@@ -3,7 +3,6 @@ import { isDrawingKey, pickCells, type Cells, type Changes } from './cells';
 
 export interface Batch {
   batchId: string;
-  create?: boolean;
   reopen?: string;
   changes: Changes;
   /** Values that go straight to saved words. */
@@ -21,23 +20,14 @@ function eachDrawing<Value>(cells: Record<string, Value>): Record<string, Value>
     .map(([key, value]) => ({ [key]: value }));
 }
 
-export function batchesOfChanges(
-  changes: Changes,
-  { create, reopen }: Pick<Batch, 'create' | 'reopen'>,
-  newId: () => string,
-): Batch[] {
+export function batchesOfChanges(changes: Changes, newId: () => string, reopen?: string): Batch[] {
   // A drawing leaves before its page does, and arrives after it.
   const parts = [
     ...eachDrawing(pickCells(changes, (_key, { now }) => now === null)),
     ...allButDrawings(changes),
     ...eachDrawing(pickCells(changes, (_key, { now }) => now !== null)),
   ];
-  return parts.map((part, index) => ({
-    batchId: newId(),
-    ...(create && index === 0 && { create }),
-    ...(reopen && { reopen }),
-    changes: part,
-  }));
+  return parts.map((part) => ({ batchId: newId(), reopen, changes: part }));
 }
 
 export function batchesOfRescue(cells: Cells, newId: () => string): Batch[] {

@@ -5,10 +5,10 @@ import type { ChildContext } from '../child-context';
 import { Errand } from '../errand';
 import { unwrap } from '../server/failure';
 import { recall, remember, subfolder, type Folder } from '../storage/folder';
-import { cellKey, withoutPictures, type CellValue } from './cells';
+import { cellKey, type CellValue } from './cells';
 import type { Draft } from './draft';
 import { OwnStory } from './own-story';
-import { cellsOf, type StoryRecord } from './record';
+import type { StoryRecord } from './record';
 
 const FETCHES_AT_ONCE = 4;
 
@@ -45,7 +45,11 @@ export class DraftStore {
       when: context.isOnline,
     });
     this.stopWatchingTabs = this.folder.watchOtherTabs((id) => void this.story(id).store());
-    this.loaded = this.loading.run();
+    this.loaded = this.readStorage();
+  }
+
+  readStorage(): Promise<boolean> {
+    return this.loading.run();
   }
 
   story(id: string): OwnStory {
@@ -88,7 +92,7 @@ export class DraftStore {
   keepAsNew(id: string): string {
     const deleted = this.story(id);
     const copy = this.story(this.context.device.newId());
-    copy.edit(withoutPictures(cellsOf(deleted.record)));
+    copy.copyFrom(deleted);
     void copy.store().then(async (stored) => {
       const synced = copy.sync();
       if (stored || (await synced)) await deleted.discard();

@@ -6,7 +6,15 @@ import type { Folder } from '../storage/folder';
 import { changesBetween, type CellValues, type Changes } from './cells';
 import { draftOf, type Draft } from './draft';
 import { EditHistory } from './edit-history';
-import { NO_STORY, cellsOf, edit, exists, hasUnsentEdits, type StoryRecord } from './record';
+import {
+  NO_STORY,
+  cellsOf,
+  edit,
+  exists,
+  hasUnsentEdits,
+  uploadAgain,
+  type StoryRecord,
+} from './record';
 import { StoredStory } from './stored-story';
 import { StorySync } from './story-sync';
 
@@ -52,6 +60,12 @@ export class OwnStory {
     const cells = cellsOf(this.record);
     if (this.draft) this.history.add(changesBetween(cells, values));
     this.change(changesBetween({ ...cells, ...shown }, values));
+  }
+
+  /** Takes over another story's edits one by one, so that any bound for saved words get there. */
+  copyFrom({ record }: OwnStory): void {
+    const copy = uploadAgain(record, this.context.device.newId);
+    this.stored.apply(() => copy);
   }
 
   /** Returns the keys of the cells that changed. */

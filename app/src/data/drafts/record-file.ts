@@ -82,7 +82,12 @@ export class RecordFile {
 
     const unused = [...this.drawingNames].filter(([drawing]) => !names.has(drawing));
     this.drawingNames = names;
-    await Promise.allSettled(unused.map(([, name]) => this.drawingFiles.removeItem(name)));
+    // A story that goes takes every file with it, those that a kill left behind included.
+    const leaving =
+      text === null
+        ? await this.drawingFiles.getAllKeys().catch(() => [])
+        : unused.map(([, name]) => name);
+    await Promise.allSettled(leaving.map((name) => this.drawingFiles.removeItem(name)));
   }
 
   private async decode(text: string): Promise<Envelope | undefined> {

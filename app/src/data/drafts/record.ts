@@ -57,8 +57,7 @@ export function cellsOf(record: StoryRecord): Cells {
 }
 
 export function dirtyBatches(record: StoryRecord, newId: NewId): Batch[] {
-  const create = record.snapshot === null && record.sending.length === 0;
-  return batchesOfChanges(record.dirty, { create, reopen: record.reopen }, newId);
+  return batchesOfChanges(record.dirty, newId, record.reopen);
 }
 
 /** Moves the edits that these batches carry from `dirty` to `sending`. */
@@ -109,11 +108,11 @@ export function receive(
   return { ...record, snapshot, sending };
 }
 
-/** The server does not know a story that it once had: the whole of it goes first in line. */
+/** For a server that does not have the story: its last known state goes first in line. */
 export function uploadAgain(record: StoryRecord, newId: NewId): StoryRecord {
   const whole = changesBetween({}, withoutPictures(serverCells(record.snapshot)));
-  const upload = batchesOfChanges(whole, { create: true }, newId);
-  return { ...record, snapshot: null, sending: [...upload, ...record.sending] };
+  const upload = batchesOfChanges(whole, newId);
+  return { ...record, snapshot: null, sending: [...upload, ...record.sending], deleted: undefined };
 }
 
 export function markDeleted(record: StoryRecord): StoryRecord {

@@ -90,7 +90,11 @@ export class StorySync {
     // all the same: the server is then the only safe place for these words.
     if (!this.story.isStored) await this.story.save();
     const { params, context } = this;
-    const reply = await unwrap(context.api.POST('/stories/{id}/sync', { params, body: batch }));
+    const { snapshot } = this.story.record;
+    const known = snapshot && { epoch: snapshot.epoch, version: snapshot.story.version };
+    const body = { ...batch, known, create: !known };
+    const reply = await unwrap(context.api.POST('/stories/{id}/sync', { params, body }));
+    for (const key of reply.leftOut) reply.story.cells[key] = snapshot?.story.cells[key];
     await this.takeIn(reply, batch.batchId);
   }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraftPart } from '../../../data/draft-hooks';
 import { t } from '../../../text/t';
-import { Button } from '../../../ui/button';
+import { Button, type ButtonProps } from '../../../ui/button';
 import { StatusChip } from '../../../ui/chip';
 import { Icon } from '../../../ui/icon';
 import { useIsPhone } from '../../../ui/layout';
@@ -16,7 +16,7 @@ interface SlipProps {
   mark: ReactNode;
   title?: string;
   text: string;
-  action?: ReactNode;
+  action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
 }
 
 function Slip({ mark, title, text, action }: SlipProps): ReactNode {
@@ -35,7 +35,7 @@ function Slip({ mark, title, text, action }: SlipProps): ReactNode {
         </Text>
       </View>
       <ReadAloudButton text={text} iconOnly size="small" />
-      {action ? <View style={isPhone && styles.ownRow}>{action}</View> : null}
+      {action && <Button {...action} tone="lilac" size="small" style={isPhone && styles.ownRow} />}
     </View>
   );
 }
@@ -55,6 +55,8 @@ export function StoryNotices({ storyId }: { storyId: string }): ReactNode {
   );
   if (!story) return null;
   const { waiting, approved, declined, overLimit, saved } = t.editor;
+  const askGrownUp = (): void => navigation.navigate('PremiumPrompt', { reason: 'stories' });
+  const showSaved = (): void => navigation.navigate('SavedWords', { storyId });
   return (
     <>
       {story.status === 'pending' && (
@@ -80,30 +82,14 @@ export function StoryNotices({ storyId }: { storyId: string }): ReactNode {
         <Slip
           mark={<Icon name="noto:key" size={32} />}
           text={overLimit.text}
-          action={
-            <Button
-              label={overLimit.action}
-              icon="ph:lock-simple"
-              tone="butter"
-              size="small"
-              onPress={() => navigation.navigate('PremiumPrompt', { reason: 'stories' })}
-            />
-          }
+          action={{ label: overLimit.action, icon: 'ph:lock-simple', onPress: askGrownUp }}
         />
       )}
       {story.savedCount > 0 && (
         <Slip
           mark={<Icon name="noto:scroll" size={32} />}
           text={saved.notice}
-          action={
-            <Button
-              label={saved.title}
-              icon="ph:archive"
-              tone="lilac"
-              size="small"
-              onPress={() => navigation.navigate('SavedWords', { storyId })}
-            />
-          }
+          action={{ label: saved.title, icon: 'ph:archive', onPress: showSaved }}
         />
       )}
     </>

@@ -39,6 +39,14 @@ pub struct SyncRequest {
     /// Values that the server lost in a restore. They go straight to saved words.
     #[serde(default)]
     rescue: BTreeMap<String, Value>,
+    /// The copy that the tablet has. If it is the latest, its drawings are not sent again.
+    known: Option<KnownCopy>,
+}
+
+#[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]
+struct KnownCopy {
+    epoch: Uuid,
+    version: u32,
 }
 
 /// What the editor was showing, and what the cell is now. Null means absent.
@@ -57,6 +65,8 @@ pub struct SyncReply {
     draft: DraftReply,
     /// The cells where a value was refused, or overwritten unseen. Any words are in saved words.
     set_aside: Vec<String>,
+    /// The drawings left out of `cells`, because they are as in the `known` copy.
+    left_out: Vec<String>,
 }
 
 /// A request, checked as far as it can be before it reaches the writer.
@@ -97,6 +107,7 @@ pub async fn sync(
     if request.changes.len() + request.rescue.len() > MAX_BATCH_CELLS {
         return Err(TOO_MANY_CELLS.into());
     }
+    let known = request.known;
     let (may_create, batch) = (request.create == Some(true), Batch::from(request));
     app.write(move |tx| {
         let story = match OwnStory::find(tx, child, id)? {
@@ -106,10 +117,19 @@ pub async fn sync(
         };
         let mut cells = Cells::load(tx, &story.readable)?;
         let is_new = story.first_sight_of(tx, batch.id)?;
+        let edited: Vec<Key> = batch.edits.iter().map(|edit| edit.key).collect();
         let set_aside =
             if is_new { apply(app, tx, &story, &mut cells, batch)? } else { Vec::new() };
+        let was_level = known == Some(KnownCopy { epoch: app.epoch, version: story.version });
+        let is_known =
+            |key: &Key| was_level && matches!(key, Key::Drawing(_)) && !edited.contains(key);
+        let left_out = cells
+            .0
+            .extract_if(.., |key, _| is_known(key))
+            .map(|(key, _)| key.to_string())
+            .collect();
         let draft = DraftReply::new(app, tx, OwnStory::of_child(tx, child, id)?, cells)?;
-        Ok(Json(SyncReply { draft, set_aside }))
+        Ok(Json(SyncReply { draft, set_aside, left_out }))
     })
     .await
 }
