@@ -75,7 +75,7 @@ test('check 12: story deletion', async ({ page, anotherPage, stack }) => {
   await openAsChild(page, mia);
   await button(page, 'More about The Vanishing Cake').click();
   await button(page, /^Delete/).click();
-  await button(page.getByRole('dialog', { name: /\?$/ }), /Delete/).click();
+  await button(page, 'Yes, delete it').click();
   await expect(page.getByText('Start your first tale!')).toBeVisible();
 
   await expect.poll(() => existsSync(file)).toBe(false);

@@ -1,6 +1,11 @@
 // Writes one zod schema for each named schema that a request can hold, so forms check what the server checks.
 import { nameOf, namesUsedBy, type NamedSchemas, type Schema } from './json-schema';
 
+const preamble = `import * as z from 'zod';
+
+// The web app's content policy forbids the eval that zod would try.
+z.config({ jitless: true });`;
+
 function bounds(min?: number, max?: number): string {
   return (min === undefined ? '' : `.min(${min})`) + (max === undefined ? '' : `.max(${max})`);
 }
@@ -47,5 +52,5 @@ export function zodSource(requestBodies: unknown[], schemas: NamedSchemas): stri
   const lines = namesUsedBy([requestBodies, forms], schemas).map(
     (name) => `export const ${name} = ${zod(schemas[name] ?? {})};`,
   );
-  return ["import * as z from 'zod';", ...lines].join('\n\n');
+  return [preamble, ...lines].join('\n\n');
 }
