@@ -7,6 +7,7 @@ import { writeStory, type Story } from '@storytelling/dev/families/story';
 import { expect, test } from 'vitest';
 import { stackForFile } from '../support/server';
 import { filesOfPicture, pictureFiles, underLoad } from './busy-family';
+import { filesOf } from './pictures';
 import { refusal, savedValues, sync } from './story-calls';
 
 const stack = await stackForFile();
@@ -23,7 +24,8 @@ async function restore(backup: string, disaster = async () => {}) {
 
 async function loseDatabaseAndPictures() {
   for (const name of await readdir(dataDir)) {
-    if (/^(storytelling\.db|illustrations)/.test(name)) await rm(join(dataDir, name), { recursive: true });
+    if (/^(storytelling\.db|illustrations)/.test(name))
+      await rm(join(dataDir, name), { recursive: true });
   }
 }
 
@@ -32,11 +34,20 @@ test('the server takes a first backup by itself', async () => {
 });
 
 test('a restore undoes no deletion, block, unfriending or narrowed audience', async () => {
-  const [author, exFriend, blocked, leaver] = await Promise.all([newChild(stack), newChild(stack), newChild(stack), newChild(stack)]);
+  const [author, exFriend, blocked, leaver] = await Promise.all([
+    newChild(stack),
+    newChild(stack),
+    newChild(stack),
+    newChild(stack),
+  ]);
   const sibling = await addChild(author.family);
   await befriend(author, exFriend);
   const publish = async (visibility: string) => (await writeStory(author)).publish(visibility);
-  const [forFriends, forAll, narrowed] = [await publish('friends'), await publish('everyone'), await publish('everyone')];
+  const [forFriends, forAll, narrowed] = [
+    await publish('friends'),
+    await publish('everyone'),
+    await publish('everyone'),
+  ];
   const deleted = await writeStory(author);
   await deleted.illustrate();
   const backup = await backUp();
@@ -49,12 +60,23 @@ test('a restore undoes no deletion, block, unfriending or narrowed audience', as
   await ok(author.delete(`/friends/${exFriend.id}`));
   await ok(author.post('/blocks', { childId: blocked.id }));
   await restore(backup, loseDatabaseAndPictures);
-  await ok((await unlock(author.family.device, author.family.pin)).put(`${narrowed.path}/visibility`, { visibility: 'family' }));
+  await ok(
+    (await unlock(author.family.device, author.family.pin)).put(`${narrowed.path}/visibility`, {
+      visibility: 'family',
+    }),
+  );
   await restore(backup, loseDatabaseAndPictures);
 
-  for (const story of [deleted, shortLived]) expect(await fetchDraft(story)).toMatchObject(refusal(410, 'story_deleted'));
-  for (const gone of [sibling, shortLivedChild, leaver]) expect((await gone.get('/drafts')).status).toBe(410);
-  const reads = [exFriend.get(forAll.path), exFriend.get(forFriends.path), exFriend.get(narrowed.path), blocked.get(forAll.path)];
+  for (const story of [deleted, shortLived])
+    expect(await fetchDraft(story)).toMatchObject(refusal(410, 'story_deleted'));
+  for (const gone of [sibling, shortLivedChild, leaver])
+    expect((await gone.get('/drafts')).status).toBe(410);
+  const reads = [
+    exFriend.get(forAll.path),
+    exFriend.get(forFriends.path),
+    exFriend.get(narrowed.path),
+    blocked.get(forAll.path),
+  ];
   expect((await Promise.all(reads)).map(({ status }) => status)).toEqual([200, 404, 404, 404]);
   expect(await readdir(dataDir)).not.toContain('illustrations');
 });
@@ -79,6 +101,20 @@ test('after a restore a tablet sees a new epoch and brings back what was written
 
   const png = (folder: string) => stat(join(folder, 'illustrations', older.id, `${kept.id}.png`));
   expect((await png(await backUp())).ino, 'backups share a picture').toBe((await png(backup)).ino);
+});
+
+test('a discarded picture stays gone, unless the restored story has it on a page', async () => {
+  const story = await writeStory(await newChild(stack));
+  const [onPage, unwanted] = [await story.illustrate(), await story.paint()];
+  const backup = await backUp();
+  await story.edit({ [`image/${story.pageIds[0]}`]: null });
+  for (const { id } of [onPage, unwanted]) await ok(story.author.delete(`/illustrations/${id}`));
+  await restore(backup);
+
+  expect((await ok(fetchDraft(story))).story.pictures).toMatchObject([{ id: onPage.id }]);
+  await expect
+    .poll(async () => (await filesOf(stack, story)).sort())
+    .toEqual(filesOfPicture(onPage.id));
 });
 
 test('a backup taken under load restores whole', async () => {

@@ -11,7 +11,8 @@ const childrenOf = async (caller) => (await ok(caller.get('/children'))).items;
 
 test('nine Add Childs at once make five, and deleting one makes room', async () => {
   const family = await newFamily(stack);
-  const add = (letter) => family.parent.post('/children', { ...profile, handle: `otter_${letter}` });
+  const add = (letter) =>
+    family.parent.post('/children', { ...profile, handle: `otter_${letter}` });
   const replies = await Promise.all([...'abcdefghi'].map(add));
   expect(replies.filter(({ body }) => body.code === 'child_limit')).toHaveLength(4);
   const children = await childrenOf(family.device);
@@ -43,7 +44,8 @@ test.each([
 test('a handle is unique however it is typed, and free again once its child is deleted', async () => {
   const first = await newChild(stack, { nickname: '🦊'.repeat(20), handle: ' @Sunny_Fox ' });
   const second = await newChild(stack);
-  const take = ({ id, family }) => family.parent.patch(`/children/${id}`, { handle: 'SUNNY_FOX' });
+  const take = ({ id, family }) =>
+    family.parent.patch(`/children/${id}`, { handle: '＠ SUNNY＿FOX\r\n' });
   expect((await take(second)).body).toMatchObject({ code: 'handle_taken', field: 'handle' });
   expect(await ok(take(first))).toMatchObject({ handle: 'sunny_fox', nickname: first.nickname });
   await ok(first.family.parent.delete(`/children/${first.id}`));
@@ -51,17 +53,30 @@ test('a handle is unique however it is typed, and free again once its child is d
 });
 
 test('a change touches only what it names, and only its own family may make it', async () => {
-  const { id, family } = await newChild(stack, { avatarKind: 'fox', switches: { exploreOn: false } });
+  const { id, family } = await newChild(stack, {
+    avatarKind: 'fox',
+    switches: { exploreOn: false },
+  });
   const [before] = await childrenOf(family.device);
-  expect(before).toMatchObject({ friendRequests: 'open', commentsOn: true, exploreOn: false, picturesOn: true });
+  expect(before).toMatchObject({
+    friendRequests: 'open',
+    commentsOn: true,
+    exploreOn: false,
+    picturesOn: true,
+  });
   const change = { nickname: 'Mimi', switches: { friendRequests: 'ask_first' } };
   expect((await parent.patch(`/children/${id}`, change)).status).toBe(404);
   expect((await parent.delete(`/children/${id}`)).status).toBe(404);
-  expect(await ok(family.parent.patch(`/children/${id}`, change))).toEqual({ ...before, nickname: 'Mimi', friendRequests: 'ask_first' });
+  expect(await ok(family.parent.patch(`/children/${id}`, change))).toEqual({
+    ...before,
+    nickname: 'Mimi',
+    friendRequests: 'ask_first',
+  });
 });
 
 test('a suggested handle can be used as it is', async () => {
   const family = await newFamily(stack);
-  for (const _ of [1, 2, 3, 4, 5]) await addChild(family, await ok(family.parent.get('/handle-suggestion')));
+  for (const _ of [1, 2, 3, 4, 5])
+    await addChild(family, await ok(family.parent.get('/handle-suggestion')));
   expect(await childrenOf(family.device)).toHaveLength(5);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Caller, ok } from '@storytelling/dev/families/caller';
-import { newFamily, signIn } from '@storytelling/dev/families/family';
+import { newFamily, signIn, unlock } from '@storytelling/dev/families/family';
 import { expect, test } from 'vitest';
 import { databaseIn, inDatabase } from '../support/database';
 import { idTokenFor, mailedCode } from '../support/proofs';
@@ -8,15 +8,30 @@ import { stackForFile } from '../support/server';
 
 const stack = await stackForFile();
 
-const tryPin = async (device, pin) => (await device.post('/parent/unlock', { pin })).body.code ?? 'unlocked';
-const tryWrong = (device, times) => Promise.all(Array.from({ length: times }, () => tryPin(device, '0000')));
+const tryPin = async (device, pin) =>
+  (await device.post('/parent/unlock', { pin })).body.code ?? 'unlocked';
+const tryWrong = (device, times) =>
+  Promise.all(Array.from({ length: times }, () => tryPin(device, '0000')));
 
 test('Parent Setup needs consent and a four-digit PIN, and happens once', async () => {
-  const { device } = await signIn(stack, { provider: 'google', sub: randomUUID(), email: 'a@example.com' });
-  const setUp = (change) => device.post('/account/setup', { displayName: 'Dad', pin: '0420', consent: true, ...change });
+  const { device } = await signIn(stack, {
+    provider: 'google',
+    sub: randomUUID(),
+    email: 'a@example.com',
+  });
+  const setUp = (change) =>
+    device.post('/account/setup', { displayName: 'Dad', pin: '0420', consent: true, ...change });
   expect(await tryPin(device, '0420')).toBe('setup_required');
-  for (const change of [{ consent: false }, { pin: '123' }, { pin: '12a4' }, { displayName: '  ' }]) {
-    expect((await setUp(change)).body).toMatchObject({ status: 422, field: Object.keys(change)[0] });
+  for (const change of [
+    { consent: false },
+    { pin: '123' },
+    { pin: '12a4' },
+    { displayName: '  ' },
+  ]) {
+    expect((await setUp(change)).body).toMatchObject({
+      status: 422,
+      field: Object.keys(change)[0],
+    });
   }
   const replies = await Promise.all([setUp(), setUp()]);
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
@@ -43,10 +58,14 @@ test('a lock passes after a minute, and the third in a day mails the parent', as
     expect(await stack.mailTo(email), `before lock ${lock}`).toEqual([]);
     await tryWrong(device, 5);
     expect(await tryPin(device, pin)).toBe('pin_locked');
-    inDatabase(databaseIn(stack.dataDir), (db) => db.exec('UPDATE accounts SET pin_locked_until = pin_locked_until - 60000'));
+    inDatabase(databaseIn(stack.dataDir), (db) =>
+      db.exec('UPDATE accounts SET pin_locked_until = pin_locked_until - 60000'),
+    );
   }
   expect(await tryPin(device, pin)).toBe('unlocked');
-  await expect.poll(() => stack.mailTo(email)).toMatchObject([{ subject: 'Someone keeps trying your parent PIN' }]);
+  await expect
+    .poll(() => stack.mailTo(email))
+    .toMatchObject([{ subject: 'Someone keeps trying your parent PIN' }]);
 });
 
 test('the right PIN forgives earlier tries, also as the fifth', async () => {
@@ -64,10 +83,21 @@ test('Lock and leave ends the parent token, but not the session', async () => {
   expect((await device.get('/children')).status).toBe(200);
 });
 
+test('changing the PIN shuts the parent area on every other device', async () => {
+  const family = await newFamily(stack);
+  const elsewhere = await unlock((await signIn(stack, family)).device, family.pin);
+  await ok(family.parent.put('/parent/pin', { pin: '8642' }));
+  expect((await elsewhere.get('/parent/dashboard')).status).toBe(401);
+  await ok(family.parent.get('/parent/dashboard'));
+});
+
 test('a changed PIN replaces the old one', async () => {
   const { parent, device, pin } = await newFamily(stack);
   await ok(parent.put('/parent/pin', { pin: '8642' }));
-  expect([await tryPin(device, pin), await tryPin(device, '8642')]).toEqual(['wrong_pin', 'unlocked']);
+  expect([await tryPin(device, pin), await tryPin(device, '8642')]).toEqual([
+    'wrong_pin',
+    'unlocked',
+  ]);
 });
 
 test('a reset takes a fresh sign-in by the same parent and their mailed code, and lifts the lock', async () => {
@@ -76,17 +106,32 @@ test('a reset takes a fresh sign-in by the same parent and their mailed code, an
   const askForCode = () => device.post('/parent/pin-reset/code');
   const reset = (code) => device.post('/parent/pin-reset', { code, pin: '2468' });
   await tryWrong(device, 5);
-  expect(await ok(device.get('/parent/pin-reset'))).toEqual({ provider: 'google', needsSignIn: true, emailHint: 'f•••@example.com' });
+  expect(await ok(device.get('/parent/pin-reset'))).toEqual({
+    provider: 'google',
+    needsSignIn: true,
+    emailHint: 'f•••@example.com',
+  });
 
-  expect((await device.post('/auth/confirm', await idTokenFor(stack, { email }))).body.code).toBe('different_account');
-  expect((await device.post('/auth/confirm', { provider: 'google', idToken: 'x' })).status).toBe(422);
+  expect((await device.post('/auth/confirm', await idTokenFor(stack, { email }))).body.code).toBe(
+    'different_account',
+  );
+  expect((await device.post('/auth/confirm', { provider: 'google', idToken: 'x' })).status).toBe(
+    422,
+  );
   expect((await askForCode()).body.code).toBe('fresh_sign_in_required');
   await ok(device.post('/auth/confirm', await idTokenFor(stack, family)));
 
-  const signInCode = await mailedCode(stack, email, () => stack.nobody.post('/auth/email/code', { email }));
+  const signInCode = await mailedCode(stack, email, () =>
+    stack.nobody.post('/auth/email/code', { email }),
+  );
   expect((await reset(signInCode)).body.code).toBe('wrong_code');
   const { token } = await ok(reset(await mailedCode(stack, email, () => ok(askForCode()))));
   await ok(new Caller(stack.url, token).get('/parent/dashboard'));
-  expect([await tryPin(device, family.pin), await tryPin(device, '2468')]).toEqual(['wrong_pin', 'unlocked']);
-  await expect.poll(async () => (await stack.mailTo(email))[0].subject).toBe('Your parent PIN was changed');
+  expect([await tryPin(device, family.pin), await tryPin(device, '2468')]).toEqual([
+    'wrong_pin',
+    'unlocked',
+  ]);
+  await expect
+    .poll(async () => (await stack.mailTo(email))[0].subject)
+    .toBe('Your parent PIN was changed');
 });

@@ -123,6 +123,14 @@ impl Error {
     }
 }
 
+/// For a caller to whom "not found" is an answer.
+pub fn if_found<T>(outcome: Result<T>) -> Result<Option<T>> {
+    match outcome {
+        Err(error) if error.is(NOT_FOUND) => Ok(None),
+        found => found.map(Some),
+    }
+}
+
 impl From<Refusal> for Error {
     fn from(refusal: Refusal) -> Self {
         Self::Refused(Box::new(refusal.into()))

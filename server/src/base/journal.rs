@@ -33,12 +33,17 @@ impl Tx<'_> {
     pub fn record<C: Lasting>(&self, change: &C) -> Result<()> {
         change.apply(self)?;
         self.journalled.set(true);
-        let row = (C::KIND, serde_json::to_string(change)?);
-        self.run("INSERT INTO journal (kind, change) VALUES (?, ?)", row).map(drop)
+        self.add_to_journal(change)
     }
 }
 
 impl Sql {
+    /// For a command that has made the change itself, beside the server.
+    pub fn add_to_journal<C: Lasting>(&self, change: &C) -> Result<()> {
+        let row = (C::KIND, serde_json::to_string(change)?);
+        self.run("INSERT INTO journal (kind, change) VALUES (?, ?)", row).map(drop)
+    }
+
     /// The number of the last entry whose change this database includes.
     pub fn last_journal_entry(&self) -> Result<i64> {
         self.value("SELECT seq FROM sqlite_sequence WHERE name = 'journal'", [])

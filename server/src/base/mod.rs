@@ -14,6 +14,7 @@ pub mod rooms;
 pub mod secrets;
 pub mod sessions;
 pub mod settings;
+pub mod tidy;
 pub mod time;
 mod tombstones;
 pub mod wire;

@@ -93,6 +93,13 @@ impl Sessions {
         self.parents.lock().retain(|_, (bearer, _)| bearer.session != device.session());
     }
 
+    /// Ends the parent tokens of the account's other devices.
+    pub fn lock_others(&self, device: Device) {
+        self.parents.lock().retain(|_, (bearer, _)| {
+            bearer.account != device.account() || bearer.session == device.session()
+        });
+    }
+
     pub(super) fn bearer(&self, token: &str, now: Instant) -> Option<Bearer> {
         if token.starts_with(PARENT_PREFIX) {
             let mut parents = self.parents.lock();

@@ -134,11 +134,6 @@ macro_rules! wire_newtype {
     };
 }
 
-/// A `tidy` for names.
-pub fn trimmed(text: &str) -> String {
-    text.trim().to_owned()
-}
-
 /// Bounds a list: `#[serde(deserialize_with = "at_most::<_, _, 4>")] #[schema(max_items = 4)]`.
 pub fn at_most<'de, D, T, const MAX: usize>(deserializer: D) -> Result<Vec<T>, D::Error>
 where
@@ -184,7 +179,7 @@ mod tests {
     use serde_json::{from_value, json};
 
     wire_text!(Name, 2..=3);
-    wire_text!(Code, 1..=3, tidy = super::trimmed, pattern = "^[a-z]+$");
+    wire_text!(Code, 1..=3, tidy = crate::base::tidy::trimmed, pattern = "^[a-z]+$");
     wire_number!(Digit, 0..=9);
 
     #[test]

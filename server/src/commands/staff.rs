@@ -2,7 +2,7 @@
 
 use std::path::PathBuf;
 
-use anyhow::anyhow;
+use anyhow::Context;
 use uuid::Uuid;
 
 use crate::{
@@ -10,7 +10,7 @@ use crate::{
         db::{DiskStore, Sql},
         error::Result,
     },
-    features::accounts::codes::EmailAddress,
+    features::{accounts::codes::EmailAddress, console::staff::StaffRemoved},
 };
 
 #[derive(clap::Args)]
@@ -40,12 +40,7 @@ struct Member {
 }
 
 pub fn run(Staff { data_dir, change }: Staff) -> Result<()> {
-    let store = DiskStore::in_folder(&data_dir);
-    if !store.file.exists() {
-        let folder = data_dir.display();
-        return Err(anyhow!("DATA_DIR {folder} has no database yet. Start the server once.").into());
-    }
-    let db = Sql::connect(&store)?;
+    let db = Sql::connect(&DiskStore::existing(&data_dir)?)?;
     match change {
         Change::Add(Member { email }) => {
             db.run(
@@ -55,9 +50,12 @@ pub fn run(Staff { data_dir, change }: Staff) -> Result<()> {
             println!("{} can now sign in to the moderator console.", &*email);
         }
         Change::Remove(Member { email }) => {
-            if db.run("DELETE FROM staff WHERE email = ?", [&email])? == 0 {
-                return Err(anyhow!("{} is not on the staff.", &*email).into());
-            }
+            let id =
+                db.maybe("SELECT id FROM staff WHERE email = ?", [&email], |row| row.get(0))?;
+            let removed =
+                StaffRemoved(id.with_context(|| format!("{} is not on the staff.", &*email))?);
+            db.add_to_journal(&removed)?;
+            removed.carry_out(&db)?;
             println!("{} is signed out and off the staff.", &*email);
         }
         Change::List => {

@@ -3,13 +3,30 @@ import { addChild, befriend } from '@storytelling/dev/families/family';
 import { describe, expect, test } from 'vitest';
 import { newModerator } from '../../support/console';
 import { stackForFile } from '../../support/server';
-import { ask, canRead, comment, decideComment, idsOf, outcome, report, reportedBy, shared, strangers, visibleComment, withFreehand } from './actions';
+import { generate } from '../pictures';
+import {
+  ask,
+  canRead,
+  comment,
+  decideComment,
+  idsOf,
+  outcome,
+  report,
+  reportedBy,
+  shared,
+  strangers,
+  visibleComment,
+  withFreehand,
+} from './actions';
 
 const stack = await stackForFile();
 const moderator = await newModerator(stack);
 const [reader] = await strangers(stack, 1);
 
-const expectMail = (child, subject) => expect.poll(() => stack.mailTo(child.family.email)).toContainEqual(expect.objectContaining({ subject }));
+const expectMail = (child, subject) =>
+  expect
+    .poll(() => stack.mailTo(child.family.email))
+    .toContainEqual(expect.objectContaining({ subject }));
 
 async function storyAndReporters() {
   const [author, ...reporters] = await strangers(stack, 4);
@@ -34,6 +51,15 @@ describe('reports', () => {
     expect([await canRead(first, story), await canRead(reader, story)]).toEqual([false, true]);
     await expectMail(author, "Your child's story can be seen");
     await expectMail(first, 'We looked at your report');
+  });
+
+  test("a comment or picture cannot take a story's id and draw its reports away", async () => {
+    const { author, reporters, story } = await storyAndReporters();
+    expect(await outcome(comment(author, story, 'Hello', story.id))).toBe('409 id_taken');
+    expect(await outcome(generate(story, { id: story.id }))).toBe('404 not_found');
+    await report(author, 'comment', story);
+    await reportedBy(reporters, 'story', story);
+    expect(await canRead(reader, story)).toBe(false);
   });
 
   test('editing neither resets the count nor undoes the hiding', async () => {
@@ -120,7 +146,9 @@ describe('reports', () => {
 
   test('only what can be seen can be reported, and a parent sees what waits for them', async () => {
     const { author, story } = await storyAndReporters();
-    expect(await outcome(report(reader, 'story', await shared(author, 'friends')))).toBe('404 not_found');
+    expect(await outcome(report(reader, 'story', await shared(author, 'friends')))).toBe(
+      '404 not_found',
+    );
     const waiting = await ok(comment(reader, story, 'Words for a parent'));
     await ok(decideComment(reader, waiting));
     expect(await outcome(report(author, 'comment', waiting))).toBe('404 not_found');
@@ -134,15 +162,24 @@ describe('a held story', () => {
   const pages = ['Pip found a key. Ring me on 303 555 0142!'];
 
   test.each([
-    ['flagged words', (author) => shared(author, 'everyone', { pages }), '<mark>303 555 0142</mark>'],
-    ['a freehand drawing', async (author) => (await withFreehand(await shared(author))).publish('everyone'), 'M100 100 300 400'],
+    [
+      'flagged words',
+      (author) => shared(author, 'everyone', { pages }),
+      '<mark>303 555 0142</mark>',
+    ],
+    [
+      'a freehand drawing',
+      async (author) => (await withFreehand(await shared(author))).publish('everyone'),
+      'M100 100 300 400',
+    ],
   ])('with %s reaches strangers once a moderator has seen it', async (_, publish, evidence) => {
     const story = await publish((await strangers(stack, 1))[0]);
     expect(await canRead(reader, story)).toBe(false);
     const { html, press } = await moderator.look(story.title);
     expect(html).toContain(evidence);
     await press('restore');
-    for (const visibility of ['family', 'everyone']) await ok(story.author.family.parent.put(`${story.path}/visibility`, { visibility }));
+    for (const visibility of ['family', 'everyone'])
+      await ok(story.author.family.parent.put(`${story.path}/visibility`, { visibility }));
     expect(await canRead(reader, story)).toBe(true);
 
     await story.edit({ theme: 'magic' });
@@ -153,7 +190,11 @@ describe('a held story', () => {
   test.each([
     ['edited', (story) => story.edit({ theme: 'magic' })],
     ['deleted', (story) => story.author.delete(story.path)],
-    ['kept in the family', (story) => story.author.family.parent.put(`${story.path}/visibility`, { visibility: 'family' })],
+    [
+      'kept in the family',
+      (story) =>
+        story.author.family.parent.put(`${story.path}/visibility`, { visibility: 'family' }),
+    ],
   ])("leaves the moderator's sight when it is %s", async (_, withdraw) => {
     const story = await shared((await strangers(stack, 1))[0], 'friends', { pages });
     const { path } = await moderator.look(story.title);
@@ -170,7 +211,10 @@ test('a suspended family reaches no other, also through a new profile, until it 
   await ok(report(reporter, 'story', story));
   await moderator.rule('suspend', story.title);
   await expectMail(author, 'Sharing is paused for your family');
-  expect([await canRead(friend, story), await canRead(author, friendsStory)]).toEqual([false, true]);
+  expect([await canRead(friend, story), await canRead(author, friendsStory)]).toEqual([
+    false,
+    true,
+  ]);
   expect(await outcome(comment(author, friendsStory))).toBe('403 comment_not_allowed');
   const newcomer = await addChild(author.family);
   expect(await outcome(ask(newcomer, friend))).toBe('404 not_found');
@@ -178,23 +222,4 @@ test('a suspended family reaches no other, also through a new profile, until it 
   await moderator.rule('reinstate', story.title, '/suspended');
   expect(await canRead(friend, story)).toBe(true);
   expect(await outcome(ask(newcomer, friend))).toBe('ok');
-});
-
-test('a restore from backup undoes no hiding, removal or suspension, and the case still waits', async () => {
-  const { author, reporters, story } = await storyAndReporters();
-  const [kept, suspended] = [await shared(author), await shared(reporters[0])];
-  const written = await visibleComment(reader, kept);
-  const backup = await stack.server.command('backup');
-  await reportedBy(reporters, 'story', story);
-  await ok(author.delete(`/comments/${written.id}`));
-  await ok(report(author, 'story', suspended));
-  await moderator.rule('suspend', suspended.title);
-  const path = await moderator.find(story.title);
-
-  await stack.server.stop();
-  await stack.server.command('restore', backup);
-  await stack.server.start();
-  expect([await canRead(reader, story), await canRead(reader, suspended)]).toEqual([false, false]);
-  expect(await idsOf(author, `${kept.path}/comments`)).toEqual([]);
-  expect((await moderator.open('/')).html).toContain(path);
 });

@@ -69,10 +69,8 @@ impl Checkpointer {
         let Some(Written { first, last }) = *self.log.lock() else { return Ok(()) };
         // This does nearly all of the copying beside the writer, so the pauses below are short.
         let pages = self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)")?;
-        if last.elapsed() > QUIET_AFTER {
-            self.use_quiet_moment(compaction)?;
-        } else if first.elapsed() > EMPTY_AT_LEAST_EVERY {
-            self.empty_log()?;
+        if last.elapsed() > QUIET_AFTER || first.elapsed() > EMPTY_AT_LEAST_EVERY {
+            self.clear_traces(compaction)?;
         } else if pages > Some(LONG_LOG_PAGES) {
             // A writer that never rests never finds the log fully copied, and so never rewinds it.
             let _writer_paused = self.log.lock();
@@ -81,7 +79,7 @@ impl Checkpointer {
         Ok(())
     }
 
-    fn use_quiet_moment(&self, compaction: &mut Compaction) -> Result<()> {
+    fn clear_traces(&self, compaction: &mut Compaction) -> Result<()> {
         let mut log = self.log.lock();
         // Once the database has been closed, its file must not change.
         if log.is_some() {

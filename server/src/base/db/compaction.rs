@@ -6,7 +6,7 @@ use std::time::{Duration, Instant};
 use super::Sql;
 use crate::base::error::Result;
 
-/// 64 MB. Writes wait for a rebuild, so a larger file is left for the operator to choose a time.
+/// 64 MB. Writes wait for a rebuild, so a larger file is left to the `compact` command.
 const MOST_PAGES: i64 = 16_384;
 const AT_MOST_EVERY: Duration = Duration::from_secs(20);
 

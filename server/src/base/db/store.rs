@@ -24,6 +24,13 @@ impl DiskStore {
         Self { file: dir.join("storytelling.db") }
     }
 
+    /// For a command, which must not make an empty database in a mistyped folder.
+    pub fn existing(dir: &Path) -> anyhow::Result<Self> {
+        Some(Self::in_folder(dir)).filter(|store| store.file.exists()).with_context(|| {
+            format!("DATA_DIR {} has no database yet. Start the server once.", dir.display())
+        })
+    }
+
     /// Keeps other servers, and restores, out of the folder until the returned file is closed.
     pub fn claim_folder(dir: &Path) -> anyhow::Result<File> {
         let claim = make_private_dir(dir)

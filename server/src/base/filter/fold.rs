@@ -5,6 +5,8 @@ use std::ops::Range;
 use finl_unicode::categories::CharacterCategories;
 use unicode_normalization::UnicodeNormalization;
 
+use crate::base::tidy::ascii_digit;
+
 /// Runs of symbols that look like letters or digits but do not decompose: first, last, meaning.
 const LOOK_ALIKE_RUNS: [(char, char, u8); 6] = [
     ('🅐', '🅩', b'a'),
@@ -120,10 +122,8 @@ impl Folded {
 }
 
 fn look_alike(c: char) -> Option<char> {
-    if c.is_number_decimal() {
-        // Unicode lays each script's digits out as 0 to 9 in a row.
-        let before = ('\0'..c).rev().take_while(|c| c.is_number_decimal()).count();
-        return char::from_digit(before as u32 % 10, 10);
+    if let Some(digit) = ascii_digit(c) {
+        return Some(digit);
     }
     if let Some((first, _, ascii)) = LOOK_ALIKE_RUNS.iter().find(|run| (run.0..=run.1).contains(&c))
     {

@@ -1,6 +1,9 @@
 //! Apple's side of an account: the refresh token that deletion must revoke, and Apple's notices.
 
-use super::sign_in::{self, NOT_OFFERED, ProviderToken};
+use super::{
+    devices,
+    sign_in::{self, NOT_OFFERED, ProviderToken},
+};
 use crate::{
     features::prelude::*,
     outside::{
@@ -88,18 +91,26 @@ async fn notified(
 ) -> Result<NoContent> {
     let event = apple(&app)?.event(&payload).await.map_err(sign_in::refuse)?;
     app.write(move |tx| match event.kind {
-        AppleEventKind::ConsentRevoked | AppleEventKind::AccountDeleted => tx.run(
-            "DELETE FROM sessions WHERE account_id =
-               (SELECT id FROM accounts WHERE provider = 'apple' AND auth_user_id = ?)",
-            [event.sub],
-        ),
-        AppleEventKind::EmailEnabled | AppleEventKind::EmailDisabled => tx.run(
-            "UPDATE accounts SET email = coalesce(lower(?), email), email_forwards = ?
+        AppleEventKind::ConsentRevoked | AppleEventKind::AccountDeleted => sign_out(tx, &event.sub),
+        AppleEventKind::EmailEnabled | AppleEventKind::EmailDisabled => tx
+            .run(
+                "UPDATE accounts SET email = coalesce(lower(?), email), email_forwards = ?
              WHERE provider = 'apple' AND auth_user_id = ?",
-            (event.email, matches!(event.kind, AppleEventKind::EmailEnabled), event.sub),
-        ),
-        AppleEventKind::Other => Ok(0),
+                (event.email, matches!(event.kind, AppleEventKind::EmailEnabled), event.sub),
+            )
+            .map(drop),
+        AppleEventKind::Other => Ok(()),
     })
     .await?;
     Ok(NoContent)
+}
+
+fn sign_out(tx: &Tx, subject: &str) -> Result<()> {
+    let sessions: Vec<(Uuid, Uuid)> = tx.all(
+        "SELECT account_id, sessions.id FROM accounts CROSS JOIN sessions ON account_id = accounts.id
+         WHERE provider = 'apple' AND auth_user_id = ?",
+        [subject],
+        |row| row.try_into(),
+    )?;
+    sessions.into_iter().try_for_each(|(account, session)| devices::end(tx, account, session))
 }

@@ -11,21 +11,18 @@ const LIFE_MINUTES: u32 = 10;
 const TRIES: u32 = 5;
 /// With five tries each, this bounds both guessing and the mail that a stranger can cause.
 const CODES_PER_PURPOSE: Limit = Limit::new("codes_per_purpose", 10, DAY);
-pub const CODES_PER_CLIENT: Limit = Limit::new("codes_per_client", 60, HOUR);
+/// A school's parents may all sign in on one evening, from its one address.
+pub const CODES_PER_CLIENT: Limit = Limit::new("codes_per_client", 600, HOUR);
 
 pub const WRONG_CODE: Refusal =
     Refusal::invalid("wrong_code", "The code is wrong, used up or too old.").field("code");
 const NO_MAIL: Refusal = Refusal::conflict("mail_not_configured", "This server sends no mail.");
 
-wire_text!(pub EmailAddress, 3..=254, tidy = lower_case, pattern = r"^[^\s@]+@[^\s@]+\.[^\s@]+$");
+wire_text!(pub EmailAddress, 3..=254, tidy = plain, pattern = r"^[^\s@]+@[^\s@]+\.[^\s@]+$");
 wire_text!(pub MailedCode, 6..=6, tidy = without_blanks, pattern = "^[0-9]+$");
 
-fn lower_case(text: &str) -> String {
-    text.trim().to_lowercase()
-}
-
 fn without_blanks(text: &str) -> String {
-    text.split_whitespace().collect()
+    plain(text).split_whitespace().collect()
 }
 
 /// What a code allows, and to whom. A new code for the same purpose replaces the old one.

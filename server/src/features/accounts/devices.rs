@@ -1,6 +1,6 @@
 //! The signed-in devices of an account: their sessions, names and push enrolment.
 
-use crate::features::{children::one_line, prelude::*};
+use crate::features::prelude::*;
 
 /// Past this, the device unused for longest is signed out. It is also one batch of push messages.
 const MOST_DEVICES: u32 = 100;
@@ -92,11 +92,14 @@ async fn end_session(app: App, account: Uuid, session: Uuid) -> Result<NoContent
     app.write(move |tx| {
         let session = tx
             .value("SELECT id FROM sessions WHERE id = ? AND account_id = ?", (session, account))?;
-        tx.record(&SignedOut { session })?;
-        tx.publish(account, Event::AccountChanged, account);
-        Ok(NoContent)
+        end(tx, account, session).and(Ok(NoContent))
     })
     .await
+}
+
+pub fn end(tx: &Tx, account: Uuid, session: Uuid) -> Result<()> {
+    tx.publish(account, Event::AccountChanged, account);
+    tx.record(&SignedOut { session })
 }
 
 #[derive(Serialize, ToSchema)]

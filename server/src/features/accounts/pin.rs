@@ -133,6 +133,7 @@ pub async fn replace(app: App, device: Device, pin: Pin) -> Result<()> {
     app.write(move |tx| {
         tx.run("UPDATE accounts SET pin_hash = ? WHERE id = ?", (hash, account))?;
         forgive_tries(tx, account)?;
+        tx.after_commit(move || app.sessions.lock_others(device));
         notices::mail_parent(
             tx,
             account,

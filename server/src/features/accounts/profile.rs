@@ -5,7 +5,7 @@ use super::{
     pin::ParentToken,
     pin_hash::{self, Pin},
 };
-use crate::features::{children::one_line, prelude::*, public_pages::NOTICE_VERSION};
+use crate::features::{prelude::*, public_pages::NOTICE_VERSION};
 
 pub const SETUP_REQUIRED: Refusal =
     Refusal::forbidden("setup_required", "Parent Setup comes first.");

@@ -2,9 +2,7 @@
 
 use std::path::Path;
 
-use anyhow::Context;
 use futures_util::{StreamExt, TryStreamExt, stream};
-use rusqlite::{Connection, OpenFlags};
 use tokio::fs;
 use uuid::Uuid;
 
@@ -14,9 +12,10 @@ use super::{
 };
 use crate::{
     base::{
-        db::{DiskStore, Sql, migrations},
+        db::{DiskStore, Sql, Store, migrations},
         error::Result,
     },
+    features::reports::snapshots,
     outside::picture_store::{PictureStore, Rendition},
 };
 
@@ -29,7 +28,7 @@ pub async fn take(
     shelf: &Shelf,
 ) -> Result<Backup> {
     let previous = shelf.backups()?.pop();
-    let live = DiskStore::in_folder(data_dir);
+    let live = DiskStore::existing(data_dir)?;
     shelf
         .add(|dir| async move {
             let copy = DiskStore::in_folder(&dir);
@@ -44,11 +43,12 @@ pub async fn take(
 
 /// It is one long read, so the writer never waits for it.
 fn snapshot(live: &DiskStore, copy: &DiskStore) -> Result<Vec<(Uuid, Uuid)>> {
-    let connection = Connection::open_with_flags(&live.file, OpenFlags::SQLITE_OPEN_READ_WRITE)
-        .with_context(|| format!("DATA_DIR holds no database at {}", live.file.display()))?;
+    let connection = live.connect()?;
     migrations::refuse_if_newer(&connection)?;
     connection.execute("VACUUM INTO ?", [copy.file.to_string_lossy()])?;
-    ready_pictures(&Sql::connect(copy)?)
+    let copy = Sql::connect(copy)?;
+    snapshots::drop_copies(&copy)?;
+    ready_pictures(&copy)
 }
 
 /// Each one's story and id.

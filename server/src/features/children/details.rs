@@ -17,14 +17,9 @@ wire_text!(pub Handle, 3..=15, tidy = as_handle, pattern = "^[a-z0-9_]+$");
 wire_text!(pub AvatarKind, 1..=20, pattern = "^[a-z_]+$");
 wire_number!(pub BirthYear, 2000..=2100);
 
-/// A `tidy` for names: control characters and runs of blanks become one space.
-pub fn one_line(text: &str) -> String {
-    text.replace(char::is_control, " ").split_whitespace().collect::<Vec<_>>().join(" ")
-}
-
 fn as_handle(text: &str) -> String {
-    let text = text.trim();
-    text.strip_prefix('@').unwrap_or(text).to_lowercase()
+    let text = plain(text);
+    trimmed(text.strip_prefix('@').unwrap_or(&text))
 }
 
 /// The checks that a schema cannot state.
@@ -51,7 +46,7 @@ pub fn check(
 mod tests {
     use proptest::{prelude::*, test_runner::RngSeed};
 
-    use super::{Handle, one_line};
+    use super::Handle;
 
     proptest! {
         #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1), ..Default::default() })]
@@ -60,13 +55,6 @@ mod tests {
         fn a_handle_is_the_same_however_it_is_typed(handle in "[a-zA-Z0-9_]{3,15}", before in "\\s{0,3}@?", after in "\\s{0,3}") {
             let typed = Handle::try_from(format!("{before}{handle}{after}")).unwrap();
             prop_assert_eq!(&*typed, handle.to_lowercase());
-        }
-
-        #[test]
-        fn a_tidied_name_is_one_line_and_stays_as_it_is(text in "(?s).{0,30}") {
-            let name = one_line(&text);
-            prop_assert!(!name.contains(char::is_control));
-            prop_assert_eq!(one_line(&name), name);
         }
     }
 }

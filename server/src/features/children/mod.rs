@@ -4,7 +4,7 @@ mod details;
 mod handles;
 mod switches;
 
-pub use self::details::{Handle, one_line};
+pub use self::details::Handle;
 use self::{
     details::{AvatarKind, BirthYear, Nickname},
     switches::{FriendRequestRule, Switches},

@@ -8,6 +8,7 @@ use super::{
     likes::Reactions,
     notices,
     prelude::*,
+    reports::{ReportTarget, id_is_taken},
     stories::{Person, Readable},
 };
 use crate::base::filter::Profile;
@@ -19,7 +20,7 @@ const COMMENT_BLOCKED: Refusal =
     Refusal::invalid("comment_blocked", "Please keep comments kind and private.").field("text");
 const COMMENT_NOT_ALLOWED: Refusal =
     Refusal::forbidden("comment_not_allowed", "This child cannot comment on this story.");
-const ID_TAKEN: Refusal = Refusal::conflict("id_taken", "Another comment has this id.").field("id");
+const ID_TAKEN: Refusal = Refusal::conflict("id_taken", "Something else has this id.").field("id");
 
 pub fn register(r: &mut Registry) {
     r.get("/stories/{id}/comments", list, "List a story's comments, newest first");
@@ -111,7 +112,7 @@ async fn write(
     let is_blocked = app.filter.blocks(&new.text, Profile::Comment);
     app.write(move |tx| {
         let story = Readable::check(tx, child.id(), id)?;
-        if !tx.exists("SELECT 1 FROM comments WHERE id = ?", [new.id])? {
+        if !id_is_taken(tx, ReportTarget::Comment, new.id)? {
             Reactions::of(tx, &story)?.may_comment.then_some(()).ok_or(COMMENT_NOT_ALLOWED)?;
             (!is_blocked).then_some(()).ok_or(COMMENT_BLOCKED)?;
             tx.run(

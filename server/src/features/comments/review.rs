@@ -63,10 +63,8 @@ impl Stored {
 
     /// None once the writer cannot read the story.
     fn writers_rights(&self, db: &Sql) -> Result<Option<Reactions>> {
-        match Readable::check(db, self.comment.writer.id, self.story) {
-            Err(error) if error.is(NOT_FOUND) => Ok(None),
-            story => Reactions::of(db, &story?).map(Some),
-        }
+        let story = if_found(Readable::check(db, self.comment.writer.id, self.story))?;
+        story.map(|story| Reactions::of(db, &story)).transpose()
     }
 
     fn shown_to(self, db: &Sql, parent: Parent) -> Result<FamilyComment> {

@@ -7,6 +7,7 @@ mod evidence;
 mod layout;
 mod queue;
 mod sign_in;
+pub mod staff;
 
 use std::net::{IpAddr, SocketAddr};
 
@@ -52,6 +53,7 @@ impl Settings {
 
 pub fn register(r: &mut Registry) {
     r.site("moderator console", site);
+    r.replay::<staff::StaffRemoved>();
 }
 
 fn site(app: App) -> (SocketAddr, Router) {

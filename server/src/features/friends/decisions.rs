@@ -2,8 +2,10 @@
 
 use super::{
     parent_said_yes,
-    requests::{FriendRequestStatus, Request, is_reachable},
+    rejections::has_rejected,
     say_yes,
+    search::is_reachable,
+    stored_request::{FriendRequestStatus, Request},
 };
 use crate::features::{
     notices,
@@ -106,7 +108,7 @@ async fn decide(
 
 fn send(tx: &Tx, request: &Request) -> Result<()> {
     let Request { id, from, to, to_account, .. } = *request;
-    if !is_reachable(tx, from, to)? {
+    if !is_reachable(tx, from, to)? || has_rejected(tx, to, request.from_account)? {
         return request.close(tx, FriendRequestStatus::Cancelled);
     }
     tx.run(

@@ -2,7 +2,10 @@
 
 mod blocks;
 mod decisions;
+mod rejections;
 mod requests;
+mod search;
+mod stored_request;
 
 pub use decisions::{ParentDecision, waiting_for_parent};
 
@@ -27,6 +30,8 @@ pub fn register(r: &mut Registry) {
         "End a child's friendship",
     );
     r.replay::<Parted>();
+    r.replay::<rejections::Rejected>();
+    search::register(r);
     requests::register(r);
     decisions::register(r);
     blocks::register(r);

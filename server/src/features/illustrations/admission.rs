@@ -5,6 +5,7 @@ use crate::{
     features::{
         prelude::*,
         premium,
+        reports::{ReportTarget, id_is_taken},
         stories::{self, OwnStory, StoryStatus},
     },
     outside::images::PictureStyle,
@@ -85,8 +86,7 @@ async fn generate(
 
     let admit = move |tx: &Tx| {
         let own = OwnStory::of_child(tx, child, story)?;
-        let seen = "SELECT 1 FROM illustrations WHERE id = ?1 UNION ALL SELECT 1 FROM paintings WHERE id = ?1";
-        if tx.exists(seen, [id])? {
+        if id_is_taken(tx, ReportTarget::Picture, id)? {
             return Illustration::load(app, tx, &own.readable, id);
         }
         require_slot(app, tx, child, &own)?;

@@ -19,6 +19,7 @@ pub fn register(r: &mut Registry) {
     r.get("/illustrations/{id}", get, "How a picture is coming along");
     r.delete("/illustrations/{id}", discard, "Discard a picture. Its slot stays used");
     r.get("/stories/{id}/illustrations", list, "Every picture asked for, and the words sent");
+    r.replay::<Discarded>();
 }
 
 #[derive(Serialize, ToSchema)]
@@ -71,23 +72,45 @@ async fn get(app: App, child: Child, Path(id): Path<Uuid>) -> Result<Json<Illust
     app.read(|db| Illustration::load(app, db, &story_of(db, child, id)?, id)).map(Json)
 }
 
+fn is_on_a_page(db: &Sql, story: &Readable, picture: Uuid) -> Result<bool> {
+    Ok(Content::load(db, story)?.pages.iter().any(|page| page.image == Some(picture)))
+}
+
 async fn discard(app: App, child: Child, Path(id): Path<Uuid>) -> Result<NoContent> {
     app.write(move |tx| {
-        let readable = story_of(tx, child, id)?;
-        if Content::load(tx, &readable)?.pages.iter().any(|page| page.image == Some(id)) {
+        let story = story_of(tx, child, id)?;
+        if is_on_a_page(tx, &story, id)? {
             return Err(IN_USE.into());
         }
-        let discarded = tx.run(
-            "UPDATE illustrations SET status = 'discarded', undecided = 0 WHERE id = ? AND status = 'ready'",
-            [id],
-        )?;
-        if discarded > 0 {
-            tx.enqueue(&RemovePicture { story: readable.story(), id })?;
-            stories::touch(tx, child.account(), readable.story())?;
+        if tx.exists("SELECT 1 FROM illustrations WHERE id = ? AND status = 'ready'", [id])? {
+            tx.record(&Discarded { child: child.id(), story: story.story(), id })?;
         }
         Ok(NoContent)
     })
     .await
+}
+
+#[derive(Serialize, Deserialize)]
+struct Discarded {
+    child: Uuid,
+    story: Uuid,
+    id: Uuid,
+}
+
+impl Lasting for Discarded {
+    const KIND: &str = "picture_discarded";
+
+    fn apply(&self, tx: &Tx) -> Result<()> {
+        let Self { child, story, id } = *self;
+        let Some(readable) = if_found(Readable::check(tx, child, story))? else { return Ok(()) };
+        // A restore can put it back on its page, and a story must stay whole.
+        if is_on_a_page(tx, &readable, id)? {
+            return Ok(());
+        }
+        tx.run("UPDATE illustrations SET status = 'discarded', undecided = 0 WHERE id = ?", [id])?;
+        tx.enqueue(&RemovePicture { story, id })?;
+        stories::touch(tx, readable.author_account(), story)
+    }
 }
 
 async fn list(

@@ -44,9 +44,11 @@ impl Lasting for Case {
 /// queued too, since only a moderator can let its new version through.
 pub fn hold_story(tx: &Tx, story: &Readable, flagged: bool, freehand: bool) -> Result<()> {
     let target = Target::story(story);
-    let hidden: bool = tx.value(
-        "UPDATE stories SET held = 0, freehand_unchecked = 0 WHERE id = ? RETURNING hidden",
-        [target.id],
+    // The cases decide, since a story sent again after a restore has lost its own mark.
+    let hidden = is_hidden(tx, target.id)?;
+    tx.run(
+        "UPDATE stories SET held = 0, freehand_unchecked = 0, hidden = ? WHERE id = ?",
+        (hidden, target.id),
     )?;
     let removed = Case::removed_pictures(tx, &target)?;
     if !(flagged || freehand || hidden) && removed.is_empty() {

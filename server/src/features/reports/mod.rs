@@ -5,10 +5,12 @@ pub mod cases;
 pub mod snapshots;
 mod staff_notice;
 pub mod suspensions;
+mod target_ids;
 
 use std::time::Duration;
 
 pub use cases::hold_story;
+pub use target_ids::id_is_taken;
 
 use self::{cases::Case, snapshots::Snapshot};
 use super::{friends, prelude::*, stories::Readable};
@@ -23,6 +25,7 @@ pub fn register(r: &mut Registry) {
     r.post("/reports", report_as_child, "Report a story, comment, profile or picture");
     r.post("/parent/children/{id}/reports", report_as_parent, "Report on a child's behalf");
     r.replay::<Case>();
+    r.replay::<HiddenFromReporter>();
     r.replay::<suspensions::Suspension>();
     r.job(snapshots::keep_pictures);
     r.job(staff_notice::send);
@@ -120,14 +123,27 @@ async fn report(app: App, reporter: Reporter, new: NewReport) -> Result<NoConten
         }
         let target = Target::seen_by(tx, reporter, new.target_type, new.target_id)?;
         file(tx, reporter, target, new.reason)?;
-        for id in [target.id, target.subject] {
-            let hide = "INSERT OR IGNORE INTO hidden_from (child_id, target_id) VALUES (?, ?)";
-            tx.run(hide, [child.id(), id])?;
-        }
+        tx.record(&HiddenFromReporter { child: child.id(), ids: [target.id, target.subject] })?;
         tx.publish(child.account(), Event::SharingChanged, target.subject);
         Ok(NoContent)
     })
     .await
+}
+
+#[derive(Serialize, Deserialize)]
+struct HiddenFromReporter {
+    child: Uuid,
+    ids: [Uuid; 2],
+}
+
+impl Lasting for HiddenFromReporter {
+    const KIND: &str = "hidden_from_reporter";
+
+    fn apply(&self, tx: &Tx) -> Result<()> {
+        let hide = "INSERT OR IGNORE INTO hidden_from (child_id, target_id)
+                    SELECT id, ? FROM children WHERE id = ?";
+        self.ids.into_iter().try_for_each(|id| tx.run(hide, [id, self.child]).map(drop))
+    }
 }
 
 fn file(tx: &Tx, reporter: Reporter, target: Target, reason: ReportReason) -> Result<()> {

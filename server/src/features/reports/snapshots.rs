@@ -45,10 +45,7 @@ impl Snapshot {
 
     /// None once the target is deleted.
     fn of_today(db: &Sql, target: &Target) -> Result<Option<Self>> {
-        match Self::take(db, target) {
-            Err(error) if error.is(NOT_FOUND) => Ok(None),
-            taken => taken.map(Some),
-        }
+        if_found(Self::take(db, target))
     }
 
     /// The same content is the same version, however often it is sent and approved.
@@ -152,4 +149,18 @@ pub async fn forget_old(app: App) -> Result<()> {
         tx.run("DELETE FROM snapshot_pictures WHERE taken_at < ?", limit).map(drop)
     })
     .await
+}
+
+/// For a backup, which would otherwise keep a copy for 28 days more. Each table is emptied whole,
+/// because that zeroes all of its pages.
+pub fn drop_copies(backup: &Sql) -> Result<()> {
+    Ok(backup.connection().execute_batch(
+        "PRAGMA foreign_keys = OFF;
+         BEGIN;
+         CREATE TEMP TABLE versions AS SELECT case_id, version, taken_at FROM snapshots;
+         DELETE FROM snapshots;
+         DELETE FROM snapshot_pictures;
+         INSERT INTO snapshots (case_id, version, taken_at) SELECT * FROM versions;
+         COMMIT;",
+    )?)
 }

@@ -40,10 +40,8 @@ async fn write(app: App, parent: Parent, family: Family, download: &Download) ->
     archive.add("account.json", serde_json::to_vec_pretty(&family)?).await?;
     for child in &family.children {
         for &StoryEntry { id, ref folder, .. } in &child.stories {
-            let story = match app.read_long(move |db| StoryRecord::load(db, parent, id)).await {
-                Err(deleted) if deleted.is(NOT_FOUND) => continue,
-                story => story?,
-            };
+            let story = app.read_long(move |db| StoryRecord::load(db, parent, id)).await;
+            let Some(story) = if_found(story)? else { continue };
             archive
                 .add(
                     &format!("{folder}/story.html"),

@@ -148,5 +148,5 @@ fn as_object(row: &Row) -> rusqlite::Result<Value> {
 
 /// A title's letters and digits, which every file system accepts.
 fn file_name(title: &str) -> String {
-    children::one_line(&title.replace(|letter: char| !letter.is_alphanumeric(), " "))
+    one_line(&title.replace(|letter: char| !letter.is_alphanumeric(), " "))
 }
