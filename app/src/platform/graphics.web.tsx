@@ -6,6 +6,7 @@ import type { BitmapProps, GlyphProps } from './graphics';
 const inFlow: CSSProperties = { flex: 'none', position: 'relative' };
 const fill: CSSProperties = {
   position: 'absolute',
+  inset: 0,
   width: '100%',
   height: '100%',
   objectFit: 'cover',

@@ -14,7 +14,7 @@ import { addresses } from './addresses';
 import { ChildTabs } from './child-tabs';
 import { CrashGuard } from './crash-guard';
 import { ChildGate, ParentGate } from './gates';
-import { componentOf, fetchLaterScreens } from './screen-components';
+import { componentOf } from './screen-components';
 import { screenNames, screens, type Area } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -49,7 +49,7 @@ function frame({ route, children }: { route: { name: keyof Routes }; children: R
   );
 }
 
-export function Navigator(): ReactNode {
+export function Navigator({ onReady }: { onReady: () => void }): ReactNode {
   const navigation = useNavigationContainerRef<Routes>();
   const { account, childId, parentUnlocked } = useSession();
   const { lockParent, pickChild } = useSessionActions();
@@ -72,7 +72,7 @@ export function Navigator(): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={() => {
         endVisits();
-        void fetchLaterScreens();
+        onReady();
       }}
       onStateChange={endVisits}
       onUnhandledAction={({ type }) =>

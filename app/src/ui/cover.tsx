@@ -1,33 +1,15 @@
 // A story as a closed book: its first picture, or its genre's landscape, in an arched window.
+import { BOOK, WINDOW } from '@storytelling/art/cover/closed-book';
 import { coverSvg } from '@storytelling/art/cover/cover';
-import { mix } from '@storytelling/art/draw/color';
-import { box } from '@storytelling/art/draw/geometry';
-import { shape, svgDocument } from '@storytelling/art/draw/svg';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { covers } from '../../generated/covers';
+import { Bitmap, SvgDocument } from '../platform/graphics';
 import { lengthOf } from '../text/length';
 import { t } from '../text/t';
 import { Picture } from './picture';
 import { genreLooks } from './story-kinds';
-import { SvgView } from './svg-view';
 import { Text } from './text';
-import { color } from './tokens';
-
-const WIDTH = 192;
-const HEIGHT = 226;
-
-/** A book's height over its width. */
-export const BOOK_RATIO = HEIGHT / WIDTH;
-
-const binding = (cloth: string): string =>
-  svgDocument(
-    [0, 0, WIDTH, HEIGHT],
-    shape(box(0, 0, WIDTH, HEIGHT, 8), mix(cloth, '#1b1040', 0.32)) +
-      shape(box(20, 5, 168, HEIGHT - 10, 4), '#FFF8E8') +
-      shape('M15 0H173q8 0 8 8V218q0 8-8 8H15Z', cloth) +
-      shape([20, 28, 195, 203].map((y) => box(0, y, 15, 3)).join(''), '#FFE08A') +
-      shape('M25 84a73 73 0 0 1 146 0v63q0 10-10 10H35q-10 0-10-10Z', color.cream),
-  );
 
 /** Longer titles get smaller letters and more lines, so that the longest still fits. */
 function lettering(title: string, hasByline: boolean): { size: number; lines: number } {
@@ -63,50 +45,67 @@ export function Cover({
   onPress,
   spokenLabel,
 }: CoverProps): ReactNode {
-  const unit = width / WIDTH;
+  const unit = width / BOOK.width;
   const title = titleOf(story);
   const { size, lines } = lettering(title, byline !== undefined);
-  const frame = { width, height: Math.round(width * BOOK_RATIO), borderRadius: 8 * unit };
-  const arch = {
-    borderRadius: 7 * unit,
-    borderTopLeftRadius: 70 * unit,
-    borderTopRightRadius: 70 * unit,
+  const binding = covers[`${story.genre} ${story.theme}`];
+  const frame = [
+    styles.book,
+    {
+      width,
+      height: Math.round(BOOK.height * unit),
+      backgroundColor: genreLooks[story.genre].cover,
+      borderRadius: 9 * unit,
+      paddingTop: 156 * unit,
+      paddingLeft: 23 * unit,
+      paddingRight: 19 * unit,
+    },
+  ];
+  const arch: ViewStyle = {
+    left: WINDOW.x * unit,
+    top: WINDOW.y * unit,
+    width: WINDOW.size * unit,
+    height: WINDOW.size * unit,
+    borderRadius: WINDOW.corner * unit,
+    borderTopLeftRadius: (WINDOW.size / 2) * unit,
+    borderTopRightRadius: (WINDOW.size / 2) * unit,
   };
+  // The painted book has its landscape already, but only sharp enough for a shelf.
+  const inWindow =
+    children || (unit > 1 && <SvgDocument svg={coverSvg(story.genre, story.theme)} />);
   const book = (
     <>
-      <SvgView svg={binding(genreLooks[story.genre].cover)} style={StyleSheet.absoluteFill} />
+      {binding !== undefined && <Bitmap source={binding} />}
       {pictureUrl ? (
         <Picture url={pictureUrl} style={[styles.window, arch]} />
       ) : (
-        <View aria-hidden style={[styles.window, arch]}>
-          {children || (
-            <SvgView svg={coverSvg(story.genre, story.theme)} style={StyleSheet.absoluteFill} />
-          )}
-        </View>
+        inWindow && (
+          <View aria-hidden style={[styles.window, arch]}>
+            {inWindow}
+          </View>
+        )
       )}
-      <View style={styles.words}>
+      <Text
+        variant="tile"
+        tone="white"
+        center
+        numberOfLines={lines}
+        allowFontScaling={false}
+        style={{ fontSize: size * unit, lineHeight: size * unit * 1.14 }}
+      >
+        {title}
+      </Text>
+      {byline !== undefined && (
         <Text
-          variant="tile"
           tone="white"
           center
-          numberOfLines={lines}
+          numberOfLines={1}
           allowFontScaling={false}
-          style={{ fontSize: size * unit, lineHeight: size * unit * 1.14 }}
+          style={{ fontSize: 10 * unit, lineHeight: 14 * unit }}
         >
-          {title}
+          {byline}
         </Text>
-        {byline !== undefined && (
-          <Text
-            tone="white"
-            center
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={{ fontSize: 10 * unit, lineHeight: 14 * unit }}
-          >
-            {byline}
-          </Text>
-        )}
-      </View>
+      )}
     </>
   );
   if (!onPress) return <View style={frame}>{book}</View>;
@@ -122,25 +121,8 @@ export function Cover({
   );
 }
 
-const share = (part: number, whole: number): `${number}%` => `${(100 * part) / whole}%`;
-
 const styles = StyleSheet.create({
-  window: {
-    position: 'absolute',
-    left: share(28, WIDTH),
-    top: share(14, HEIGHT),
-    width: share(140, WIDTH),
-    height: share(140, HEIGHT),
-    alignItems: 'center',
-    overflow: 'hidden',
-  },
-  words: {
-    position: 'absolute',
-    left: share(23, WIDTH),
-    top: share(158, HEIGHT),
-    width: share(150, WIDTH),
-    height: share(66, HEIGHT),
-    justifyContent: 'center',
-  },
+  book: { justifyContent: 'center' },
+  window: { position: 'absolute', alignItems: 'center', overflow: 'hidden' },
   lifted: { transform: [{ translateY: -8 }, { rotate: '-2deg' }] },
 });

@@ -1,14 +1,15 @@
-// Books in rows on wooden shelves. Only the rows near the screen are drawn.
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { BOOK_RATIO } from './cover';
+// Books in rows on wooden shelves. Only those near the screen are drawn, and scrolling adds them
+// one at a time: a FlatList adds whole rows, which takes an old tablet several frames each.
+import { memo, startTransition, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './icon';
 import { useLayout } from './layout';
+import { arrange, PLANK, shelfSize, type ShelfSize } from './shelf-layout';
 import { color, radius } from './tokens';
 
-const WIDEST_BOOK = 192;
-const NARROWEST_BOOK = 136;
-const PLANK = 54;
+/** Drawn above the screen, and as many below it. */
+const SPARE_ROWS = 2;
 const ORNAMENTS: IconName[] = [
   'noto:potted-plant',
   'noto:teddy-bear',
@@ -16,141 +17,147 @@ const ORNAMENTS: IconName[] = [
   'noto:sauropod',
 ];
 
-interface ShelfProps<Item> {
-  items: readonly Item[];
-  keyOf: (item: Item) => string;
+interface Rendering<Item> {
   /** What stands on the shelf: a `Cover` of this width, as a rule. */
   renderItem: (item: Item, width: number) => ReactNode;
   /** What sits under it, on the shelf's edge. */
   renderLabel?: (item: Item) => ReactNode;
+}
+
+interface ShelfProps<Item> extends Rendering<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
   /** True for an item that must stand on the same shelf as the one after it. */
   keepsWithNext?: (item: Item) => boolean;
   onEndReached?: () => void;
   /** Shown in place of the shelves when there are no items. */
-  empty?: ReactElement;
-  footer?: ReactElement;
+  empty?: ReactNode;
 }
 
-function measure(width: number, isPhone: boolean) {
-  const [inset, gap, headroom] = isPhone ? [12, 14, 30] : [28, 24, 56];
-  const room = width - 2 * inset + gap;
-  const columns = Math.max(1, Math.floor(room / ((isPhone ? NARROWEST_BOOK : 172) + gap)));
-  const bookWidth = Math.min(WIDEST_BOOK, Math.floor(room / columns - gap));
-  const bookHeight = Math.round(bookWidth * BOOK_RATIO);
-  const spare = room - columns * (bookWidth + gap);
-  return {
-    inset,
-    gap,
-    columns,
-    bookWidth,
-    bookHeight,
-    spare,
-    rowHeight: bookHeight + PLANK + headroom,
-  };
-}
+const range = (from: number, to: number): number[] =>
+  Array.from({ length: to - from }, (_, index) => from + index);
 
-function intoRows<Item>(
-  items: readonly Item[],
-  columns: number,
-  keepsWithNext?: (item: Item) => boolean,
-): Item[][] {
-  const rows: Item[][] = [];
-  for (const item of items) {
-    const row = rows.at(-1);
-    if (row && row.length + (keepsWithNext?.(item) ? 2 : 1) <= columns) row.push(item);
-    else rows.push([item]);
-  }
-  return rows;
-}
-
-interface RowProps<Item> extends Pick<
-  ShelfProps<Item>,
-  'items' | 'keyOf' | 'renderItem' | 'renderLabel'
-> {
-  index: number;
-  size: ReturnType<typeof measure>;
-}
-
-function Row<Item>({
-  items,
-  keyOf,
-  renderItem,
-  renderLabel,
-  index,
+const Plank = memo(function Plank({
+  row,
+  isFull,
   size,
-}: RowProps<Item>): ReactNode {
-  const { inset, gap, columns, bookWidth, bookHeight, spare, rowHeight } = size;
-  const ornament = ORNAMENTS[index % ORNAMENTS.length];
-  const ornamentSize = Math.min(bookWidth * 0.56, items.length < columns ? bookWidth : spare + 8);
+}: {
+  row: number;
+  isFull: boolean;
+  size: ShelfSize;
+}) {
+  const ornament = ORNAMENTS[row % ORNAMENTS.length];
+  const ornamentSize = Math.min(size.bookWidth * 0.56, isFull ? size.spare + 8 : size.bookWidth);
   return (
-    <View style={[styles.row, { height: rowHeight, paddingHorizontal: inset, gap }]}>
-      <View style={[styles.bracket, { top: bookHeight + PLANK, left: '8%' }]} />
-      <View style={[styles.bracket, { top: bookHeight + PLANK, right: '8%' }]} />
-      <View style={[styles.plank, { top: bookHeight }]} />
+    <View style={[styles.plank, { top: row * size.rowHeight + size.bookHeight }]}>
+      <View style={[styles.bracket, { left: '8%' }]} />
+      <View style={[styles.bracket, { right: '8%' }]} />
       {ornament && ornamentSize > 64 && (
-        <View style={[styles.ornament, { top: bookHeight - ornamentSize + 3 }]}>
+        <View style={styles.ornament}>
           <Icon name={ornament} size={ornamentSize} />
         </View>
       )}
-      {items.map((item) => (
-        <View key={keyOf(item)} style={{ width: bookWidth }}>
-          <View style={{ height: bookHeight }}>{renderItem(item, bookWidth)}</View>
-          <View style={styles.label}>{renderLabel?.(item)}</View>
-        </View>
-      ))}
+    </View>
+  );
+});
+
+interface StandingProps<Item> extends Rendering<Item> {
+  item: Item;
+  place: number;
+  size: ShelfSize;
+}
+
+function StandingItem<Item>({
+  item,
+  place,
+  size,
+  renderItem,
+  renderLabel,
+}: StandingProps<Item>): ReactNode {
+  const { inset, gap, columns, bookWidth, bookHeight, rowHeight } = size;
+  const top = Math.floor(place / columns) * rowHeight;
+  const left = inset + (place % columns) * (bookWidth + gap);
+  return (
+    <View style={{ position: 'absolute', top, left, width: bookWidth, height: bookHeight + PLANK }}>
+      {renderItem(item, bookWidth)}
+      <View style={styles.label}>{renderLabel?.(item)}</View>
     </View>
   );
 }
 
-/** Scrolls by itself: give its `Screen` `scroll={false}` and `padded={false}`. */
-export function Shelf<Item>(props: ShelfProps<Item>): ReactNode {
-  const { items, keyOf, renderItem, renderLabel, onEndReached, empty, footer } = props;
-  const { isPhone, margin } = useLayout();
-  const [width, setWidth] = useState(0);
-  const size = measure(width - 2 * margin, isPhone);
-  const rows = intoRows(items, size.columns, props.keepsWithNext);
+const Standing = memo(StandingItem) as typeof StandingItem;
+
+/** Fills its `Screen`'s width and scrolls by itself: set `scroll={false}` and `padded={false}`. */
+export function Shelf<Item>({ empty, ...shelves }: ShelfProps<Item>): ReactNode {
+  return shelves.items.length === 0 ? empty : <Shelves {...shelves} />;
+}
+
+function Shelves<Item>({
+  items,
+  keyOf,
+  keepsWithNext,
+  onEndReached,
+  renderItem,
+  renderLabel,
+}: ShelfProps<Item>): ReactNode {
+  const { isPhone, width, height, margin } = useLayout();
+  const { left, right } = useSafeAreaInsets();
+  const size = shelfSize(width - left - right - 2 * margin, isPhone);
+  const { columns, rowHeight } = size;
+  const places = arrange(items, columns, keepsWithNext);
   // A lone shelf would leave the wall bare.
-  if (rows.length === 1) rows.push([]);
+  const rows = Math.max(2, Math.ceil(places.length / columns));
+
+  const [placesPassed, setPlacesPassed] = useState(0);
+  const from = Math.max(0, Math.min(placesPassed, places.length) - SPARE_ROWS * columns);
+  const to = Math.min(
+    rows * columns,
+    from + (Math.ceil(height / rowHeight) + 2 * SPARE_ROWS) * columns,
+  );
+  const reachedCount = to >= places.length ? items.length : 0;
+  const reachEnd = useEffectEvent(() => onEndReached?.());
+  useEffect(() => {
+    if (reachedCount > 0) reachEnd();
+  }, [reachedCount]);
+
   return (
-    <View
-      style={styles.shelf}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    <ScrollView
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        const passed = Math.floor((contentOffset.y / rowHeight) * columns);
+        startTransition(() => setPlacesPassed(passed));
+      }}
     >
-      <FlatList
-        data={rows}
-        renderItem={({ item, index }) => (
-          <Row
-            items={item}
-            index={index}
+      <View style={{ height: rows * rowHeight, marginHorizontal: margin, marginTop: margin }}>
+        {range(Math.floor(from / columns), Math.ceil(to / columns)).map((row) => (
+          <Plank
+            key={row}
+            row={row}
+            isFull={places[(row + 1) * columns - 1] !== undefined}
             size={size}
-            keyOf={keyOf}
-            renderItem={renderItem}
-            renderLabel={renderLabel}
           />
-        )}
-        getItemLayout={(_, index) => ({
-          index,
-          length: size.rowHeight,
-          offset: index * size.rowHeight,
-        })}
-        initialNumToRender={3}
-        maxToRenderPerBatch={1}
-        windowSize={5}
-        onEndReached={onEndReached}
-        ListEmptyComponent={empty}
-        ListFooterComponent={footer}
-        style={width === 0 && styles.unmeasured}
-        contentContainerStyle={[styles.content, { paddingHorizontal: margin, paddingTop: margin }]}
-      />
-    </View>
+        ))}
+        {places
+          .slice(from, to)
+          .map(
+            (item, index) =>
+              item !== undefined && (
+                <Standing
+                  key={keyOf(item)}
+                  item={item}
+                  place={from + index}
+                  size={size}
+                  renderItem={renderItem}
+                  renderLabel={renderLabel}
+                />
+              ),
+          )}
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  shelf: { flex: 1 },
-  unmeasured: { opacity: 0 },
-  content: { flexGrow: 1 },
-  row: { flexDirection: 'row' },
   plank: {
     position: 'absolute',
     left: 0,
@@ -164,13 +171,14 @@ const styles = StyleSheet.create({
   },
   bracket: {
     position: 'absolute',
+    top: PLANK + 2,
     width: 26,
-    height: 24,
+    height: 18,
     borderBottomLeftRadius: 13,
     borderBottomRightRadius: 13,
     backgroundColor: '#B9773A',
   },
-  ornament: { position: 'absolute', right: 12 },
+  ornament: { position: 'absolute', right: 12, bottom: PLANK - 3 },
   label: {
     height: PLANK,
     paddingTop: 3,

@@ -42,16 +42,19 @@ const config: ToastConfig = {
     isVisible && <Message text={text1} kind={props.kind} />,
 };
 
-/** A toast outlives the sheet that it appeared over: the host underneath takes it on. */
+/** Shows a toast that came before any host was up, or whose sheet has closed. */
 function handOver(): void {
   if (showing) Toast.show(showing);
 }
 
 /** One sits at the app's root and one in each sheet, since a sheet covers the root. */
-export function ToastHost(): ReactNode {
+export function ToastHost({ isRoot }: { isRoot?: boolean }): ReactNode {
   const { top } = useSafeAreaInsets();
   const reduced = useReducedMotion();
-  useEffect(() => handOver, []);
+  useEffect(() => {
+    if (isRoot) handOver();
+    return handOver;
+  }, [isRoot]);
   return (
     <View style={styles.host}>
       <Toast

@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { appDir } from '../checkout';
 import { buildIcons } from './app-icons';
+import { buildCoverPictures } from './cover-pictures';
 import { buildStickers } from './app-stickers';
 import { buildSpellingWords } from './spelling/word-list';
 import { buildStoreArt } from './store-art';
@@ -13,6 +14,7 @@ export async function buildAppAssets(): Promise<void> {
   await buildSpellingWords(outDir);
   await buildStickers(outDir);
   await buildStyleExamples(outDir);
+  await buildCoverPictures(outDir);
   await buildStoreArt(appDir);
 }
 

@@ -1,6 +1,6 @@
 // A child's own shelf: every story with its status, and the way to a new one.
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useMyStories } from '../../data/draft-hooks';
 import type { Draft } from '../../data/drafts/draft';
 import { t } from '../../text/t';
@@ -22,18 +22,12 @@ import { GoodNews } from './good-news';
 import { StoryOptions } from './story-options';
 
 /** A declined story takes two places on the shelf: the book, then its note. */
-interface Place {
-  kind: 'book' | 'note';
-  story: Draft;
-}
+type Place = Draft | { id: string; noteOn: Draft };
+
+const hasNote = (place: Place): boolean => 'declineNote' in place && place.declineNote !== null;
 
 const placesOf = (story: Draft): Place[] =>
-  story.declineNote === null
-    ? [{ kind: 'book', story }]
-    : [
-        { kind: 'book', story },
-        { kind: 'note', story },
-      ];
+  hasNote(story) ? [story, { id: `note ${story.id}`, noteOn: story }] : [story];
 
 function Book({ story, width }: { story: Draft; width: number }): ReactNode {
   const navigation = useAppNavigation();
@@ -66,9 +60,7 @@ function BookLabel({ story, onMore }: { story: Draft; onMore: (story: Draft) => 
         onPress={() => onMore(story)}
         style={({ pressed }) => [styles.more, pressed && styles.pressed]}
       >
-        <View style={styles.knob}>
-          <Icon name="ph:dots-three-outline-fill" size={18} />
-        </View>
+        <Icon name="ph:dots-three-outline-fill" size={18} />
       </Pressable>
     </>
   );
@@ -105,17 +97,17 @@ export function MyStoriesScreen(): ReactNode {
       {stories.length > 0 && (
         <Shelf
           items={stories.flatMap(placesOf)}
-          keyOf={({ kind, story }) => kind + story.id}
-          keepsWithNext={({ kind, story }) => kind === 'book' && story.declineNote !== null}
-          renderItem={({ kind, story }, width) =>
-            kind === 'book' ? (
-              <Book story={story} width={width} />
+          keyOf={(place) => place.id}
+          keepsWithNext={hasNote}
+          renderItem={(place, width) =>
+            'noteOn' in place ? (
+              <DeclineNote story={place.noteOn} width={width} />
             ) : (
-              <DeclineNote story={story} width={width} />
+              <Book story={place} width={width} />
             )
           }
-          renderLabel={({ kind, story }) =>
-            kind === 'book' && <BookLabel story={story} onMore={setChosen} />
+          renderLabel={(place) =>
+            'status' in place && <BookLabel story={place} onMore={setChosen} />
           }
         />
       )}
@@ -133,7 +125,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
+    // A rim in the shelf's colour makes the knob look smaller than it is to a finger.
+    borderWidth: 7,
+    borderColor: color.wood,
+    backgroundColor: color.cream,
   },
   pressed: { opacity: 0.7 },
-  knob: { padding: 8, borderRadius: radius.pill, backgroundColor: color.cream },
 });

@@ -1,6 +1,7 @@
 // A genre, a theme and a title, while the book's cover takes shape beside them.
 import type { Schemas } from '@storytelling/api';
 import { limits } from '@storytelling/api/limits';
+import { coverSvg } from '@storytelling/art/cover/cover';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useDrafts, useMyStories } from '../../data/draft-hooks';
@@ -19,6 +20,7 @@ import { ReadAloudButton } from '../../ui/read-aloud-button';
 import type { ScreenProps } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
 import { genreLooks, themeLooks } from '../../ui/story-kinds';
+import { SvgView } from '../../ui/svg-view';
 import { space } from '../../ui/tokens';
 import { KindPicker } from './kind-picker';
 
@@ -60,7 +62,9 @@ export function NewStoryScreen({ navigation }: ScreenProps<'NewStory'>): ReactNo
             story={{ title, genre, theme }}
             width={isWide ? Math.min(296, width - 820) : 240}
             byline={child && t.common.by(child.nickname)}
-          />
+          >
+            <SvgView svg={coverSvg(genre, theme)} style={StyleSheet.absoluteFill} />
+          </Cover>
         </View>
       )}
       <View style={[styles.choices, isWide && styles.rest]}>
