@@ -32,7 +32,7 @@ function restsInTheMiddle(page, name) {
   return expect.poll(middle).toBe(page.viewportSize().width / 2);
 }
 
-/** A short, slow drag, which ends at rest. */
+/** A slow drag, which ends at rest. */
 async function swipe(page, by) {
   await page.mouse.move(590, 350);
   await page.mouse.down();
@@ -74,8 +74,10 @@ test('pages turn by a swipe, a tap on the next one or quick keys, and rotating k
 
   await page.setViewportSize(sizes.portrait);
   await restsInTheMiddle(page, 'Page 7');
+  await swipe(page, -560);
+  await restsInTheMiddle(page, 'Page 8');
   await swipe(page, 120);
-  await isOpenAt(page, 'Page 6', '6 of 9');
+  await isOpenAt(page, 'Page 7', '7 of 9');
 });
 
 test('an Arabic story runs, turns and sounds Arabic', async ({ page, stack }) => {

@@ -1,4 +1,4 @@
-// Shows a child's drawing. It brings every backdrop and sticker along, so `PagePicture` loads it late.
+// Shows a child's drawing, and draws it again only when it has really changed.
 import type { Drawing } from '@storytelling/art/drawing/drawing';
 import { drawingSvg, type Scrapbook } from '@storytelling/art/drawing/drawing-svg';
 import { memo, type ReactNode } from 'react';

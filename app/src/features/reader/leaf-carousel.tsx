@@ -38,8 +38,12 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
   const mirrored = (at: number): number => (backwards ? leaves.length - 1 - at : at);
   const slot = mirrored(index);
   const [firstSlot] = useState(slot);
+  // A turn ends with the callback of the render that began it, whose slot may be an old one.
+  const wantedSlot = useRef(slot);
+  const settle = (): void => carousel.current?.scrollTo({ index: wantedSlot.current });
 
   useEffect(() => {
+    wantedSlot.current = slot;
     carousel.current?.scrollTo({ index: slot, animated: !reducedMotion });
   }, [slot, reducedMotion]);
 
@@ -62,8 +66,8 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
   return (
     <Carousel
       ref={carousel}
-      data={backwards ? [...leaves].reverse() : leaves}
-      keyExtractor={(leaf) => leaf.key}
+      // Plain numbers: the carousel takes a new object for a new item, and drops the turn it is in.
+      data={leaves.map((_, at) => mirrored(at))}
       defaultIndex={firstSlot}
       loop={false}
       overscrollEnabled={false}
@@ -75,14 +79,14 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
       style={[stage, styles.unclipped]}
       contentContainerStyle={styles.unclipped}
       onConfigurePanGesture={configureSwipe}
-      onSnapToItem={(at) => at !== slot && carousel.current?.scrollTo({ index: slot })}
-      renderItem={({ item, index: at, relativeProgress }) => (
+      onSnapToItem={settle}
+      renderItem={({ item, relativeProgress }) => (
         <View style={stage}>
           <LeafSlot
             progress={relativeProgress}
             onTapBeside={(rightward) => onTurn(index + rightward * binding.side)}
           >
-            {renderLeaf(item, at === slot)}
+            {leaves[item] && renderLeaf(leaves[item], item === index)}
           </LeafSlot>
         </View>
       )}

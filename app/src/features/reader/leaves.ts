@@ -16,15 +16,14 @@ export type ReadableStory = Pick<
 
 export type StoryPage = ReadableStory['pages'][number];
 
-export type Leaf = { key: string } & (
-  { kind: 'cover' } | { kind: 'page'; page: StoryPage; number: number } | { kind: 'closing' }
-);
+export type Leaf =
+  { kind: 'cover' } | { kind: 'page'; page: StoryPage; number: number } | { kind: 'closing' };
 
 export function leavesOf({ pages }: ReadableStory): Leaf[] {
   return [
-    { key: 'cover', kind: 'cover' },
-    ...pages.map((page, index): Leaf => ({ key: page.id, kind: 'page', page, number: index + 1 })),
-    { key: 'closing', kind: 'closing' },
+    { kind: 'cover' },
+    ...pages.map((page, index): Leaf => ({ kind: 'page', page, number: index + 1 })),
+    { kind: 'closing' },
   ];
 }
 

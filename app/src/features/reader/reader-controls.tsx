@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   counter: { minWidth: 124, alignItems: 'center' },
-  resting: { backgroundColor: color.lilac, opacity: 0.3 },
+  resting: { backgroundColor: color.night, boxShadow: `inset 0 0 0 2px ${color.soft}` },
 });
