@@ -5,6 +5,7 @@ CREATE TABLE stories (
   seq INTEGER PRIMARY KEY,
   id BLOB NOT NULL UNIQUE,
   child_id BLOB NOT NULL REFERENCES children (id) ON DELETE CASCADE,
+  account_id BLOB NOT NULL,
   -- Rises with every change that the author's tablets should fetch.
   version INTEGER NOT NULL DEFAULT 0,
   status TEXT NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'pending', 'approved')),
@@ -35,10 +36,14 @@ CREATE TABLE stories (
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,
   submitted_at INTEGER,
-  approved_at INTEGER
+  approved_at INTEGER,
+  -- The approved version's CardFace, as JSON.
+  face TEXT
 ) STRICT;
 CREATE INDEX stories_by_child ON stories (child_id, status, approved_at, id);
-CREATE INDEX stories_for_everyone ON stories (approved_at, id)
+-- It holds all that Explore asks of a story, so a page is one short walk along it.
+CREATE INDEX stories_for_everyone ON stories (approved_at, id,
+    child_id, account_id, status, visibility, hidden, held, freehand_unchecked, like_count, cover_id, face)
   WHERE status = 'approved' AND visibility = 'everyone';
 CREATE INDEX stories_for_everyone_by_genre ON stories (genre, approved_at, id)
   WHERE status = 'approved' AND visibility = 'everyone';
@@ -91,32 +96,39 @@ CREATE TABLE story_requests (
 
 -- Who may read what. Every route, list and picture asks this view, naming a viewer_id.
 CREATE VIEW readable_stories AS
-SELECT viewer.id AS viewer_id, story.*,
-  author.account_id, author.nickname, author.avatar_color, author.avatar_kind
+SELECT viewer.id AS viewer_id, story.*
 FROM children viewer
+-- Most viewers have no block and no report. Finding that out once spares each story three lookups.
+LEFT JOIN block_sides any_block
+  ON any_block.rowid = (SELECT rowid FROM block_sides WHERE account_id = viewer.account_id)
+LEFT JOIN hidden_from any_report ON any_report.child_id = viewer.id
+  AND any_report.target_id = (SELECT target_id FROM hidden_from WHERE child_id = viewer.id)
 CROSS JOIN stories story
-CROSS JOIN children author ON author.id = story.child_id
 WHERE CASE
-  WHEN author.id = viewer.id THEN 1
+  WHEN story.child_id = viewer.id THEN 1
   WHEN story.status <> 'approved' OR story.visibility = 'family' OR story.hidden THEN 0
-  WHEN EXISTS (SELECT 1 FROM blocked_pairs WHERE child_id = viewer.id AND other_id = author.id)
-    OR EXISTS (SELECT 1 FROM hidden_from WHERE child_id = viewer.id AND target_id = story.id)
-    OR EXISTS (SELECT 1 FROM hidden_from WHERE child_id = viewer.id AND target_id = author.id)
+  WHEN any_block.rowid NOT NULL
+    AND EXISTS (SELECT 1 FROM blocked_pairs WHERE child_id = viewer.id AND other_id = story.child_id)
     THEN 0
-  WHEN author.account_id <> viewer.account_id AND (
+  WHEN any_report.child_id NOT NULL AND (
+    EXISTS (SELECT 1 FROM hidden_from WHERE child_id = viewer.id AND target_id = story.id)
+    OR EXISTS (SELECT 1 FROM hidden_from WHERE child_id = viewer.id AND target_id = story.child_id)
+  ) THEN 0
+  WHEN story.account_id IS NOT viewer.account_id AND (
     story.held
-    OR EXISTS (SELECT 1 FROM hidden_children WHERE child_id = author.id)
-    OR (story.freehand_unchecked
-      AND NOT EXISTS (SELECT 1 FROM parent_yeses WHERE child_id = viewer.id AND other_id = author.id))
+    OR story.child_id IN (SELECT child_id FROM hidden_children)
+    OR (story.freehand_unchecked AND NOT EXISTS
+      (SELECT 1 FROM parent_yeses WHERE child_id = viewer.id AND other_id = story.child_id))
   ) THEN 0
   WHEN story.visibility = 'everyone' AND viewer.explore_on
     AND (SELECT explore FROM operator_settings WHERE id = 1) <> 'off' THEN 1
-  ELSE EXISTS (SELECT 1 FROM friendships WHERE child_id = viewer.id AND friend_id = author.id)
+  ELSE EXISTS (SELECT 1 FROM friendships WHERE child_id = viewer.id AND friend_id = story.child_id)
 END;
 
 -- What lists show of a readable story, in the order that StoryCard reads it.
 CREATE VIEW story_cards AS
-SELECT viewer_id, seq, id, child_id, account_id, child_id AS author_id, nickname, avatar_color, avatar_kind,
+SELECT viewer_id, seq, story.id, child_id, story.account_id,
+  author.id AS author_id, nickname, avatar_color, avatar_kind,
   title, genre, theme, language, page_count, cover_id, like_count, approved_at,
   status, visibility, decline_note, held, hidden, submitted_at, updated_at
-FROM readable_stories;
+FROM readable_stories story CROSS JOIN children author ON author.id = child_id;

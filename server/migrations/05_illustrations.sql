@@ -15,8 +15,8 @@ CREATE TABLE illustrations (
   created_at INTEGER NOT NULL
 ) STRICT;
 
-CREATE INDEX illustrations_by_story ON illustrations (story_id, status, id, page_id, source, undecided);
-CREATE INDEX illustrations_by_time ON illustrations (story_id, created_at, id);
+CREATE INDEX illustrations_by_story
+  ON illustrations (story_id, created_at, id, status, page_id, source, undecided);
 
 -- A trigger, so that deleting a story, a child or an account needs no code of its own for this.
 CREATE TRIGGER remove_picture_files AFTER DELETE ON illustrations WHEN old.status = 'ready'

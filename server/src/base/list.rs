@@ -1,11 +1,16 @@
 //! Lists, and the keyset cursors that page them.
 
+use std::marker::PhantomData;
+
 use axum::response::{IntoResponse, Response};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{http::Json, time::Time};
+use super::{
+    http::{Json, USUAL_REPLY_BYTES, json_response},
+    time::Time,
+};
 
 #[derive(Serialize)]
 pub struct List<T> {
@@ -32,6 +37,45 @@ impl<T> From<Vec<T>> for List<T> {
 impl<T: Serialize> IntoResponse for List<T> {
     fn into_response(self) -> Response {
         Json(self).into_response()
+    }
+}
+
+/// A page of `T`s that are written as JSON by hand. On the wire it is a `List<T>`.
+pub struct WrittenList<T> {
+    json: String,
+    room: usize,
+    last: Option<Cursor>,
+    next: Option<Cursor>,
+    items: PhantomData<T>,
+}
+
+impl<T> WrittenList<T> {
+    pub fn of_size(room: usize) -> Self {
+        let json = String::with_capacity(USUAL_REPLY_BYTES) + r#"{"items":["#;
+        Self { json, room, last: None, next: None, items: PhantomData }
+    }
+
+    /// Where to write the item. One past the page's size only shows that there is more.
+    pub fn next_item(&mut self, place: Cursor) -> Option<&mut String> {
+        if self.room == 0 {
+            self.next = self.last;
+            return None;
+        }
+        self.room -= 1;
+        if self.last.replace(place).is_some() {
+            self.json.push(',');
+        }
+        Some(&mut self.json)
+    }
+}
+
+impl<T> IntoResponse for WrittenList<T> {
+    fn into_response(mut self) -> Response {
+        match self.next {
+            Some(next) => self.json.extend([r#"],"next":""#, &String::from(next), r#""}"#]),
+            None => self.json.push_str("]}"),
+        }
+        json_response(self.json.into())
     }
 }
 

@@ -4,6 +4,7 @@ use super::{
     prelude::*,
     stories::{self, Genre, StoryCard},
 };
+use crate::base::list::WrittenList;
 
 const EXPLORE_OFF: Refusal =
     Refusal::forbidden("explore_off", "The operator or the child's parent switched Explore off.");
@@ -55,7 +56,7 @@ async fn explore(
     app: App,
     child: Child,
     Query(query): Query<ExploreQuery>,
-) -> Result<List<StoryCard>> {
+) -> Result<WrittenList<StoryCard>> {
     app.read(|db| {
         let is_open = app.sharing.explore != ExploreMode::Off
             && db.value("SELECT explore_on FROM children WHERE id = ?", [child.id()])?;

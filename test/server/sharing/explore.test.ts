@@ -2,7 +2,16 @@ import { ok } from '@storytelling/dev/families/caller';
 import { befriend } from '@storytelling/dev/families/family';
 import { expect, test } from 'vitest';
 import { stackForFile } from '../../support/server';
-import { canRead, comment, idsOf, outcome, setSwitches, shared, strangers } from './actions';
+import {
+  canRead,
+  comment,
+  idsOf,
+  itemsOf,
+  outcome,
+  setSwitches,
+  shared,
+  strangers,
+} from './actions';
 
 const stack = await stackForFile();
 
@@ -23,7 +32,29 @@ test('Explore pages newest first, by genre, and a new story moves no later page'
   expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(newestFirst);
   expect(second.next).toBeUndefined();
   expect(await idsOf(reader, '/explore?genre=space')).toEqual(newestFirst.slice(-2));
-  for (const query of ['genre=horror', 'cursor=later']) expect(await outcome(reader.get(`/explore?${query}`))).toBe('422 invalid_field');
+  for (const query of ['genre=horror', 'cursor=later'])
+    expect(await outcome(reader.get(`/explore?${query}`))).toBe('422 invalid_field');
+});
+
+test("a card is the same in Explore as on its author's profile, also after the profile changes", async () => {
+  const [author, reader] = await strangers(stack, 2);
+  const story = await shared(author, 'everyone', { title: 'A "tale" \\ {of} 🦊' });
+  await story.illustrate();
+  await story.publish('everyone');
+  await shared(author);
+  await ok(like(reader, story));
+  await ok(author.family.parent.patch(`/children/${author.id}`, { nickname: 'New "Name"' }));
+  const cards = await itemsOf(reader, `/children/${author.id}/stories`);
+  expect(cards[1]).toMatchObject({
+    title: story.title,
+    likeCount: 1,
+    author: { nickname: 'New "Name"' },
+  });
+  // A picture's pass changes every five minutes.
+  const withoutPasses = (it) => JSON.parse(JSON.stringify(it).replace(/pass=[\w-]+/g, ''));
+  expect(withoutPasses((await itemsOf(reader, '/explore')).slice(0, 2))).toEqual(
+    withoutPasses(cards),
+  );
 });
 
 test('a like counts once for each child, toggles, and goes with its child', async () => {
@@ -59,7 +90,12 @@ test.each([
   const story = await shared(author);
   await stack.server.stop();
   await stack.server.start({ EXPLORE: mode });
-  const tries = (child) => Promise.all([child.get('/explore'), child.get(story.path), like(child, story), comment(child, story)].map(outcome));
+  const tries = (child) =>
+    Promise.all(
+      [child.get('/explore'), child.get(story.path), like(child, story), comment(child, story)].map(
+        outcome,
+      ),
+    );
   expect(await ok(stranger.get('/sharing-settings'))).toEqual({ explore: mode });
   expect(await tries(stranger)).toEqual(forStranger);
   expect(await tries(friend)).toEqual([forStranger[0], 'ok', 'ok', 'ok']);

@@ -18,7 +18,7 @@ impl Sql {
              PRAGMA foreign_keys = ON;
              PRAGMA secure_delete = ON;
              PRAGMA temp_store = MEMORY;
-             PRAGMA cache_size = -8000;
+             PRAGMA cache_size = -16000;
              PRAGMA wal_autocheckpoint = 0;",
         )?;
         Ok(Self(connection))

@@ -9,5 +9,5 @@ mod reply;
 pub use self::{
     client_address::ClientAddress,
     extract::{Json, Path, Query},
-    reply::Accepted,
+    reply::{Accepted, USUAL_REPLY_BYTES, json_response},
 };

@@ -10,14 +10,17 @@ use super::Json;
 use crate::base::error::Error;
 
 /// Holds a page of Explore or a usual story without growing.
-const USUAL_REPLY_BYTES: usize = 16 * 1024;
+pub const USUAL_REPLY_BYTES: usize = 16 * 1024;
+
+pub fn json_response(body: Vec<u8>) -> Response {
+    ([(CONTENT_TYPE, HeaderValue::from_static("application/json"))], body).into_response()
+}
 
 impl<T: Serialize> IntoResponse for Json<T> {
     fn into_response(self) -> Response {
         let mut body = Vec::with_capacity(USUAL_REPLY_BYTES);
         match serde_json::to_writer(&mut body, &self.0) {
-            Ok(()) => ([(CONTENT_TYPE, HeaderValue::from_static("application/json"))], body)
-                .into_response(),
+            Ok(()) => json_response(body),
             Err(error) => Error::from(error).into_response(),
         }
     }

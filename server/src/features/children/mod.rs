@@ -147,6 +147,7 @@ async fn change(
                 child.id(),
             ),
         )?;
+        super::stories::store_faces(tx, id, None)?;
         finish_saving(tx, parent, id, change.switches)
     })
     .await

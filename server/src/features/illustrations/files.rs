@@ -26,12 +26,29 @@ pub struct Picture {
     pub thumbnail_url: String,
 }
 
+impl Picture {
+    /// As `Serialize` would, without its search for characters to escape: these texts have none.
+    pub fn write_json(&self, json: &mut String) {
+        json.extend([r#"{"id":""#, self.id.hyphenated().encode_lower(&mut Uuid::encode_buffer())]);
+        json.extend([
+            r#"","url":""#,
+            &self.url,
+            r#"","thumbnailUrl":""#,
+            &self.thumbnail_url,
+            r#""}"#,
+        ]);
+    }
+}
+
 /// One HMAC and no SQL, since lists call it for every cover.
 pub fn picture(app: App, readable: &Readable, id: Uuid) -> Picture {
     let (origin, story) = (&app.settings.public_url, readable.story());
     let pass = app.illustrations.passes.issue(readable.viewer(), story, id, Time::now());
-    let folder = format!("{origin}/pictures/{story}/{id}/");
-    let link = |file| [folder.as_str(), file, "?pass=", &pass].concat();
+    let [story_text, id_text] = &mut [Uuid::encode_buffer(); 2];
+    let folder = &*story.hyphenated().encode_lower(story_text);
+    let name = &*id.hyphenated().encode_lower(id_text);
+    let link =
+        |file| [origin, "/pictures/", folder, "/", name, "/", file, "?pass=", &pass].concat();
     Picture { id, url: link("page.webp"), thumbnail_url: link("thumbnail.webp") }
 }
 

@@ -21,7 +21,8 @@ pub use self::{
     own_story::{OwnStory, touch},
     readable::Readable,
     reading::{
-        cards::{StoryCard, shared_with_everyone},
+        cards::StoryCard,
+        explore_page::{shared_with_everyone, store_faces},
         person::Person,
     },
 };

@@ -31,9 +31,9 @@ impl OwnStory {
     /// Nothing if the child never had this story. One that they deleted is refused as gone.
     pub(super) fn find(db: &Sql, child: Child, id: Uuid) -> Result<Option<Self>> {
         let story = db.maybe(
-            "SELECT viewer_id, seq, id, child_id, account_id, version, status, visibility,
+            "SELECT child_id, seq, id, child_id, account_id, version, status, visibility,
                submission_id, decline_note, over_limit, images_used, saved_count, updated_at
-             FROM readable_stories WHERE viewer_id = ?1 AND child_id = ?1 AND id = ?2",
+             FROM stories WHERE child_id = ? AND id = ?",
             (child.id(), id),
             |row| {
                 Ok(Self {

@@ -11,7 +11,7 @@ use utoipa::ToSchema;
 use super::Operation;
 use crate::base::{
     http::{Accepted, ClientAddress, Json, Path, Query},
-    list::{Cursor, List},
+    list::{Cursor, List, WrittenList},
 };
 
 /// An argument of a handler. One that the caller need not know about keeps the default.
@@ -149,6 +149,12 @@ impl<T: ToSchema> Reply for List<T> {
             200,
             json!({ "type": "object", "required": ["items"], "properties": properties }),
         );
+    }
+}
+
+impl<T: ToSchema> Reply for WrittenList<T> {
+    fn describe(operation: &mut Operation) {
+        List::<T>::describe(operation);
     }
 }
 

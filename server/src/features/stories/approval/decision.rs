@@ -3,7 +3,7 @@
 use super::{audience, screening::Screening};
 use crate::features::{
     prelude::*,
-    stories::{OwnStory, StoryStatus, Visibility, touch},
+    stories::{OwnStory, StoryStatus, Visibility, store_faces, touch},
 };
 
 wire_enum!(pub Decision { Approve, Decline });
@@ -49,6 +49,7 @@ fn approve(tx: &Tx, story: &OwnStory, visibility: Visibility, screening: &Screen
         (tx.now(), story.seq()),
     )?;
     tx.run("DELETE FROM approved_cells WHERE story_seq = ?", [story.seq()])?;
+    store_faces(tx, story.readable.author(), Some(story.readable.story()))?;
     audience::set(tx, story, visibility, screening)
 }
 

@@ -57,7 +57,7 @@ impl Review {
     fn of(app: App, db: &Sql, story: &OwnStory) -> Result<Self> {
         let submission_id = story.submission.ok_or(NOT_SENT)?;
         let cells = Cells::load(db, &story.readable)?;
-        let content = Content::from(&cells);
+        let content = Content::load(db, &story.readable)?;
         let Screening { flags, freehand } = Screening::of(app, &content);
         Ok(Self {
             submission_id,

@@ -1,14 +1,19 @@
 //! A story's cells as a book: pages in their order, and the cast.
 
+use std::{collections::BTreeMap, fmt};
+
+use serde::de::{Deserializer, Error as _, MapAccess, Visitor};
+
 use super::{
-    Cells, Key,
+    DEFAULT_LANGUAGE, Key,
     character::Character,
     drawing::Drawing,
+    stored_drawings, stored_words,
     values::{Genre, Theme},
 };
 use crate::features::{prelude::*, stories::Readable};
 
-#[derive(Serialize, Deserialize)]
+#[derive(Default, Serialize, Deserialize)]
 pub struct Content {
     pub title: String,
     pub genre: Genre,
@@ -35,7 +40,12 @@ pub struct StoryCharacter {
 
 impl Content {
     pub fn load(db: &Sql, story: &Readable) -> Result<Self> {
-        Ok(Self::from(&Cells::load(db, story)?))
+        let Words(mut content) = stored_words(db, story)?;
+        let mut drawings = BTreeMap::from_iter(stored_drawings(db, story)?);
+        for page in &mut content.pages {
+            page.drawing = drawings.remove(&page.id);
+        }
+        Ok(content)
     }
 
     /// Whether a reader would be shown strokes, which no filter can read. A picture covers a drawing.
@@ -45,25 +55,48 @@ impl Content {
     }
 }
 
-impl From<&Cells> for Content {
-    fn from(cells: &Cells) -> Self {
-        let page = |id| Page {
-            id,
-            text: cells.get(Key::Page(id)).unwrap_or_default(),
-            image: cells.get(Key::Image(id)),
-            drawing: cells.get(Key::Drawing(id)),
-        };
-        let characters = cells.0.iter().filter_map(|(key, cell)| match *key {
-            Key::Character(id) => Some(StoryCharacter { id, character: cell.parse()? }),
-            _ => None,
-        });
-        Self {
-            title: cells.get(Key::Title).unwrap_or_default(),
-            genre: cells.get(Key::Genre).unwrap_or_default(),
-            theme: cells.get(Key::Theme).unwrap_or_default(),
-            language: cells.language(),
-            pages: cells.order().into_iter().map(page).collect(),
-            characters: characters.collect(),
+/// The stored cells, each parsed straight into its place: opening a story reads its words once.
+struct Words(Content);
+
+impl<'de> Deserialize<'de> for Words {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        deserializer.deserialize_map(Self(Content {
+            language: DEFAULT_LANGUAGE.into(),
+            ..Content::default()
+        }))
+    }
+}
+
+impl<'de> Visitor<'de> for Words {
+    type Value = Self;
+
+    fn expecting(&self, f: &mut fmt::Formatter) -> fmt::Result {
+        f.write_str("a story's cells")
+    }
+
+    fn visit_map<M: MapAccess<'de>>(self, mut cells: M) -> Result<Self, M::Error> {
+        let Self(mut content) = self;
+        let mut order = Vec::<Uuid>::new();
+        let (mut texts, mut images) = (BTreeMap::new(), BTreeMap::new());
+        while let Some(key) = cells.next_key()? {
+            match key {
+                Key::Title => content.title = cells.next_value()?,
+                Key::Genre => content.genre = cells.next_value()?,
+                Key::Theme => content.theme = cells.next_value()?,
+                Key::Language => content.language = cells.next_value()?,
+                Key::Order => order = cells.next_value()?,
+                Key::Page(id) => _ = texts.insert(id, cells.next_value()?),
+                Key::Image(id) => _ = images.insert(id, cells.next_value()?),
+                Key::Character(id) => {
+                    content.characters.push(StoryCharacter { id, character: cells.next_value()? });
+                }
+                Key::Drawing(_) => return Err(M::Error::custom("drawings are stored apart")),
+            }
         }
+        content.pages.extend(order.into_iter().map(|id| {
+            let text = texts.remove(&id).unwrap_or_default();
+            Page { id, text, image: images.remove(&id), drawing: None }
+        }));
+        Ok(Self(content))
     }
 }

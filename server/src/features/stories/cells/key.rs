@@ -1,12 +1,13 @@
 //! The name of a cell.
 
-use std::{fmt, str::FromStr};
+use std::str::FromStr;
 
-use serde::{Deserializer, Serializer, de};
+use serde::{Deserializer, de};
 
 use crate::features::prelude::*;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize)]
+#[serde(into = "String")]
 pub enum Key {
     Title,
     Genre,
@@ -39,25 +40,22 @@ impl FromStr for Key {
     }
 }
 
-impl fmt::Display for Key {
-    fn fmt(&self, f: &mut fmt::Formatter) -> fmt::Result {
-        match self {
-            Self::Title => f.write_str("title"),
-            Self::Genre => f.write_str("genre"),
-            Self::Theme => f.write_str("theme"),
-            Self::Language => f.write_str("language"),
-            Self::Order => f.write_str("order"),
-            Self::Page(id) => write!(f, "page/{id}"),
-            Self::Image(id) => write!(f, "image/{id}"),
-            Self::Character(id) => write!(f, "char/{id}"),
-            Self::Drawing(id) => write!(f, "drawing/{id}"),
+impl From<Key> for String {
+    fn from(key: Key) -> Self {
+        let with_id = |kind: &str, id: Uuid| {
+            [kind, id.hyphenated().encode_lower(&mut Uuid::encode_buffer())].concat()
+        };
+        match key {
+            Key::Title => "title".into(),
+            Key::Genre => "genre".into(),
+            Key::Theme => "theme".into(),
+            Key::Language => "language".into(),
+            Key::Order => "order".into(),
+            Key::Page(id) => with_id("page/", id),
+            Key::Image(id) => with_id("image/", id),
+            Key::Character(id) => with_id("char/", id),
+            Key::Drawing(id) => with_id("drawing/", id),
         }
-    }
-}
-
-impl Serialize for Key {
-    fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
-        serializer.collect_str(self)
     }
 }
 

@@ -22,6 +22,8 @@ use self::{
 use super::Readable;
 use crate::features::prelude::*;
 
+const DEFAULT_LANGUAGE: &str = "en";
+
 /// A value as compact JSON with sorted fields, so it is compared and sent on without being parsed.
 #[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct Cell(Box<RawValue>);
@@ -97,7 +99,7 @@ impl Cells {
     }
 
     pub fn language(&self) -> String {
-        self.get(Key::Language).unwrap_or_else(|| "en".into())
+        self.get(Key::Language).unwrap_or_else(|| DEFAULT_LANGUAGE.into())
     }
 
     /// The keys that were added, changed or removed.
@@ -108,13 +110,9 @@ impl Cells {
     }
 
     pub fn load(db: &Sql, story: &Readable) -> Result<Self> {
-        let Stored::<Self>(mut cells) =
-            db.value("SELECT cells FROM story_cells WHERE story_seq = ?", [story.seq()])?;
-        cells.0.extend(db.all(
-            "SELECT page_id, drawing FROM drawings WHERE story_seq = ?",
-            [story.seq()],
-            |row| Ok((Key::Drawing(row.get(0)?), row.get::<_, Stored<Cell>>(1)?.0)),
-        )?);
+        let mut cells: Self = stored_words(db, story)?;
+        let drawings = stored_drawings(db, story)?.into_iter();
+        cells.0.extend(drawings.map(|(page, drawing)| (Key::Drawing(page), drawing)));
         Ok(cells)
     }
 
@@ -159,6 +157,18 @@ impl Cells {
         )?;
         Ok(())
     }
+}
+
+fn stored_words<T: DeserializeOwned>(db: &Sql, story: &Readable) -> Result<T> {
+    let Stored(words) =
+        db.value("SELECT cells FROM story_cells WHERE story_seq = ?", [story.seq()])?;
+    Ok(words)
+}
+
+fn stored_drawings<T: DeserializeOwned>(db: &Sql, story: &Readable) -> Result<Vec<(Uuid, T)>> {
+    db.all("SELECT page_id, drawing FROM drawings WHERE story_seq = ?", [story.seq()], |row| {
+        Ok((row.get(0)?, row.get::<_, Stored<T>>(1)?.0))
+    })
 }
 
 /// The ids in an `order` cell, passing over whatever else is in it.

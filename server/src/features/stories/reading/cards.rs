@@ -7,41 +7,51 @@ use crate::features::{
     stories::{Genre, Readable, StoryStatus, Theme, Visibility, cells::values::PageCount},
 };
 
-const EXPLORE_PAGE: usize = 20;
-
+/// The part of a card that is the same for every reader, for as long as a story stays approved.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct StoryCard {
-    id: Uuid,
+pub struct CardFace {
+    pub id: Uuid,
     author: Person,
     title: String,
     genre: Genre,
     theme: Theme,
     language: String,
     page_count: PageCount,
-    /// The first picture in the story.
-    cover: Option<Picture>,
-    like_count: u32,
     approved_at: Option<Time>,
 }
 
-impl StoryCard {
-    fn from_view(app: App, row: &Row) -> rusqlite::Result<Self> {
-        let readable = Readable::from_view(row)?;
+impl CardFace {
+    pub fn from_view(row: &Row) -> rusqlite::Result<Self> {
         Ok(Self {
-            id: readable.story(),
+            id: row.get(2)?,
             author: Person::from_row(row, 5)?,
             title: row.get(9)?,
             genre: row.get(10)?,
             theme: row.get(11)?,
             language: row.get(12)?,
             page_count: row.get(13)?,
-            cover: row
-                .get::<_, Option<_>>(14)?
-                .map(|id| illustrations::picture(app, &readable, id)),
-            like_count: row.get(15)?,
             approved_at: row.get(16)?,
         })
+    }
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct StoryCard {
+    #[serde(flatten)]
+    face: CardFace,
+    /// The first picture in the story.
+    cover: Option<Picture>,
+    like_count: u32,
+}
+
+impl StoryCard {
+    fn from_view(app: App, row: &Row) -> rusqlite::Result<Self> {
+        let readable = Readable::from_view(row)?;
+        let cover =
+            row.get::<_, Option<_>>(14)?.map(|id| illustrations::picture(app, &readable, id));
+        Ok(Self { face: CardFace::from_view(row)?, cover, like_count: row.get(15)? })
     }
 }
 
@@ -77,34 +87,6 @@ impl FamilyStoryCard {
             updated_at: row.get("updated_at")?,
         })
     }
-}
-
-/// One page of Explore, newest first.
-pub fn shared_with_everyone(
-    app: App,
-    db: &Sql,
-    viewer: Child,
-    genre: Option<Genre>,
-    after: Option<Cursor>,
-) -> Result<List<StoryCard>> {
-    let sql = if genre.is_some() {
-        "SELECT * FROM story_cards
-         WHERE viewer_id = ? AND status = 'approved' AND visibility = 'everyone' AND genre = ?
-           AND (approved_at, id) < (?, ?) AND NOT hidden AND NOT held
-         ORDER BY approved_at DESC, id DESC LIMIT ?"
-    } else {
-        "SELECT * FROM story_cards
-         WHERE viewer_id = ? AND status = 'approved' AND visibility = 'everyone' AND ? IS NULL
-           AND (approved_at, id) < (?, ?) AND NOT hidden AND NOT held
-         ORDER BY approved_at DESC, id DESC LIMIT ?"
-    };
-    let after = after.unwrap_or(Cursor::NEWEST);
-    let wanted = (viewer.id(), genre, after.at, after.id, EXPLORE_PAGE as u32 + 1);
-    let cards = db.all(sql, wanted, |row| StoryCard::from_view(app, row))?;
-    Ok(List::page(cards, EXPLORE_PAGE, |card| Cursor {
-        at: card.approved_at.unwrap_or(after.at),
-        id: card.id,
-    }))
 }
 
 pub async fn by_child(

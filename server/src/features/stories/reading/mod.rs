@@ -1,6 +1,7 @@
 //! Reading: whole stories, and the cards that lists show.
 
 pub(super) mod cards;
+pub(super) mod explore_page;
 pub(super) mod person;
 pub(super) mod story;
 

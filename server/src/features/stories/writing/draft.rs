@@ -57,11 +57,16 @@ impl DraftReply {
     pub fn load(app: App, db: &Sql, child: Child, id: Uuid) -> Result<Self> {
         let story = OwnStory::of_child(db, child, id)?;
         let cells = Cells::load(db, &story.readable)?;
-        Self::new(app, db, story, cells)
+        Ok(UnsignedDraft::new(db, story, cells)?.sign(app))
     }
+}
 
-    pub fn new(app: App, db: &Sql, story: OwnStory, cells: Cells) -> Result<Self> {
-        let story = Draft {
+/// A draft whose pictures have no URLs yet. Signing is left for later, to keep it off the writer.
+pub struct UnsignedDraft(Readable, Draft);
+
+impl UnsignedDraft {
+    pub fn new(db: &Sql, story: OwnStory, cells: Cells) -> Result<Self> {
+        let draft = Draft {
             id: story.readable.story(),
             version: story.version,
             status: story.status,
@@ -73,23 +78,37 @@ impl DraftReply {
             saved_count: story.saved_count,
             updated_at: story.updated_at,
             cells,
-            pictures: pictures(app, db, &story.readable)?,
+            pictures: pictures(db, &story.readable)?,
         };
-        Ok(Self { epoch: app.epoch, story })
+        Ok(Self(story.readable, draft))
+    }
+
+    pub fn sign(self, app: App) -> DraftReply {
+        let Self(readable, mut story) = self;
+        for ready in story.pictures.iter_mut().filter(|it| it.status == DraftPictureStatus::Ready) {
+            let picture = illustrations::picture(app, &readable, ready.id);
+            (ready.url, ready.thumbnail_url) = (Some(picture.url), Some(picture.thumbnail_url));
+        }
+        DraftReply { epoch: app.epoch, story }
     }
 }
 
-fn pictures(app: App, db: &Sql, story: &Readable) -> Result<Vec<DraftPicture>> {
+fn pictures(db: &Sql, story: &Readable) -> Result<Vec<DraftPicture>> {
     db.all(
         "SELECT id, page_id, status, source, undecided FROM illustrations
-         WHERE story_id = ? AND status IN ('generating', 'ready') ORDER BY rowid",
+         WHERE story_id = ? AND status IN ('generating', 'ready') ORDER BY created_at",
         [story.story()],
         |row| {
             let (id, page_id, status, source, undecided) = row.try_into()?;
-            let picture = (status == DraftPictureStatus::Ready)
-                .then(|| illustrations::picture(app, story, id));
-            let (url, thumbnail_url) = picture.map(|it| (it.url, it.thumbnail_url)).unzip();
-            Ok(DraftPicture { id, page_id, status, source, undecided, url, thumbnail_url })
+            Ok(DraftPicture {
+                id,
+                page_id,
+                status,
+                source,
+                undecided,
+                url: None,
+                thumbnail_url: None,
+            })
         },
     )
 }

@@ -47,7 +47,7 @@ pub fn save(app: App, tx: &Tx, story: &OwnStory, values: &[(String, Cell)]) -> R
 /// Put back is an ordinary edit: saved words leave the list in the step that returns them to a cell.
 pub fn drop_put_back(tx: &Tx, story: &OwnStory, cells: &Cells, changed: &[Key]) -> Result<()> {
     for (key, value) in changed.iter().filter_map(|key| cells.0.get_key_value(key)) {
-        let fingerprint = fingerprint(&key.to_string(), value);
+        let fingerprint = fingerprint(&String::from(*key), value);
         tx.run(
             "DELETE FROM saved_words WHERE story_seq = ? AND digest = ?",
             (story.seq(), fingerprint.as_ref()),

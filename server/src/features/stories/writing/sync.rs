@@ -5,7 +5,7 @@ use std::collections::BTreeMap;
 use serde_json::Value;
 
 use super::{
-    draft::DraftReply,
+    draft::{DraftReply, UnsignedDraft},
     merge::{Edit, merge},
     saved_words,
 };
@@ -109,7 +109,7 @@ pub async fn sync(
     }
     let known = request.known;
     let (may_create, batch) = (request.create == Some(true), Batch::from(request));
-    app.write(move |tx| {
+    let written = app.write(move |tx| {
         let story = match OwnStory::find(tx, child, id)? {
             Some(story) => story,
             None if may_create => create(app, tx, child, id)?,
@@ -123,15 +123,16 @@ pub async fn sync(
         let was_level = known == Some(KnownCopy { epoch: app.epoch, version: story.version });
         let is_known =
             |key: &Key| was_level && matches!(key, Key::Drawing(_)) && !edited.contains(key);
-        let left_out = cells
-            .0
-            .extract_if(.., |key, _| is_known(key))
-            .map(|(key, _)| key.to_string())
-            .collect();
-        let draft = DraftReply::new(app, tx, OwnStory::of_child(tx, child, id)?, cells)?;
-        Ok(Json(SyncReply { draft, set_aside, left_out }))
-    })
-    .await
+        let left_out =
+            cells.0.extract_if(.., |key, _| is_known(key)).map(|(key, _)| key.into()).collect();
+        Ok((
+            UnsignedDraft::new(tx, OwnStory::of_child(tx, child, id)?, cells)?,
+            set_aside,
+            left_out,
+        ))
+    });
+    let (draft, set_aside, left_out) = written.await?;
+    Ok(Json(SyncReply { draft: draft.sign(app), set_aside, left_out }))
 }
 
 fn create(app: App, tx: &Tx, child: Child, id: Uuid) -> Result<OwnStory> {
@@ -142,9 +143,9 @@ fn create(app: App, tx: &Tx, child: Child, id: Uuid) -> Result<OwnStory> {
     }
     // Another child's id inserts nothing, and so is not found.
     let seq: i64 = tx.value(
-        "INSERT INTO stories (id, child_id, over_limit, created_at, updated_at) VALUES (?1, ?2, ?3, ?4, ?4)
-         ON CONFLICT DO NOTHING RETURNING seq",
-        (id, child.id(), !free_plan::has_room(tx, child)?, tx.now()),
+        "INSERT INTO stories (id, child_id, account_id, over_limit, created_at, updated_at)
+         VALUES (?1, ?2, ?3, ?4, ?5, ?5) ON CONFLICT DO NOTHING RETURNING seq",
+        (id, child.id(), child.account(), !free_plan::has_room(tx, child)?, tx.now()),
     )?;
     tx.run("INSERT INTO story_cells (story_seq, cells) VALUES (?, '{}')", [seq])?;
     OwnStory::of_child(tx, child, id)
@@ -178,7 +179,7 @@ fn apply(
     let mut aside = batch.strays;
     aside
         .retain(|(name, value)| name.parse().ok().and_then(|key| cells.0.get(&key)) != Some(value));
-    aside.extend(losers.into_iter().map(|(key, value)| (key.to_string(), value)));
+    aside.extend(losers.into_iter().map(|(key, value)| (key.into(), value)));
     if saved_words::save(app, tx, story, &aside)? || !changed.is_empty() {
         touch(tx, story.readable.author_account(), story.readable.story())?;
     }
