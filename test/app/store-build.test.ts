@@ -42,7 +42,6 @@ test('Android asks only for the permissions that the app uses', async () => {
     'android.permission.INTERNET',
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.RECORD_AUDIO',
-    'android.permission.VIBRATE',
     'com.android.vending.BILLING',
   ]);
 });

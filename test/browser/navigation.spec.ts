@@ -50,3 +50,21 @@ test('an address that is unknown, or not allowed, leads to the first screen', as
     await expectScreen(page, 'Who’s writing today?');
   }
 });
+
+test('a server that cannot be reached at Welcome gets a retry', async ({ page }) => {
+  await page.route('**/auth/providers', (route) => route.abort());
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText('can’t reach the server');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Sign in with Google')).toBeVisible();
+});
+
+test('screens whose script did not arrive can be fetched again', async ({ page, stack }) => {
+  await page.route('**/later-screens-*', (route) => route.abort());
+  await openAsChild(page, await newChild(stack));
+  await expect(button(page, 'Try again')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expectScreen(page, 'My Stories');
+});

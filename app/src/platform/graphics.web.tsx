@@ -1,4 +1,5 @@
 // Draws icons, SVG and bitmaps with the browser alone.
+import { shape, svgDocument } from '@storytelling/art/draw/svg';
 import { Asset } from 'expo-asset';
 import type { CSSProperties, ReactNode } from 'react';
 import type { BitmapProps, GlyphProps } from './graphics';
@@ -12,18 +13,18 @@ const fill: CSSProperties = {
   objectFit: 'cover',
 };
 
+/** As an image, a drawing is one DOM node, is parsed once, and keeps its ids to itself. */
+const addressOf = (svg: string): string => `data:image/svg+xml,${encodeURIComponent(svg)}`;
+
 export function Glyph({ outline, size, color }: GlyphProps): ReactNode {
+  const svg = svgDocument([0, 0, 256, 256], shape(outline, color));
   return (
-    <svg width={size} height={size} viewBox="0 0 256 256" aria-hidden style={inFlow}>
-      <path d={outline} fill={color} />
-    </svg>
+    <img src={addressOf(svg)} alt="" width={size} height={size} draggable={false} style={inFlow} />
   );
 }
 
-/** As an image, a drawing is one DOM node, is parsed once, and keeps its ids to itself. */
 export function SvgDocument({ svg }: { svg: string }): ReactNode {
-  const source = `data:image/svg+xml,${encodeURIComponent(svg)}`;
-  return <img src={source} alt="" draggable={false} style={fill} />;
+  return <img src={addressOf(svg)} alt="" draggable={false} style={fill} />;
 }
 
 export function Bitmap({ source, size }: BitmapProps): ReactNode {

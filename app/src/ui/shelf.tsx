@@ -29,6 +29,7 @@ interface ShelfProps<Item> extends Rendering<Item> {
   keyOf: (item: Item) => string;
   /** True for an item that must stand on the same shelf as the one after it. */
   keepsWithNext?: (item: Item) => boolean;
+  /** Called again and again while the last item is near, so that a failed fetch is retried. */
   onEndReached?: () => void;
   /** Shown in place of the shelves when there are no items. */
   empty?: ReactNode;
@@ -114,11 +115,11 @@ function Shelves<Item>({
     rows * columns,
     from + (Math.ceil(height / rowHeight) + 2 * SPARE_ROWS) * columns,
   );
-  const reachedCount = to >= places.length ? items.length : 0;
+  const isNearEnd = to >= places.length;
   const reachEnd = useEffectEvent(() => onEndReached?.());
   useEffect(() => {
-    if (reachedCount > 0) reachEnd();
-  }, [reachedCount]);
+    if (isNearEnd) reachEnd();
+  }, [isNearEnd, items.length, placesPassed]);
 
   return (
     <ScrollView

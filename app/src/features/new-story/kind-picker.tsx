@@ -24,7 +24,9 @@ export function KindPicker<Kind extends string>({
   value,
   onChange,
 }: KindPickerProps<Kind>): ReactNode {
-  const isCramped = useLayout().width < 760;
+  const { width, height } = useLayout();
+  const isNarrow = width < 760;
+  const isCramped = isNarrow || height < 800;
   return (
     <View style={styles.picker}>
       <Label text={label} icon={icon} variant="large" />
@@ -37,7 +39,10 @@ export function KindPicker<Kind extends string>({
             tint={looks[kind].tint}
             selected={kind === value}
             onPress={() => onChange(kind)}
-            style={isCramped ? styles.oneOfThree : styles.oneOfSix}
+            style={[
+              isNarrow ? styles.oneOfThree : styles.oneOfSix,
+              { minHeight: isCramped ? 82 : 142 },
+            ]}
           >
             <View style={!isCramped && styles.halo}>
               <Icon name={looks[kind].icon} size={isCramped ? 46 : 70} />
@@ -51,8 +56,8 @@ export function KindPicker<Kind extends string>({
 
 const styles = StyleSheet.create({
   picker: { gap: 14 },
-  oneOfSix: { flex: 1, minHeight: 142 },
-  oneOfThree: { flexGrow: 1, flexBasis: '28%', minHeight: 82 },
+  oneOfSix: { flex: 1 },
+  oneOfThree: { flexGrow: 1, flexBasis: '28%' },
   halo: {
     marginBottom: space.sm,
     padding: space.sm,

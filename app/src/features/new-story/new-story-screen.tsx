@@ -49,9 +49,13 @@ export function NewStoryScreen({ navigation }: ScreenProps<'NewStory'>): ReactNo
       navigation.replace('StoryEditor', { storyId: drafts.create({ title, genre, theme }) });
   };
 
+  const startButton = (
+    <Button label={t.stories.start} icon="ph:pencil-simple-fill" tone="main" onPress={start} />
+  );
   return (
     <Screen
       title={t.stories.newStory}
+      footer={isPhone && startButton}
       backdrop="rays"
       maxWidth={1280}
       contentStyle={isWide && styles.sideBySide}
@@ -108,21 +112,16 @@ export function NewStoryScreen({ navigation }: ScreenProps<'NewStory'>): ReactNo
             }
           />
         </Card>
-        <View style={!isPhone && styles.lastRow}>
-          {!isPhone && (
+        {!isPhone && (
+          <View style={styles.lastRow}>
             <Bubble
               text={cheer}
               trailing={<ReadAloudButton text={cheer} iconOnly size="small" />}
               style={styles.rest}
             />
-          )}
-          <Button
-            label={t.stories.start}
-            icon="ph:pencil-simple-fill"
-            tone="main"
-            onPress={start}
-          />
-        </View>
+            {startButton}
+          </View>
+        )}
       </View>
     </Screen>
   );

@@ -44,7 +44,7 @@ function Ways(): ReactNode {
       ))}
       {offered.includes('email') && (
         <Button
-          label={branded.length > 0 ? t.welcome.useEmail : t.welcome.email.title}
+          label={branded.length > 0 ? t.welcome.emailInstead : t.welcome.email.title}
           icon="ph:envelope-simple"
           tone={branded.length > 0 ? 'quiet' : 'parent'}
           size="small"

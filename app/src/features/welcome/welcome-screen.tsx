@@ -63,7 +63,8 @@ function Name({ size }: { size: number }): ReactNode {
 }
 
 export function WelcomeScreen(): ReactNode {
-  const { isWide, isPhone, width, height } = useLayout();
+  const { isPhone, width, height } = useLayout();
+  const isWide = width > Math.max(height, 660);
   const artSize = isWide
     ? Math.min(width - 480, height - 110, 860)
     : Math.max(180, Math.min(width - 40, height - (isPhone ? 510 : 590)));

@@ -5,7 +5,7 @@ export const welcome = {
   motto: 'Write it. Paint it. Share it safely.',
   invitation: 'Grown-ups, sign in to begin',
   providers: { apple: 'Sign in with Apple', google: 'Sign in with Google' },
-  useEmail: 'Use e-mail instead',
+  emailInstead: 'Use e-mail instead',
   unreachable: 'We can’t reach the server. Check your connection, then try again.',
   promises: {
     approval: 'A parent approves every story',
