@@ -122,7 +122,9 @@ WHERE CASE
   ) THEN 0
   WHEN story.visibility = 'everyone' AND viewer.explore_on
     AND (SELECT explore FROM operator_settings WHERE id = 1) <> 'off' THEN 1
+  -- A friend whom the author no longer sees is on no list or review screen, and so must not read.
   ELSE EXISTS (SELECT 1 FROM friendships WHERE child_id = viewer.id AND friend_id = story.child_id)
+    AND EXISTS (SELECT 1 FROM visible_children WHERE viewer_id = story.child_id AND id = viewer.id)
 END;
 
 -- What lists show of a readable story, in the order that StoryCard reads it.

@@ -1,17 +1,5 @@
 -- Likes, comments, reports and the moderators' work.
 
--- Whom a child may see and hear from. Every list of people or their words asks this view.
-CREATE VIEW visible_children AS
-SELECT viewer.id AS viewer_id, other.*
-FROM children viewer
-CROSS JOIN children other
-WHERE other.id = viewer.id OR (
-  NOT EXISTS (SELECT 1 FROM blocked_pairs WHERE child_id = viewer.id AND other_id = other.id)
-  AND NOT EXISTS (SELECT 1 FROM hidden_from WHERE child_id = viewer.id AND target_id = other.id)
-  AND (other.account_id = viewer.account_id
-    OR NOT EXISTS (SELECT 1 FROM hidden_children WHERE child_id = other.id))
-);
-
 CREATE TABLE likes (
   story_id BLOB NOT NULL REFERENCES stories (id) ON DELETE CASCADE,
   child_id BLOB NOT NULL REFERENCES children ON DELETE CASCADE,

@@ -173,6 +173,8 @@ test('a deleted story stays gone', async () => {
   expect(await sync(story, {}, { create: true })).toMatchObject(refusal(410, 'story_deleted'));
   expect(await child.get(`${story.path}/draft`)).toMatchObject(refusal(410, 'story_deleted'));
   expect((await child.get(story.path)).status).toBe(404);
+  const taken = new Story(await newChild(stack), story.id, []);
+  expect(await sync(taken, {}, { create: true })).toMatchObject(refusal(404, 'not_found'));
 });
 
 test('a story past the free one is kept, but cannot be sent until there is room', async () => {

@@ -117,6 +117,15 @@ describe('reports', () => {
     expect(await idsOf(reporters[0], `${story.path}/comments`)).toEqual([]);
   });
 
+  test('a friend whose profile the child reported leaves their list, and reads no more', async () => {
+    const [author, friend] = await strangers(stack, 2);
+    await befriend(author, friend);
+    const story = await shared(author, 'friends');
+    await ok(report(author, 'profile', friend));
+    expect(await idsOf(author, '/friends')).toEqual([]);
+    expect(await canRead(friend, story)).toBe(false);
+  });
+
   test('three hide a profile, with its stories and its handle', async () => {
     const { author, reporters, story } = await storyAndReporters();
     await ok(author.family.parent.patch(`/children/${author.id}`, { nickname: 'Oddly Named' }));
@@ -207,7 +216,7 @@ test('a suspended family reaches no other, also through a new profile, until it 
   const { author, reporters, story } = await storyAndReporters();
   const [reporter, friend] = reporters;
   await befriend(author, friend);
-  const friendsStory = await shared(friend);
+  const [friendsStory, forFriends] = [await shared(friend), await shared(friend, 'friends')];
   await ok(report(reporter, 'story', story));
   await moderator.rule('suspend', story.title);
   await expectMail(author, 'Sharing is paused for your family');
@@ -216,10 +225,11 @@ test('a suspended family reaches no other, also through a new profile, until it 
     true,
   ]);
   expect(await outcome(comment(author, friendsStory))).toBe('403 comment_not_allowed');
+  expect(await canRead(author, forFriends), 'no review screen would name them').toBe(false);
   const newcomer = await addChild(author.family);
   expect(await outcome(ask(newcomer, friend))).toBe('404 not_found');
 
   await moderator.rule('reinstate', story.title, '/suspended');
-  expect(await canRead(friend, story)).toBe(true);
+  expect([await canRead(friend, story), await canRead(author, forFriends)]).toEqual([true, true]);
   expect(await outcome(ask(newcomer, friend))).toBe('ok');
 });

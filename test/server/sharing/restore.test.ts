@@ -66,6 +66,14 @@ test("nor a single report, a rejection, Apple's sign-out or a moderator's dismis
   expect(await stack.server.command('staff', 'list')).toBe(moderator.email);
 });
 
+test('a story that was taken from its readers by an edit is not shared again', async () => {
+  const story = await shared((await strangers(stack, 1))[0]);
+  const backup = await backUp();
+  await story.edit({ title: 'Without my surname' });
+  await restore(backup);
+  expect([await canRead(reader, story), await canRead(story.author, story)]).toEqual([false, true]);
+});
+
 test('a hidden story that is newer than the backup is still hidden when its tablet sends it again', async () => {
   const [author, ...reporters] = await strangers(stack, 4);
   const backup = await backUp();

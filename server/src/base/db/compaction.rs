@@ -10,18 +10,23 @@ use crate::base::error::Result;
 const MOST_PAGES: i64 = 16_384;
 const AT_MOST_EVERY: Duration = Duration::from_secs(20);
 
+impl Sql {
+    /// Call when deleting words that must leave no trace.
+    pub fn note_words_erased(&self) -> Result<()> {
+        self.run("UPDATE server SET words_erased = 1 WHERE id = 1", []).map(drop)
+    }
+}
+
 #[derive(Default)]
 pub struct Compaction {
     last_try: Option<Instant>,
-    /// Every deletion is journalled, so the journal's count shows whether there has been one.
-    done_up_to: i64,
 }
 
 impl Compaction {
-    /// Says whether it is done with: false means "ask again shortly".
+    /// The writer must be paused. Says whether it is done with: false means "ask again shortly".
     pub fn run_if_needed(&mut self, db: &Sql) -> Result<bool> {
-        let journalled = db.last_journal_entry()?;
-        if journalled == self.done_up_to || db.value::<i64>("PRAGMA page_count", [])? > MOST_PAGES {
+        let needed: bool = db.value("SELECT words_erased FROM server WHERE id = 1", [])?;
+        if !needed || db.value::<i64>("PRAGMA page_count", [])? > MOST_PAGES {
             return Ok(true);
         }
         if self.last_try.is_some_and(|last| last.elapsed() < AT_MOST_EVERY) {
@@ -29,7 +34,7 @@ impl Compaction {
         }
         self.last_try = Some(Instant::now());
         db.run("VACUUM", [])?;
-        self.done_up_to = journalled;
+        db.run("UPDATE server SET words_erased = 0 WHERE id = 1", [])?;
         Ok(true)
     }
 }

@@ -142,10 +142,10 @@ pub async fn keep_pictures(app: App, job: KeepPictures) -> Result<()> {
 pub async fn forget_old(app: App) -> Result<()> {
     app.write(|tx| {
         let limit = [tx.now() - KEPT];
-        tx.run(
-            "UPDATE snapshots SET content = NULL WHERE content NOT NULL AND taken_at < ?",
-            limit,
-        )?;
+        let forget = "UPDATE snapshots SET content = NULL WHERE content NOT NULL AND taken_at < ?";
+        if tx.run(forget, limit)? > 0 {
+            tx.note_words_erased()?;
+        }
         tx.run("DELETE FROM snapshot_pictures WHERE taken_at < ?", limit).map(drop)
     })
     .await

@@ -14,7 +14,7 @@ pub use self::{
     cells::{
         character::{Character, Emotion, Look},
         content::{Content, Page, StoryCharacter},
-        drawing::{Drawing, DrawingItem},
+        drawing::Drawing,
         values::{Color, Genre, Theme},
     },
     free_plan::make_room_for_all,

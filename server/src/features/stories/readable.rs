@@ -46,10 +46,6 @@ impl Readable {
         self.author_account
     }
 
-    pub fn is_own(&self) -> bool {
-        self.viewer == self.author
-    }
-
     pub(super) fn seq(&self) -> i64 {
         self.seq
     }

@@ -2,6 +2,7 @@
 
 pub(super) mod draft;
 mod merge;
+mod reopening;
 mod saved_words;
 mod sync;
 
@@ -19,6 +20,7 @@ pub fn register(r: &mut Registry) {
     r.get("/stories/{id}/saved", saved_words::list, "List a story's saved words");
     r.get("/parent/stories/{id}/saved", saved_words::list_for_parent, "List a child's saved words");
     r.delete("/stories/{id}/saved/{savedId}", saved_words::throw_away, "Throw saved words away");
+    r.replay::<reopening::Reopened>();
     r.replay::<saved_words::ThrownAway>();
 
     // Sync takes any JSON as a cell, so that it can set an invalid one aside. These are the valid ones.

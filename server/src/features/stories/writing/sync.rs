@@ -7,10 +7,12 @@ use serde_json::Value;
 use super::{
     draft::{DraftReply, UnsignedDraft},
     merge::{Edit, merge},
+    reopening::return_to_draft,
     saved_words,
 };
 use crate::features::{
     prelude::*,
+    reports::{ReportTarget, id_is_taken},
     stories::{
         OwnStory, StoryStatus,
         cells::{Cell, Cells, Key},
@@ -141,10 +143,12 @@ fn create(app: App, tx: &Tx, child: Child, id: Uuid) -> Result<OwnStory> {
     {
         return Err(STORY_LIMIT.into());
     }
-    // Another child's id inserts nothing, and so is not found.
+    if id_is_taken(tx, ReportTarget::Story, id)? {
+        return Err(NOT_FOUND.into());
+    }
     let seq: i64 = tx.value(
         "INSERT INTO stories (id, child_id, account_id, over_limit, created_at, updated_at)
-         VALUES (?1, ?2, ?3, ?4, ?5, ?5) ON CONFLICT DO NOTHING RETURNING seq",
+         VALUES (?1, ?2, ?3, ?4, ?5, ?5) RETURNING seq",
         (id, child.id(), child.account(), !free_plan::has_room(tx, child)?, tx.now()),
     )?;
     tx.run("INSERT INTO story_cells (story_seq, cells) VALUES (?, '{}')", [seq])?;
@@ -204,13 +208,4 @@ fn settle_attached_pictures(tx: &Tx, cells: &Cells, changed: &[Key]) -> Result<(
         tx.run("UPDATE illustrations SET undecided = 0 WHERE id = ?", [cells.get::<Uuid>(*key)])?;
     }
     Ok(())
-}
-
-fn return_to_draft(tx: &Tx, story: &OwnStory, approved: &Cells) -> Result<()> {
-    tx.run(
-        "UPDATE stories SET status = 'draft', submission_id = NULL WHERE seq = ?",
-        [story.seq()],
-    )?;
-    let row = (story.seq(), serde_json::to_string(approved)?);
-    tx.run("INSERT OR REPLACE INTO approved_cells (story_seq, cells) VALUES (?, ?)", row).map(drop)
 }
