@@ -26,7 +26,7 @@ pub fn register(r: &mut Registry) {
 pub fn waiting_for_parent(db: &Sql, account: Uuid) -> Result<u32> {
     db.value(
         "SELECT count(*) FROM children JOIN stories ON child_id = children.id
-         WHERE account_id = ? AND status = 'pending'",
+         WHERE children.account_id = ? AND status = 'pending'",
         [account],
     )
 }
