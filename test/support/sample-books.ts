@@ -12,7 +12,7 @@ const curve = (color, size, pointAt, steps = 40) => ({
 });
 
 /** A wobbly crayon rainbow, a kite on a string, and the cast. */
-export function sampleDrawing(characterIds) {
+function sampleDrawing(characterIds) {
   const arc = (color, band) =>
     curve(color, 20, (along) => [
       560 - (400 - band * 22) * Math.cos(along * Math.PI),

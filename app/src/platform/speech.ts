@@ -11,7 +11,7 @@ export interface TextRange {
   end: number;
 }
 
-export type SpeechOutcome = 'finished' | 'stopped' | 'no_voice' | 'failed';
+type SpeechOutcome = 'finished' | 'stopped' | 'no_voice' | 'failed';
 
 interface Utterance {
   text: string;

@@ -27,7 +27,7 @@ export interface Supplies {
   fonts: Record<'display' | 'body', Uint8Array>;
 }
 
-export interface BookLeaf {
+interface BookLeaf {
   name: string;
   /** For the table of contents. */
   label: string;

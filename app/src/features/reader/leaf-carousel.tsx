@@ -9,19 +9,17 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Direction } from '../../text/languages';
 import { useReducedMotion } from '../../ui/motion';
-import type { LeafSize, Size } from './leaf-size';
+import { leafSizeIn, type Size } from './leaf-size';
 import { LeafSlot } from './leaf-slot';
-import type { Leaf } from './leaves';
 import { leafPose } from './page-turn';
 
 interface LeafCarouselProps {
-  leaves: Leaf[];
+  count: number;
   index: number;
   direction: Direction;
   stage: Size;
-  size: LeafSize;
   onTurn: (index: number) => void;
-  renderLeaf: (leaf: Leaf, isOpen: boolean) => ReactNode;
+  renderLeaf: (index: number, isOpen: boolean) => ReactNode;
 }
 
 const TURN = { type: 'timing', duration: 500 } as const;
@@ -30,12 +28,13 @@ const TURN = { type: 'timing', duration: 500 } as const;
 const SHORTEST_SWIPE = 48;
 
 export function LeafCarousel(props: LeafCarouselProps): ReactNode {
-  const { leaves, index, direction, stage, size, onTurn, renderLeaf } = props;
+  const { count, index, direction, stage, onTurn, renderLeaf } = props;
+  const { width, peek } = leafSizeIn(stage);
   const carousel = useRef<CarouselRef>(null);
   const reducedMotion = useReducedMotion();
   // The carousel takes its direction from the device, so a right-to-left story goes in backwards.
   const backwards = direction === 'rtl';
-  const mirrored = (at: number): number => (backwards ? leaves.length - 1 - at : at);
+  const mirrored = (at: number): number => (backwards ? count - 1 - at : at);
   const slot = mirrored(index);
   const [firstSlot] = useState(slot);
   // A turn ends with the callback of the render that began it, whose slot may be an old one.
@@ -47,7 +46,7 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
     carousel.current?.scrollTo({ index: slot, animated: !reducedMotion });
   }, [slot, reducedMotion]);
 
-  const binding = { width: size.width, peek: size.peek, side: backwards ? -1 : 1, reducedMotion };
+  const binding = { width, peek, side: backwards ? -1 : 1, reducedMotion };
   const pose = (progress: number): ViewStyle => {
     'worklet';
     return leafPose(progress * binding.side, binding);
@@ -67,7 +66,7 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
     <Carousel
       ref={carousel}
       // Plain numbers: the carousel takes a new object for a new item, and drops the turn it is in.
-      data={leaves.map((_, at) => mirrored(at))}
+      data={Array.from({ length: count }, (_, at) => mirrored(at))}
       defaultIndex={firstSlot}
       loop={false}
       overscrollEnabled={false}
@@ -86,7 +85,7 @@ export function LeafCarousel(props: LeafCarouselProps): ReactNode {
             progress={relativeProgress}
             onTapBeside={(rightward) => onTurn(index + rightward * binding.side)}
           >
-            {leaves[item] && renderLeaf(leaves[item], item === index)}
+            {renderLeaf(item, item === index)}
           </LeafSlot>
         </View>
       )}

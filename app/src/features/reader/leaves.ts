@@ -16,17 +16,6 @@ export type ReadableStory = Pick<
 
 export type StoryPage = ReadableStory['pages'][number];
 
-export type Leaf =
-  { kind: 'cover' } | { kind: 'page'; page: StoryPage; number: number } | { kind: 'closing' };
-
-export function leavesOf({ pages }: ReadableStory): Leaf[] {
-  return [
-    { kind: 'cover' },
-    ...pages.map((page, index): Leaf => ({ kind: 'page', page, number: index + 1 })),
-    { kind: 'closing' },
-  ];
-}
-
 /** What the leaf at `index` is called, and what the voice says there. */
 export function describeLeaf(
   story: ReadableStory,

@@ -1,8 +1,9 @@
 // The book itself, fitted to the room that it is given. Its buttons are elsewhere.
-import { useState, type ReactNode } from 'react';
+import { memo, startTransition, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReadingPreferences } from '../../data/reading-hooks';
+import type { TextRange } from '../../platform/speech';
 import { directionOf } from '../../text/languages';
 import { t } from '../../text/t';
 import { color, radius } from '../../ui/tokens';
@@ -10,7 +11,7 @@ import { ClosingLeaf } from './closing-leaf';
 import { CoverLeaf } from './cover-leaf';
 import { LeafCarousel } from './leaf-carousel';
 import { LEAF_BORDER, leafSizeIn, type Size } from './leaf-size';
-import { leavesOf, type Leaf, type ReadableStory } from './leaves';
+import type { ReadableStory } from './leaves';
 import { PageLeaf } from './page-leaf';
 import type { Reading } from './use-reading';
 
@@ -19,48 +20,65 @@ interface StoryBookProps {
   reading: Reading;
 }
 
-function nameOf(leaf: Leaf): string {
-  if (leaf.kind === 'page') return t.reader.page(leaf.number);
-  return leaf.kind === 'cover' ? t.reader.cover : t.reader.theEnd;
+interface LeafProps {
+  story: ReadableStory;
+  /** 0 is the cover. */
+  index: number;
+  stage: Size;
+  isOpen: boolean;
+  word?: TextRange;
 }
 
-function Leaves({ story, reading, stage }: StoryBookProps & { stage: Size }): ReactNode {
+// A turn renders two leaves again, and a spoken word only one.
+const Leaf = memo(function Leaf({ index, stage, ...shown }: LeafProps): ReactNode {
   const [preferences] = useReadingPreferences();
   const size = leafSizeIn(stage);
-  const leaves = leavesOf(story);
-  const direction = directionOf(story.language);
+  const page = shown.story.pages[index - 1];
+  const endName = index === 0 ? t.reader.cover : t.reader.theEnd;
+  const EndLeaf = index === 0 ? CoverLeaf : ClosingLeaf;
   const paper = {
     width: size.width,
     height: size.height,
     backgroundColor: color[preferences.tint],
   };
-
-  const renderLeaf = (leaf: Leaf, isOpen: boolean): ReactNode => {
-    const shown = { story, size, isOpen, word: isOpen ? reading.word : undefined };
-    return (
-      <View role="group" aria-label={nameOf(leaf)} style={[styles.leaf, paper]}>
-        <View style={styles.inside}>
-          {leaf.kind === 'cover' && <CoverLeaf {...shown} />}
-          {leaf.kind === 'page' && (
-            <PageLeaf {...shown} page={leaf.page} number={leaf.number} preferences={preferences} />
-          )}
-          {leaf.kind === 'closing' && <ClosingLeaf {...shown} />}
-        </View>
+  return (
+    <View
+      role="group"
+      aria-label={page ? t.reader.page(index) : endName}
+      style={[styles.leaf, paper]}
+    >
+      <View style={styles.inside}>
+        {page ? (
+          <PageLeaf {...shown} size={size} page={page} number={index} preferences={preferences} />
+        ) : (
+          <EndLeaf {...shown} size={size} />
+        )}
       </View>
-    );
-  };
+    </View>
+  );
+});
 
+function Leaves({ story, reading, stage }: StoryBookProps & { stage: Size }): ReactNode {
+  const count = story.pages.length + 2;
+  const direction = directionOf(story.language);
   return (
     <LeafCarousel
       // A carousel that changes size loses its place, so a new one opens at the same leaf.
-      key={`${stage.width} ${stage.height} ${leaves.length} ${direction}`}
-      leaves={leaves}
+      key={`${stage.width} ${stage.height} ${count} ${direction}`}
+      count={count}
       index={reading.index}
       direction={direction}
       stage={stage}
-      size={size}
-      onTurn={reading.turnTo}
-      renderLeaf={renderLeaf}
+      onTurn={(index) => startTransition(() => reading.turnTo(index))}
+      renderLeaf={(index, isOpen) => (
+        <Leaf
+          story={story}
+          index={index}
+          stage={stage}
+          isOpen={isOpen}
+          word={isOpen ? reading.word : undefined}
+        />
+      )}
     />
   );
 }
