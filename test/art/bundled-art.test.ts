@@ -62,13 +62,44 @@ test('a page in another language shows the cast in a place that suits the genre'
   expect(scene.place).toMatch(/^space/);
 });
 
+test.each([
+  ['Mum and Dad were glad.', 'home'],
+  ['Mum made pancakes.', 'kitchen'],
+  ['Grandma sat under a mango tree.', 'garden'],
+])('a family is at home, whatever the genre: %s', (text, place) => {
+  expect(sceneOf({ ...request, text }, seededRandom(1)).place).toBe(place);
+});
+
+test.each([
+  'Pip bounced on the trampoline.',
+  'The cat is in the box.',
+  'Pip juggled mangoes.',
+  'Pip put on a crown.',
+  'Ember breathed fire.',
+])('one piece shows it all: %s', async (text) => {
+  const random = seededRandom(1);
+  const { leads, dressing } = piecesOf({
+    ...sceneOf({ ...request, text }, random),
+    random,
+    drawProp: await propPainter(0),
+  });
+  expect([...leads, ...dressing]).toHaveLength(1);
+});
+
 test('anyone can do anything anywhere, and the leads stay in the frame', async () => {
   const first = (words: string) => words.split(' ')[0]?.replace('?', '') ?? '';
   const sentence = fc
     .tuple(
       fc.constantFrom('Pip', 'Pip and Fig', 'They', 'Mum and the children', 'A big lion'),
       fc.constantFrom(...Object.values(ACTION_WORDS).map(first)),
-      fc.constantFrom('a', 'on the', 'with ten red', 'with Ember and a giant'),
+      fc.constantFrom(
+        'a',
+        'on the',
+        'under a',
+        'about a',
+        'with ten red',
+        'with Ember and a giant',
+      ),
       fc.constantFrom(...THINGS.map(({ name }) => name)),
       fc.constantFrom(
         ...Object.values(PLACE_WORDS).map(([, names, hints]) => `in the ${first(names || hints)}.`),

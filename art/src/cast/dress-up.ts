@@ -41,12 +41,20 @@ export function withKind(look: Look, kind: Kind, random: Random): Look {
   return dress({ ...kept, kind, ...(turnsGrey && { hairColor: undefined }) }, random);
 }
 
-/** One hat replaces another, and past `most` the extra that was put on first comes off. */
+/** One hat replaces another. */
+export function wearing(look: Look, extra: Extra): Look {
+  const kept = look.extras.filter(
+    (worn) => worn !== extra && !(isOneOf(HEADWEAR, worn) && isOneOf(HEADWEAR, extra)),
+  );
+  return { ...look, extras: [...kept, extra] };
+}
+
+/** Past `most`, the extra that was put on first comes off. */
 export function withExtraToggled(look: Look, extra: Extra, most: number): Look {
-  if (look.extras.includes(extra))
-    return { ...look, extras: look.extras.filter((worn) => worn !== extra) };
-  const kept = look.extras.filter((worn) => !(isOneOf(HEADWEAR, worn) && isOneOf(HEADWEAR, extra)));
-  return { ...look, extras: [...kept, extra].slice(-most) };
+  const extras = look.extras.includes(extra)
+    ? look.extras.filter((worn) => worn !== extra)
+    : wearing(look, extra).extras.slice(-most);
+  return { ...look, extras };
 }
 
 export function surpriseLook(random: Random): Look {

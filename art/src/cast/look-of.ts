@@ -47,7 +47,7 @@ const EVERYDAY: Record<Gender | 'anyone', { hairs: Hair[]; young: Outfit[]; grow
   },
 };
 
-const YOUNG_HAIRS: Hair[] = ['puffs', 'braids', 'spiky'];
+const YOUNG_HAIRS: Hair[] = ['puffs', 'braids', 'ponytail', 'spiky'];
 
 function kindAtAge(age: number): Kind {
   if (age < 2) return 'baby';

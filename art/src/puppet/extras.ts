@@ -55,7 +55,7 @@ const ON_HEAD: Partial<Record<Extra, (wearer: Wearer) => string>> = {
     place(
       paired(
         patch(oval(EYE_GAP, 0, 17), WHITE, 0.18) +
-          line(`${oval(EYE_GAP, 0, 17)}M0-3q3 0 5 2M39-2l9-3`, '#a82f52', 3.6),
+          line(`${oval(EYE_GAP, 0, 17)}M0-3q3 0 5 2M39-2l9-3`, '#3f7fd8', 3.6),
       ),
       { x: FACE_X, y: eyesY },
     ),

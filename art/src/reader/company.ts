@@ -3,12 +3,14 @@ import { isPerson, type Character } from '../cast/look';
 import { dress, lookOf, roleOf } from '../cast/look-of';
 import type { Role } from '../cast/roles';
 import { seededRandom } from '../draw/random';
-import type { Qualities } from './context';
+import { isNamed, neighboursOf, type Qualities } from './context';
 import type { Actor } from './reading';
 import { COLORS, wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
-const RELATIVES = wordSet('mother father parent sister brother baby grandma grandpa aunt uncle');
+export const RELATIVES = wordSet(
+  'mother father parent sister brother baby grandma grandpa aunt uncle',
+);
 
 export interface Company {
   words: readonly Word[];
@@ -44,14 +46,29 @@ export function castMember(company: Company, castIndex: number): Actor | undefin
 export const wholeCast = (company: Company): Actor[] =>
   company.cast.flatMap((_, index) => castMember(company, index) ?? []);
 
+/** A lone speaker is talking to someone, who is therefore present: "Come here, Grandpa", "Hello Zola". */
+export function isAddressed({ words, actors }: Company, at: number): boolean {
+  const [before, after] = neighboursOf(words, at);
+  if (actors.length > 1 || /^(friend|sir|madam|child)$/.test(words[at]?.text ?? '')) return false;
+  if (before) return /^(hello|hi|dear|bye|goodbye|sorry|thanks)$/.test(before.text);
+  const rest = words.filter(
+    (word, other) => other !== at && word.isSpoken && word.sentence === words[at]?.sentence,
+  );
+  return !after && rest.some((word) => !isNamed(word));
+}
+
 /** Relatives take after the hero: a child's have the child's skin, and a fox's are foxes in clothes. */
 function familyLikeness(
-  { actors, cast }: Company,
+  { words, actors, cast }: Company,
   { kind: age, gender }: Partial<Role>,
 ): Partial<Role & Qualities> {
   const looks = [
     ...actors.map(({ look }) => look),
     ...(actors.length > 0 ? [] : cast.map((member) => lookOf(member))),
+    // "Her babies made Monkey glad" names the parent later.
+    ...words.flatMap(({ isCapital, means: { role } }) =>
+      isCapital && role?.kind && !isPerson(role.kind) ? { kind: role.kind, skin: role.skin } : [],
+    ),
   ];
   const { kind, skin } = looks.find((look) => isPerson(look.kind)) ?? looks[0] ?? {};
   if (!kind || isPerson(kind)) return { skin };
@@ -68,7 +85,9 @@ export function newcomer(
 ): Actor {
   const hasFur = !isPerson(role.kind ?? 'child');
   const skin = hasFur && qualities.color ? COLORS[qualities.color].fur : role.skin;
-  const { size = qualities.size, ...likeness } = RELATIVES.has(role.name ?? '')
+  const { size = role.name === 'giant' ? 'big' : qualities.size, ...likeness } = RELATIVES.has(
+    role.name ?? '',
+  )
     ? familyLikeness(company, role)
     : {};
   const look = dress({ ...role, skin, ...likeness }, seededRandom(`the ${label}`));

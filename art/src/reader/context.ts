@@ -22,7 +22,12 @@ const NEW_THOUGHT = /^(and|but|so|then|because|when|until|only|just)$/;
 
 /** What may stand between two words for one person: "Ember the dragon", "a girl called Pip". */
 const SAME_PERSON =
-  /^(|called|named|(whose )?name (is|was)|(the|(is|was) an?( very)?)( \w+){0,2})$/;
+  /^(|((is|was) )?(called|named)|(whose )?name (is|was)|(the|(is|was) an?( very)?)( \w+){0,2})$/;
+
+/** The same across a comma or a full stop: "Ajao, a bat," and "I have a cat. Her name is Tilly". */
+const APPOSITION = /^(an?|the)( \w+){0,2}$/;
+const INTRODUCTION = /^(\w+ ){0,6}(his|her|its) name (is|was)$|^(s?he|it) (is|was) called$/;
+const FARTHEST_HALF = 10;
 
 export const isNamed = (word: Word): boolean =>
   word.castIndex !== undefined || word.isName === true;
@@ -42,11 +47,23 @@ export function otherHalf(
   at: number,
   fits: (word: Word) => boolean,
 ): Word | undefined {
-  return words.find((word, other) => {
-    if (other === at || word.clause !== words[at]?.clause || !fits(word)) return false;
-    const [first, ...between] = words.slice(Math.min(at, other), Math.max(at, other));
+  const from = Math.max(0, at - FARTHEST_HALF);
+  return words.slice(from, at + FARTHEST_HALF).find((word, offset) => {
+    const other = from + offset;
+    if (other === at || !fits(word)) return false;
+    const last = Math.max(at, other);
+    const [first, ...between] = words.slice(Math.min(at, other), last);
+    if (!first || first.isPossessive) return false;
+    const gap = between.map(({ text }) => text || '-').join(' ');
+    const isSomeonesOwn = /^(his|her)$/.test(words[Math.min(at, other) - 1]?.text ?? '');
+    if (!isNamed(first) && !isSomeonesOwn && INTRODUCTION.test(gap))
+      return between.every(({ means }) => !means.role);
+    if (word.clause === words[at]?.clause) return SAME_PERSON.test(gap);
     return (
-      !first?.isPossessive && SAME_PERSON.test(between.map(({ text }) => text || '-').join(' '))
+      isNamed(first) &&
+      word.sentence === words[at]?.sentence &&
+      APPOSITION.test(gap) &&
+      !neighboursOf(words, last)[1]
     );
   });
 }
@@ -71,25 +88,51 @@ export const phraseOf = (lead: readonly Word[]): string =>
 export const isDenied = (lead: readonly Word[]): boolean =>
   lead.some(({ text, means }) => NEGATIONS.has(text) || means.count === 0);
 
+/** "Didn't like the soup" denies the liking: there is soup all the same. */
+const DENIED_ALONE = wordSet('like love eat drink open catch reach find touch finish share lift');
+const COMPARES = /\bas (?!soon|well|far)\w+ as\b|(?<!\b(?:i|we|you|they|would) )\blike an?\b/;
+
 /** Denied ("no cake"), or only a comparison ("as big as a house", "roared like a lion"). */
 export function isAbsent(lead: readonly Word[]): boolean {
-  return (
-    isDenied(lead) ||
-    /\bas (?!soon|well|far)\w+ as\b|(?<!\b(?:i|we|you|they|would) )\blike an?\b/.test(
-      phraseOf(lead),
-    )
-  );
+  const verb = lead.findIndex(({ text }) => DENIED_ALONE.has(text));
+  return isDenied(verb < 0 ? lead : lead.slice(0, verb)) || COMPARES.test(phraseOf(lead));
 }
 
-/** Wanted or dreamt of, rather than there. */
-export const isWished = (lead: readonly Word[]): boolean =>
-  lead.some(({ text }) => /^(want|wish|dream|hope|imagin)/.test(text));
+const WANTING = /\b(?:want|wish|need)\w*\b(?!.*\b(?:the|that|this|his|her|my|their|to)\b)/;
+const THINKING =
+  /\b(?:drea?m\w* (?:of|about)|(?:thought|think\w*|picture) of|about(?! to)|remember\w*|missed|i miss|(?:look|search|hop)\w* for|thought there was)\b|(?:not|nt) find\b/;
+
+/** Wanted, dreamt of, looked for or talked about, rather than there. */
+export function isImagined(words: readonly Word[], at: number): boolean {
+  const lead = leadUpTo(words, at);
+  // One word more, as a lead stops short of the noun in "a picture of".
+  const phrase = phraseOf([
+    ...lead,
+    ...neighboursOf(words, at - lead.length)
+      .slice(0, 1)
+      .flatMap((word) => word ?? []),
+  ]);
+  const [word, after] = [words[at], neighboursOf(words, at)[1]];
+  if (!word || word.isPossessive || (after?.means.action && !after.text.endsWith('ing')))
+    return false;
+  return THINKING.test(phrase) || (Boolean(word.means.lemma) && WANTING.test(phrase));
+}
+
+/** The colour in "my rabbit is white". */
+function colorAfter(words: readonly Word[], at: number): ColorName | undefined {
+  const [, verb] = neighboursOf(words, at);
+  return /^(is|was|are|were)$/.test(verb?.text ?? '')
+    ? neighboursOf(words, at + 1)[1]?.means.color
+    : undefined;
+}
 
 /** The word that ties a noun to its sentence: the "in" of "in the deep dark wood". */
 export const linkIn = (lead: readonly Word[], links: ReadonlySet<string>): string | undefined =>
   lead.find(({ text }) => links.has(text))?.text;
 
-export function qualitiesOf({ means }: Word, lead: readonly Word[]): Qualities {
+export function qualitiesOf(words: readonly Word[], at: number): Qualities {
+  const { means = {} } = words[at] ?? {};
+  const lead = leadUpTo(words, at);
   const opening = lead.findIndex((word) => DETERMINERS.has(word.text) || word.means.action);
   const own = lead.slice(0, opening < 0 ? undefined : opening).map((word) => word.means);
 
@@ -99,7 +142,7 @@ export function qualitiesOf({ means }: Word, lead: readonly Word[]): Qualities {
   return {
     count: count ?? (means.isPlural ? (PAIRS.has(means.lemma ?? '') ? 2 : SOME) : 1),
     isCounted: count !== undefined,
-    color: own.find((word) => word.color)?.color,
+    color: own.find((word) => word.color)?.color ?? colorAfter(words, at),
     size: own.find((word) => word.size)?.size,
   };
 }

@@ -71,7 +71,7 @@ export const LEXICON: ReadonlyMap<string, Meaning> = buildLexicon();
 const IRREGULAR_PLURALS = new Map(Object.entries({
   children: 'child', people: 'person', men: 'man', women: 'woman', mice: 'mouse', geese: 'goose',
   fishermen: 'fisherman', policemen: 'policeman', firemen: 'fireman', family: 'parent',
-  animals: 'animals',
+  animals: 'animals', teeth: 'tooth', crowd: 'person', team: 'player',
 }));
 
 type Ending = readonly [ending: RegExp, replacement: string];
@@ -107,7 +107,7 @@ function inflected(word: string): Meaning | undefined {
 /** An entry of its own adds to what a word's stem means: "snowing" is weather, and suggests a place. */
 export function lookUp(word: string): Meaning | undefined {
   const [own, inherited] = [LEXICON.get(word), inflected(word)];
-  return own && inherited && (!own.thing || own.thing === inherited.thing)
+  return own && inherited && (own.thing ? own.thing === inherited.thing : !own.place)
     ? { ...inherited, ...own }
     : (own ?? inherited);
 }

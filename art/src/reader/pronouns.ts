@@ -1,5 +1,5 @@
 // Whom "she", "he", "I" and "they" stand for.
-import type { Character } from '../cast/look';
+import { isPerson, type Character } from '../cast/look';
 import { roleOf } from '../cast/look-of';
 import type { Gender } from '../cast/roles';
 import { castMember, newcomer, wholeCast, type Company } from './company';
@@ -12,7 +12,7 @@ const PRONOUNS = {
   she: wordSet('she her herself'),
   he: wordSet('he him his himself'),
   i: wordSet('i me my myself'),
-  we: wordSet('we us they everyone everybody'),
+  we: wordSet('we us our they everyone everybody'),
 };
 
 const genderOf = ({ text }: Word): Gender | undefined =>
@@ -27,9 +27,24 @@ export function genderAfter(words: readonly Word[], at: number): Gender | undefi
 }
 
 const isSomeone = (word: Word): boolean =>
-  !word.isSpoken && (isNamed(word) || word.means.thing?.sort === 'animal');
+  !word.isSpoken &&
+  (isNamed(word) ||
+    word.means.thing?.sort === 'animal' ||
+    (word.isCapital && !isPerson(word.means.role?.kind ?? 'child')));
 
-function thirdPerson(company: Company, gender: Gender, isSubject: boolean): Actor | undefined {
+/** In "the goat shook her head" and "when she woke, Zola ran", but not in "she saw a goat". */
+function standsForAnother(words: readonly Word[], pronoun: Word): boolean {
+  const at = words.indexOf(pronoun);
+  const looksAhead =
+    !/^s?he$/.test(pronoun.text) ||
+    /^(when|as|after|before|while)$/.test(words[at - 1]?.text ?? '');
+  return words.some(
+    (word, other) =>
+      isSomeone(word) && !word.means.isPlural && (other < at || (looksAhead && word.isCapital)),
+  );
+}
+
+function thirdPerson(company: Company, gender: Gender, pronoun: Word): Actor | undefined {
   const { words, cast, actors } = company;
   const earlier = actors.filter(
     (actor) =>
@@ -42,7 +57,7 @@ function thirdPerson(company: Company, gender: Gender, isSubject: boolean): Acto
         actor && earlier.includes(actor) && words[words.indexOf(word) - 1]?.clause !== word.clause,
     );
   if (earlier.length > 0) return opener?.[1][0] ?? earlier[0];
-  if (words.some(isSomeone) && (!isSubject || cast.length === 0)) return undefined;
+  if (standsForAnother(words, pronoun)) return undefined;
   const suits = (member: Character, index: number): boolean =>
     (roleOf(member).gender ?? gender) === gender && index !== company.narrator?.castIndex;
   return (
@@ -76,13 +91,20 @@ function group(company: Company, pronoun: Word): Actor[] {
     wholeCast(company);
   const isOtherwiseEmpty =
     cast.length + actors.length === 0 &&
-    !(isThey && words.some((word) => isSomeone(word) || word.means.role));
+    !(
+      isThey &&
+      words.some((word) =>
+        word.start < pronoun.start
+          ? isSomeone(word) || (word.means.isPlural && word.means.thing)
+          : word.means.isPlural && word.means.role?.kind === 'child',
+      )
+    );
   return isOtherwiseEmpty ? [newcomer(company, 'friend', {}, { count: 2 })] : [...actors];
 }
 
 export function byPronoun(company: Company, word: Word): Actor | Actor[] | undefined {
   const gender = genderOf(word);
-  if (gender) return thirdPerson(company, gender, word.text === gender);
+  if (gender) return thirdPerson(company, gender, word);
   if (PRONOUNS.i.has(word.text)) return (company.narrator ??= narratorOf(company));
   return PRONOUNS.we.has(word.text) ? group(company, word) : undefined;
 }

@@ -21,7 +21,7 @@ describe("a child's spelling", () => {
     rainbo: 'rainbow', buterfly: 'butterfly', rabit: 'rabbit', rokit: 'rocket', planit: 'planet',
     alein: 'alien', iland: 'island', bote: 'boat', tresure: 'treasure', oshun: 'ocean', octapus: 'octopus',
     mowntin: 'mountain', pengwin: 'penguin', snoman: 'snowman', skool: 'school', elefant: 'elephant',
-    jumpt: 'jump', swimd: 'swim', prinsess: 'princess', dinosor: 'dinosaur', hows: 'house', frend: 'friend',
+    tresher: 'treasure', scord: 'score', cryd: 'cry', jumpt: 'jump', swimd: 'swim', prinsess: 'princess', dinosor: 'dinosaur', hows: 'house', frend: 'friend',
     choclit: 'chocolate', jiraf: 'giraffe', munky: 'monkey', baloon: 'balloon', caik: 'cake',
   }))('"%s" is read as "%s"', (typed, meant) => {
     expect(lookUp(respell(typed) ?? '')?.lemma).toBe(meant);
@@ -53,6 +53,19 @@ describe('who', () => {
     ['Pip was with her mum.', ['Pip', 'mother']],
     ['Pip ran. She was a real hero.', ['Pip']],
     ['Ember met a red dragon.', ['Ember', 'dragon']],
+    ['sam and lily picked a daisy', ['Sam', 'Lily']],
+    ['On Monday Zola reached Kenya.', ['Zola']],
+    ['Zizo,\nLele & Sisa', ['Zizo', 'Lele', 'Sisa']],
+    ['There was a girl. Her name was Zola.', ['Zola']],
+    ['This is a girl called\nZola.', ['Zola']],
+    ['Ajao, a bat, was ill. Ajao slept.', []],
+    ['Pip thanked her friend the ant.', ['Pip']],
+    ["The hunter's wife came.", ['woman']],
+    ['The goat ran to his mother.', []],
+    ['The princess then asked the lion to stay.', ['princess', 'lion']],
+    ['can i come said pip', ['Pip']],
+    ['"Grandpa, come here!" said Pip.', ['Pip', 'grandpa']],
+    ["‘I saw a doctor,' said Pip.", ['Pip']],
   ])('%s', (text, present) => expect(who(text)).toEqual(present));
 
   test('each does and feels their own thing', () => {
@@ -98,6 +111,11 @@ describe('where and when', () => {
     ['Pip sailed a boat on the sea and saw a whale.', 'sea'],
     ['They danced inside the castle.', 'castle_hall'],
     ['We went to school on the bus.', 'road'],
+    ['mia went to the beech', 'beach'],
+    ['We made a den in the woods.', 'forest'],
+    ['Pip saw a whale.', 'beach'],
+    ['The king ran after the dog.', 'castle'],
+    ['After school Pip had a hat.', null],
     ['The cow and the sheep saw a tractor.', 'farm'],
   ])('%s', (text, place) => expect(read(text).place).toBe(place));
 

@@ -1,7 +1,7 @@
 // Reads a page of a child's story into a scene: who is there, where, when, and with what.
 import type { Character } from '../cast/look';
 import type { Place } from '../scenery/places';
-import { isAbsent, isDenied, isWished, leadUpTo, qualitiesOf } from './context';
+import { isAbsent, isDenied, isImagined, leadUpTo, qualitiesOf } from './context';
 import { followActions } from './doing';
 import type { Actor, Mention, PageReading, Question, SeenThing } from './reading';
 import { PLACE_WORDS } from './vocabulary/settings';
@@ -29,9 +29,12 @@ function findThings(words: readonly Word[], actors: readonly Actor[]): Map<Word,
   words.forEach((word, at) => {
     const { thing, role } = word.means;
     const lead = leadUpTo(words, at);
-    if (!thing || isAbsent(lead) || (role && actors.some(({ look }) => look.kind === role.kind)))
-      return;
-    const { count, isCounted, color, size } = qualitiesOf(word, lead);
+    // A hen and her chicks are the same kind of puppet, in different feathers.
+    const playsIt = ({ look, castIndex }: Actor): boolean =>
+      look.kind === role?.kind &&
+      (castIndex !== undefined || !word.means.isPlural || look.skin === (role.skin ?? look.skin));
+    if (!thing || isAbsent(lead) || actors.some(playsIt)) return;
+    const { count, isCounted, color, size } = qualitiesOf(words, at);
     const earlier = [...thingAt.values()].find(
       (seen) => seen.name === thing.name && (!color || seen.color === color),
     );
@@ -40,14 +43,14 @@ function findThings(words: readonly Word[], actors: readonly Actor[]): Map<Word,
       count,
       color,
       size: thing.size * (size ? GROWTH[size] : 1),
-      isWished: true,
+      isImagined: true,
     };
     thingAt.set(
       word,
       Object.assign(
         seen,
         isCounted && { count, isCounted },
-        !isWished(lead) && { isWished: false },
+        !isImagined(words, at) && { isImagined: false },
       ),
     );
   });
@@ -93,9 +96,9 @@ export function readPage(text: string, cast: readonly Character[]): PageReading 
     text,
     cast.map(({ name }) => name),
   );
-  const { actors, meant } = findWho(words, cast);
-  const thingAt = findThings(words, actors);
-  followActions(words, meant, thingAt);
+  const { actors, thoughtOf, meant } = findWho(words, cast);
+  const thingAt = findThings(words, [...actors, ...thoughtOf]);
+  const unclaimed = followActions(words, meant, thingAt);
   const { place, naming } = findWhere(words, actors);
 
   // The castle that is the setting is not also a thing standing in it.
@@ -109,7 +112,7 @@ export function readPage(text: string, cast: readonly Character[]): PageReading 
   const affirmed = words.filter((word, at) => {
     const lead = leadUpTo(words, at);
     const isToCome =
-      word.means.weather && (isWished(lead) || lead.some(({ text }) => text === 'will'));
+      word.means.weather && (isImagined(words, at) || lead.some(({ text }) => text === 'will'));
     return meant.has(word) || !(isDenied(lead) || isToCome);
   });
   const mentions = affirmed.flatMap((word) =>
@@ -122,14 +125,14 @@ export function readPage(text: string, cast: readonly Character[]): PageReading 
       mentions.some(({ role }) => role === 'what') ||
       actors.some(({ action }) => action && !/walk|look|talk|hold/.test(action)),
   };
-  // Of several times or feelings, the page ends up in the last.
+  // Of several times, the page ends up in the last.
   const latest = affirmed.map(({ means }) => means).reverse();
   return {
     who: actors,
+    thoughtOf,
     place,
     things,
-    action: affirmed.find(({ means }) => means.action)?.means.action,
-    feeling: latest.find(({ feeling }) => feeling)?.feeling,
+    unclaimed,
     time: latest.find(({ time }) => time)?.time ?? null,
     weather: WEATHERS.find((sort) => latest.some(({ weather }) => weather === sort)) ?? null,
     mentions,

@@ -6,25 +6,36 @@ import type { Qualities } from './context';
 import type { Action } from './vocabulary/doings';
 import type { Thing } from './vocabulary/thing';
 
-export type SeenThing = Thing & Omit<Qualities, 'size'> & { isWished?: boolean };
+/** What someone or something does on this page. All that it refers to is among the page's own. */
+export interface Doings {
+  /** Only what this page says; a character's own emotion applies otherwise. */
+  feeling?: Emotion;
+  action?: Action;
+  /** What they ride, and what they hold, eat or play with. */
+  mount?: SeenThing | Actor;
+  object?: SeenThing;
+  /** Whom they hug. */
+  partner?: Actor;
+  /** What they are on, in or under. */
+  spot?: { relation: Relation; thing: SeenThing };
+}
 
-/** Someone present: one of the cast, or anyone else whom the page mentions. */
-export interface Actor extends Qualities {
+export type Relation = 'on' | 'in' | 'under';
+
+export interface SeenThing extends Thing, Omit<Qualities, 'size'>, Doings {
+  /** Only wanted, dreamt of, looked for or talked about. */
+  isImagined?: boolean;
+}
+
+/** One of the cast, or anyone else whom the page mentions. */
+export interface Actor extends Qualities, Doings {
   label: string;
   castIndex?: number;
   look: Look;
   /** Where the words say. */
   gender?: Gender;
-  /** Only what this page says; the character's own emotion applies otherwise. */
-  feeling?: Emotion;
-  action?: Action;
   /** The page treats them as an animal, not as someone who talks. */
   isWild?: boolean;
-  /** What they ride, and what they hold, eat or play with. Both are among the page's own. */
-  mount?: SeenThing | Actor;
-  object?: SeenThing;
-  /** Whom they hug. */
-  partner?: Actor;
 }
 
 export type Question = 'who' | 'where' | 'what';
@@ -43,12 +54,13 @@ export interface Mention {
 
 export interface PageReading {
   who: Actor[];
+  /** Those who are not there, but are dreamt of, missed or talked about. */
+  thoughtOf: Actor[];
   /** Named on the page, or else suggested by what is in it. */
   place: Place | null;
   things: SeenThing[];
-  /** The first thing done and the last thing felt, by anyone: all there is to go on if nobody is named. */
-  action?: Action;
-  feeling?: Emotion;
+  /** What is done by nobody in particular, as in "Swim together!". */
+  unclaimed: Doings;
   time: TimeOfDay | null;
   weather: Weather | null;
   /** In page order, never overlapping. */

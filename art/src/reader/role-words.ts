@@ -2,7 +2,7 @@
 import { isPerson, type Character } from '../cast/look';
 import { lookOf, roleOf } from '../cast/look-of';
 import type { Role } from '../cast/roles';
-import { castMember, newcomer, wholeCast, type Company } from './company';
+import { castMember, isAddressed, newcomer, wholeCast, type Company } from './company';
 import {
   isAbsent,
   isNamed,
@@ -12,41 +12,85 @@ import {
   phraseOf,
   qualitiesOf,
 } from './context';
+import { dressUpAs } from './costumes';
 import type { Actor } from './reading';
-import { COLORS, wordSet } from './vocabulary/qualities';
+import { COLORS, SUBJECT_PRONOUNS, wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
 const DESCRIBES =
-  /(?<!\b(?:there|it|this|here) )\b(?:be|became|become|am|are|were|is|was)(?: (?:an?|the|my|his|her|best|good)(?: \w+){0,2})?$/;
-const HUMAN_ACTIONS = wordSet('talk read write cook dance sing paint ride sleep');
+  /(?<!\b(?:there|it|this|here) )\b(?:be|became|become|am|are|were|is|was)(?: (?:an?|the|my|his|her|best|good|great|close|very)(?: \w+){0,2})?$/;
+const HUMAN_ACTIONS = wordSet(
+  'talk read write cook dance sing paint ride sleep wear juggle hug build',
+);
 const PLAIN_WORDS = wordSet('girl boy child man woman baby');
-const SUBJECT_PRONOUNS = wordSet('i we she he they');
+/** Deeds that a puppet can show, and a plain picture of the animal cannot. */
+const LIVELY_ACTIONS = wordSet(
+  'run flee jump climb swim dig hide fall kick play eat drink wash wake',
+);
+const FAMILY = wordSet('mother father parent sister brother baby child friend');
+
+/** The words after the one at `at`, up to the next that could be a subject. */
+function predicateOf(words: readonly Word[], at: number): Word[] {
+  const rest = words.slice(at + 1).filter(({ clause }) => clause === words[at]?.clause);
+  const nextSubject = rest.findIndex(
+    (later) => isNamed(later) || later.means.role || SUBJECT_PRONOUNS.has(later.text),
+  );
+  return nextSubject < 0 ? rest : rest.slice(0, nextSubject);
+}
+
+const does = (words: readonly Word[], role: Role, actions: ReadonlySet<string>): boolean =>
+  words.some(
+    (word, at) =>
+      word.means.role === role &&
+      predicateOf(words, at).some(({ means }) => actions.has(means.action ?? '')),
+  );
 
 /** A dog that is only mentioned stays on four legs. One that talks, or is called Dog, stands up. */
-function actsHuman(words: readonly Word[], role: Role): boolean {
-  return words.some((word, at) => {
-    if (word.means.role !== role) return false;
-    const rest = words.slice(at + 1).filter(({ clause }) => clause === word.clause);
-    const nextSubject = rest.findIndex(
-      (later) => isNamed(later) || later.means.role || SUBJECT_PRONOUNS.has(later.text),
-    );
-    const own = nextSubject < 0 ? rest : rest.slice(0, nextSubject);
-    return (
-      (word.isCapital && !word.means.isPlural) ||
-      /\b(said|asked|replied) the$/.test(phraseOf(leadUpTo(words, at))) ||
-      own.some(({ means }) => means.feeling ?? HUMAN_ACTIONS.has(means.action ?? ''))
-    );
-  });
+const actsHuman = (words: readonly Word[], role: Role): boolean =>
+  does(words, role, HUMAN_ACTIONS) ||
+  words.some(
+    (word, at) =>
+      word.means.role === role &&
+      ((word.isCapital && !word.means.isPlural) ||
+        /\b(said|asked|replied) the$/.test(phraseOf(leadUpTo(words, at))) ||
+        predicateOf(words, at).some(({ means }) => means.feeling)),
+  );
+
+/** A goat's mother and a snail's friends are not people. */
+function isAnimalsKin({ words, actors }: Company, at: number, role: Role): boolean {
+  const isOwned =
+    leadUpTo(words, at).some(({ text }) => /^(his|her|its|their)$/.test(text)) ||
+    words[at - 1]?.isPossessive ||
+    words[at]?.isSpoken;
+  return (
+    FAMILY.has(role.name) &&
+    Boolean(isOwned) &&
+    actors.length === 0 &&
+    words.slice(0, at).some(({ means }) => means.thing?.sort === 'animal')
+  );
 }
 
 /** "Mr" in "Mr Fox", "dragon" in "Ember the dragon", "Mum" in "Mum's hat", "hero" in "she was a hero". */
-function addsNobody({ words, actors }: Company, word: Word, at: number, role: Role): boolean {
+function addsNobody(company: Company, word: Word, at: number, role: Role): boolean {
+  const { words, actors } = company;
   const after = neighboursOf(words, at)[1]?.means;
   const isTitle = !word.isPossessive && (after?.role ?? after?.thing?.sort === 'animal');
   if (!word.means.isPlural && (isTitle || otherHalf(words, at, isNamed))) return true;
+  // In "her friend the ant" and "the hunter's wife", only the second is there.
+  const [article, second] = words.slice(at + 1, at + 3);
+  const isAnimal =
+    second?.means.thing?.sort === 'animal' || !isPerson(second?.means.role?.kind ?? 'child');
+  if (
+    word.text === 'friend' &&
+    article?.text === 'the' &&
+    article.sentence === word.sentence &&
+    isAnimal
+  )
+    return true;
+  if (word.isPossessive && after?.role && isPerson(role.kind ?? 'child')) return true;
   const isNewPerson =
     isPerson(role.kind ?? 'child') && actors.every(({ label }) => label !== role.name);
-  if (word.isPossessive || word.isSpoken)
+  if (word.isPossessive || (word.isSpoken && !isAddressed(company, at)))
     return (
       isNewPerson && (actors.length > 0 || words.some((other) => isNamed(other) && !other.isSpoken))
     );
@@ -100,7 +144,13 @@ export function byRole(company: Company, word: Word, at: number, role: Role): Ac
   const { words, cast } = company;
   const { isPlural, thing } = word.means;
   const lead = leadUpTo(words, at);
-  if (isAbsent(lead) || addsNobody(company, word, at, role)) return [];
+  if (
+    isAbsent(lead) ||
+    dressUpAs(company, at, role) ||
+    isAnimalsKin(company, at, role) ||
+    addsNobody(company, word, at, role)
+  )
+    return [];
 
   const member = isPlural
     ? undefined
@@ -111,6 +161,8 @@ export function byRole(company: Company, word: Word, at: number, role: Role): Ac
 
   const played = titled(role, neighboursOf(words, at)[0]);
   const isWild = played === role && !isPerson(role.kind ?? 'child') && !actsHuman(words, role);
-  if (isWild && thing) return [];
-  return [Object.assign(newcomer(company, role.name, played, qualitiesOf(word, lead)), { isWild })];
+  const isLively =
+    does(words, role, LIVELY_ACTIONS) || lead.some(({ means }) => means.lemma === 'chase');
+  if (isWild && thing && (role.kind === 'bird' || role.name === 'animals' || !isLively)) return [];
+  return [Object.assign(newcomer(company, role.name, played, qualitiesOf(words, at)), { isWild })];
 }

@@ -1,13 +1,15 @@
 // Chooses between the senses of a word, from the words on each side of it.
 import { isNamed, neighboursOf } from './context';
-import { LEXICON, type Meaning } from './lexicon';
-import { DETERMINERS, wordSet } from './vocabulary/qualities';
+import { lookUp, type Meaning } from './lexicon';
+import { OTHER_SENSES } from './vocabulary/other-senses';
+import { COSTUME_PARTS, DETERMINERS, wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
 const BEFORE_NOUNS = wordSet('of by');
 const MEASURES = wordSet('drum cup mug bowl plate dish ball ring chain string stick mountain sign');
 const SUBJECTS = wordSet('she he it');
-const KNIGHTLY = wordSet('hold talk ride');
+const MATERIALS = wordSet('paper sugar water fire potato chocolate gold stone');
+const SENSES = OTHER_SENSES.map(([words, cue, meant]) => ({ words: wordSet(words), cue, meant }));
 
 function opensNoun({ text, isPossessive, means }: Word): boolean {
   return (
@@ -30,7 +32,7 @@ function senseOf({ text, means, isPossessive }: Word, before?: Word, next?: Word
   // In "a bus driver" and "a drum of oil" the first word only says what sort, or how much.
   const isMeasure = next?.text === 'of' && MEASURES.has(means.lemma ?? '');
   const isSort =
-    isNoun &&
+    (isNoun || MATERIALS.has(text)) &&
     describesNoun &&
     !means.isPlural &&
     !means.role &&
@@ -39,21 +41,32 @@ function senseOf({ text, means, isPossessive }: Word, before?: Word, next?: Word
   if (means.thing && (isMeasure || isSort))
     return { ...means, thing: undefined, action: undefined };
 
-  // "The nite rode off".
-  if (text === 'night' && before?.text === 'the' && KNIGHTLY.has(after.action ?? ''))
-    return { ...LEXICON.get('knight') };
+  // "A pirate hat" is worn, and "a unicorn called Sparkle" does not sparkle.
+  if (before?.means.role && !before.isPossessive && COSTUME_PARTS.has(text)) return {};
+  if (before?.text === 'called' && !before.means.action && !means.role) return {};
 
   // "She saw" against "a saw", and "to plant" against "a plant".
   const { thing, place, role, suggests, action, ...rest } = means;
-  if (isNoun) return thing ? { ...means, action: undefined } : means;
+  if (isNoun) return thing || describesNoun ? { ...means, action: undefined } : means;
   const isVerb = action !== undefined || (before && (isNamed(before) || SUBJECTS.has(before.text)));
   return means.needsDeterminer && (isVerb || !means.isPlural) ? { ...rest, action } : means;
 }
 
-export const withSense = (word: Word, at: number, words: readonly Word[]): Word => {
-  const [before, after] = neighboursOf(words, at);
-  if (word.text === 'bat' && words.some(({ means }) => means.thing?.sort === 'ball')) {
-    return { ...word, means: { ...LEXICON.get('cricket bat') } };
-  }
-  return { ...word, means: senseOf(word, before, after) };
-};
+function inCompany(word: Word, _: number, page: readonly Word[]): Word {
+  const marked = (): string =>
+    page
+      .map(
+        (other, at) =>
+          (other.clause === page[at - 1]?.clause ? '' : '. ') +
+          (other === word ? '*' : other.text || 'name'),
+      )
+      .join(' ');
+  const sense = SENSES.find(({ words, cue }) => words.has(word.text) && cue.test(marked()));
+  return sense ? { ...word, means: lookUp(sense.meant ?? '') ?? {} } : word;
+}
+
+export const withSenses = (page: readonly Word[]): Word[] =>
+  page.map(inCompany).map((word, at, words) => {
+    const [before, after] = neighboursOf(words, at);
+    return { ...word, means: senseOf(word, before, after) };
+  });

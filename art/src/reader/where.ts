@@ -1,7 +1,7 @@
 // Chooses a page's place from those that it names and those that its words suggest.
-import { isOneOf } from '../cast/look';
+import { isOneOf, isPerson } from '../cast/look';
 import { INDOORS, type Place } from '../scenery/places';
-import { isAbsent, leadUpTo, linkIn } from './context';
+import { isAbsent, isImagined, leadUpTo, linkIn, phraseOf } from './context';
 import type { Actor } from './reading';
 import type { Action } from './vocabulary/doings';
 import { INTO, TOWARDS, wordSet } from './vocabulary/qualities';
@@ -10,7 +10,7 @@ import type { Word } from './words';
 
 const LEAVING = wordSet('from left out after before near');
 const BESIDE = wordSet('by beside near');
-const WEIGHT = { suggested: 1, inhabited: 1.5, left: 2, named: 4, entered: 6 };
+const WEIGHT = { suggested: 1, inhabited: 1.5, kept: 1.8, left: 2, named: 4, entered: 6 };
 
 /** What someone does narrows a place down: at home, sleepers are in the bedroom. */
 const NARROWER: Partial<Record<Place, Partial<Record<Action, Place>>>> = {
@@ -32,6 +32,14 @@ const NARROWER: Partial<Record<Place, Partial<Record<Action, Place>>>> = {
     dig: 'beach',
   },
   castle: { dance: 'castle_hall', eat: 'castle_hall' },
+  castle_hall: { run: 'castle', flee: 'castle', dig: 'castle', sleep: 'bedroom' },
+  classroom: { kick: 'park', climb: 'park' },
+};
+
+/** People are in these only if the page says so. Otherwise they look on, from here. */
+const SEEN_FROM: Partial<Record<Place, readonly [onlookers: Place, unless: Action]>> = {
+  underwater: ['beach', 'swim'],
+  sky: ['meadow', 'fly'],
 };
 
 function namedBy({ means }: Word, lead: readonly Word[]): Place | undefined {
@@ -40,11 +48,14 @@ function namedBy({ means }: Word, lead: readonly Word[]): Place | undefined {
   const isOnTheWay =
     lead[0]?.text === 'way' || /walk|run|fly|ride/.test(lead[0]?.means.action ?? '');
   if (means.lemma === 'home' && isOnTheWay) return 'garden';
+  if (means.lemma === 'school' && /\b(going|way|walk\w*|r[au]n\w*) to$/.test(phraseOf(lead)))
+    return 'road';
   if (means.place === 'castle' && link && link !== 'in') return 'castle_hall';
   return (link && INTERIORS.get(means.lemma ?? '')) || means.place;
 }
 
 function weightOf({ means }: Word, lead: readonly Word[], isNamed: boolean): number {
+  if (means.lemma === 'pet') return WEIGHT.kept;
   if (!isNamed) return means.thing?.home ? WEIGHT.inhabited : WEIGHT.suggested;
   if (linkIn(lead, LEAVING)) return WEIGHT.left;
   return linkIn(lead, TOWARDS) ? WEIGHT.entered : WEIGHT.named;
@@ -61,7 +72,7 @@ export function findWhere(
     const lead = leadUpTo(words, at);
     const own = namedBy(word, lead);
     const place = own ?? word.means.suggests;
-    if (!place || isAbsent(lead)) return;
+    if (!place || isAbsent(lead) || (!own && isImagined(words, at))) return;
     if (own) named.set(word, own);
     else if (counted.has(word.means.lemma)) return;
     counted.add(word.means.lemma);
@@ -82,11 +93,21 @@ export function findWhere(
   const ride = actors.map(({ mount }) => mount).find(Boolean);
   if (ride && isOneOf(INDOORS, best))
     return { place: ('home' in ride && ride.home) || 'road', naming };
+  const [nearby, entering] = SEEN_FROM[best] ?? [];
+  const people = actors.filter(({ look }) => isPerson(look.kind));
+  if (
+    nearby &&
+    naming.length === 0 &&
+    !ride &&
+    people.length > 0 &&
+    actors.every(({ action }) => action !== entering)
+  )
+    return { place: nearby, naming };
   const narrowed = actors.map(({ action }) => action && NARROWER[best]?.[action]).find(Boolean);
   const isAfloat = words.some(
     ({ means }) => means.thing?.habitat === 'afloat' || means.action === 'ride',
   );
-  const isDeep = best === 'sea' && scores.has('underwater');
+  const isDeep = best === 'sea' && scores.has('underwater') && people.length === 0;
   const place = best === 'sea' && isAfloat ? best : (narrowed ?? (isDeep ? 'underwater' : best));
   return { place, naming };
 }

@@ -1,41 +1,53 @@
 // Finds who is on a page: the cast, other named people, the likes of "Mum", and pronouns.
 import type { Character } from '../cast/look';
-import { castMember, newcomer, type Company } from './company';
-import { isNamed, neighboursOf, otherHalf } from './context';
+import { castMember, isAddressed, newcomer, type Company } from './company';
+import { isImagined, isNamed, neighboursOf, otherHalf } from './context';
 import { byPronoun, genderAfter } from './pronouns';
 import type { Actor } from './reading';
 import { byRole } from './role-words';
+import { usualGender } from './vocabulary/names';
 import { wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
 const BEFORE_PLACE_NAMES = wordSet('in at from of the on reached');
 
 /** Surnames, towns and cries of "Whoosh!" are capitalised too. */
-function namesSomeonePresent(words: readonly Word[], word: Word, at: number): boolean {
-  const [before, after] = neighboursOf(words, at);
-  if (word.isSpoken) return false;
-  return before ? !isNamed(before) && !BEFORE_PLACE_NAMES.has(before.text) : after !== undefined;
+function namesSomeonePresent(company: Company, word: Word, at: number): boolean {
+  const { words } = company;
+  const [before] = neighboursOf(words, at);
+  if (word.isSpoken) return isAddressed(company, at);
+  const hasCompany = words.some(
+    (other, place) =>
+      Math.abs(place - at) === 1 && other.sentence === word.sentence && other.text !== word.text,
+  );
+  return before ? !isNamed(before) && !BEFORE_PLACE_NAMES.has(before.text) : hasCompany;
 }
 
 function byName(company: Company, word: Word, at: number): Actor | undefined {
   const { words } = company;
-  const { role, thing } =
-    otherHalf(
-      words,
-      at,
-      ({ means }) =>
-        !means.isPlural && (means.role !== undefined || means.thing?.sort === 'animal'),
-    )?.means ?? {};
+  const isSort = ({ means }: Word): boolean =>
+    !means.isPlural &&
+    (means.role !== undefined ||
+      means.thing?.sort === 'animal' ||
+      /^(doll|teddy)$/.test(means.lemma ?? ''));
+  // What one mention says of a name holds for them all.
+  const telling = words.findIndex(
+    (other, place) => other.text === word.text && otherHalf(words, place, isSort),
+  );
+  const { role, thing } = (telling >= 0 && otherHalf(words, telling, isSort)?.means) || {};
   // "Daisy the cow" is drawn as the cow.
-  if (!role && (thing || !namesSomeonePresent(words, word, at))) return undefined;
+  if (!role && (thing || !namesSomeonePresent(company, word, at))) return undefined;
   const label = word.text.charAt(0).toUpperCase() + word.text.slice(1);
-  return newcomer(company, label, { gender: genderAfter(words, at), ...role });
+  return newcomer(company, label, {
+    gender: usualGender(word.text) ?? genderAfter(words, at),
+    ...role,
+  });
 }
 
 export function findWho(
   words: readonly Word[],
   cast: readonly Character[],
-): Pick<Company, 'actors' | 'meant'> {
+): Pick<Company, 'actors' | 'meant'> & { thoughtOf: Actor[] } {
   const company: Company = { words, cast, actors: [], meant: new Map() };
   const resolve = (word: Word, at: number): Actor | Actor[] | undefined => {
     if (word.castIndex !== undefined) return castMember(company, word.castIndex);
@@ -43,9 +55,17 @@ export function findWho(
     if (word.means.role) return byRole(company, word, at, word.means.role);
     return word.isSpoken ? undefined : byPronoun(company, word);
   };
-  words.forEach((word, at) => {
-    const actors = [resolve(word, at) ?? []].flat();
-    if (actors.length > 0) company.meant.set(word, actors);
-  });
-  return company;
+  // Speech comes last, as whom it adds depends on who is there to speak.
+  for (const isSpeech of [false, true])
+    words.forEach((word, at) => {
+      const found = word.isSpoken === isSpeech ? [resolve(word, at) ?? []].flat() : [];
+      if (found.length > 0) company.meant.set(word, found);
+    });
+  const { actors, meant } = company;
+  const present = words.flatMap(
+    (word, at) => (meant.has(word) && !isImagined(words, at) && meant.get(word)) || [],
+  );
+  // A thought needs a thinker.
+  const thoughtOf = present.length > 0 ? actors.filter((actor) => !present.includes(actor)) : [];
+  return { meant, thoughtOf, actors: actors.filter((actor) => !thoughtOf.includes(actor)) };
 }

@@ -3,7 +3,9 @@ import { findCastNames } from './cast-names';
 import { isNamed } from './context';
 import { LEXICON, lookUp, type Meaning } from './lexicon';
 import { isCommonWord, isRealWord, respell } from './respell';
-import { withSense } from './senses';
+import { withSenses } from './senses';
+import { quotedIn, withSpeech } from './speech';
+import { NOT_PEOPLE, isFirstName } from './vocabulary/names';
 import { DETERMINERS, MANY, NEGATIONS } from './vocabulary/qualities';
 
 export interface Word {
@@ -25,38 +27,31 @@ export interface Word {
 }
 
 const PIECES =
-  /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’]\p{L}+)?|\p{Extended_Pictographic}|[.!?,;:"“”]|\n(?=\s*\p{Lu})/gu;
-const OPENS_SPEECH =
-  /^(i|im|we|you|can|lets?|what|where|why|please|hello|hi|help|look|oh|yes|no)\b/;
+  /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’]\p{L}+)?|\p{Extended_Pictographic}|[&.!?,;:"“”]|(?<!,\s?)\n(?=\s*\p{Lu})/gu;
+/** After one of these, a full stop or a new line ends no sentence. */
+const RUNS_ON =
+  /^(mrs?|ms|dr)\.|^(an?|the|and|with|to|of|for|is|was|called|named|said|mother|mrs?)\n/;
 const LONGEST_PHRASE = 3;
 
 function split(page: string): Word[] {
   const words: Word[] = [];
-  let [sentence, clause, isSpoken] = [0, 0, false];
-  // Young writers often leave out speech marks: in "Pip said I am lost", "I" is nobody new.
-  let speechFrom = -1;
+  const isQuoted = quotedIn(page);
+  let [sentence, clause] = [0, 0];
   for (const { 0: piece, index: start } of page.matchAll(PIECES)) {
-    if (piece === '.' && /^(mr|mrs|ms|dr)$/.test(words.at(-1)?.text ?? '')) continue;
+    if (RUNS_ON.test((words.at(-1)?.text ?? '') + piece)) continue;
     if (/^[.!?\n,;:"“”]/.test(piece)) {
       clause += 1;
       if (/[.!?\n]/.test(piece)) sentence += 1;
-      if (/["“”]/.test(piece)) isSpoken = piece === '“' || !isSpoken;
       continue;
     }
-    const lower = piece.normalize('NFKC').toLowerCase();
-    if (
-      /^(said|sed|shouted|asked|says)$/.test(words.at(-1)?.text ?? '') &&
-      words.at(-1)?.sentence === sentence &&
-      OPENS_SPEECH.test(lower)
-    )
-      speechFrom = sentence;
+    const lower = piece.normalize('NFKC').toLowerCase().replace('&', 'and');
     words.push({
       text: lower.replace(/['’](s|m|re|ll|ve|d)$/, '').replace(/['’]/, ''),
       start,
       end: start + piece.length,
       sentence,
       clause,
-      isSpoken: isSpoken || speechFrom === sentence,
+      isSpoken: isQuoted(start),
       isCapital: /^\p{Lu}\p{Ll}/u.test(piece),
       isPossessive: /['’]s$/.test(lower),
       means: {},
@@ -83,7 +78,7 @@ function isUsedAsName(word: Word, before?: Word, after?: Word): boolean {
     return false;
   const acts =
     after?.clause === word.clause &&
-    (/^(is|was|and|likes?|lived|wanted)$/.test(after.text) ||
+    (/^(is|was|and|likes?|lives|\w+ed)$/.test(after.text) ||
       lookUp(after.text)?.action !== undefined);
   return (
     !DETERMINERS.has(before?.text ?? '') &&
@@ -91,12 +86,21 @@ function isUsedAsName(word: Word, before?: Word, after?: Word): boolean {
   );
 }
 
+/** "Me and lily" has no capital to show a name, and "a pink daisy" is none. */
+function isKnownName({ text }: Word, before?: Word): boolean {
+  const { color, size } = lookUp(before?.text ?? '') ?? {};
+  return (
+    isFirstName(text) && !(lookUp(text) && (DETERMINERS.has(before?.text ?? '') || color || size))
+  );
+}
+
 function understand(word: Word, at: number, words: readonly Word[]): Word {
   if (word.castIndex !== undefined) return word;
   if (/^\d+$/.test(word.text))
     return { ...word, means: { count: Number(word.text) > 10 ? MANY : Number(word.text) } };
+  if (isKnownName(word, words[at - 1])) return { ...word, isName: true };
   const means = lookUp(word.text);
-  if (means) return { ...word, means };
+  if (means ?? NOT_PEOPLE.has(word.text)) return { ...word, means: means ?? {} };
   const text = respell(word.text) ?? word.text;
   const meant = lookUp(text);
   // "Bella" is a name, not a bell, though "Wuns" is still "once".
@@ -139,7 +143,9 @@ const TELLTALES = /^(the|and|was|is|they|she|with|of|it|you|this|went)$/;
 
 function isEnglish(words: readonly Word[]): boolean {
   const plain = words.filter(({ castIndex, isName }) => castIndex === undefined && !isName);
-  const known = plain.filter(({ text, means }) => means.lemma || isRealWord(text));
+  const known = plain.filter(
+    ({ text, means }) => means.lemma || isRealWord(text) || NOT_PEOPLE.has(text),
+  );
   const needed = plain.some(({ text }) => TELLTALES.test(text)) ? 0.45 : 0.66;
   return known.length > 0 && known.length >= plain.length * needed;
 }
@@ -152,7 +158,7 @@ export function wordsOf(
   const written = withCast(split(page), page, castNames);
   const understood = written.map(understand);
   if (understood.every(isNamed) || isEnglish(understood))
-    return { words: joinPhrases(understood).map(withSense), isUnderstood: true };
+    return { words: withSpeech(withSenses(joinPhrases(understood))), isUnderstood: true };
   const words = written
     .filter(({ text }) => !/[\p{L}\p{N}]/u.test(text))
     .map((word) => ({ ...word, means: LEXICON.get(word.text) ?? {} }));

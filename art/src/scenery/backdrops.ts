@@ -13,6 +13,7 @@ import { COUNTRYSIDE } from './settings/countryside';
 import { HALLS } from './settings/halls';
 import { HEAVENS } from './settings/heavens';
 import { HOUSE } from './settings/house';
+import { PLAYLANDS } from './settings/playlands';
 import { TOWN } from './settings/town';
 import { WATERS } from './settings/waters';
 import { WILDS } from './settings/wilds';
@@ -23,6 +24,7 @@ const SETTINGS: Record<Place, Setting> = {
   ...WILDS,
   ...WATERS,
   ...HEAVENS,
+  ...PLAYLANDS,
   ...TOWN,
   ...HOUSE,
   ...HALLS,

@@ -4,6 +4,7 @@
 export const OUTDOORS = [
   'meadow', 'forest', 'beach', 'castle', 'garden', 'park', 'farm', 'village', 'town', 'road', 'market',
   'fair', 'pitch', 'zoo', 'jungle', 'savanna', 'desert', 'mountains', 'snow', 'river', 'sea', 'sky',
+  'pool', 'sweetland', 'blockland',
 ] as const;
 /** Places with a light of their own, which no time of day or weather reaches. */
 export const ELSEWHERE = ['space', 'underwater', 'cave', 'spaceship'] as const;

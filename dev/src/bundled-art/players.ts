@@ -19,7 +19,7 @@ export interface Player extends Actor {
 const MOST_PLAYERS = 8;
 const MOST_NEWCOMERS = 4;
 /** Groups are filled out only while there are fewer players than this. */
-const CROWDED = 6;
+const CROWDED = { counted: 6, uncounted: 4 };
 const OTHER_ANIMALS = ['rabbit', 'fox', 'mouse'] as const;
 
 /** "Three pigs" are three alike, "children" each their own person, and "the animals" all sorts. */
@@ -40,18 +40,15 @@ const companionsOf = (actor: Actor): Player[] =>
   }));
 
 /** Stands in on a page that names nobody: the cast, or failing that any child, if something is done. */
-function understudies(
-  { things, action, feeling }: PageReading,
-  cast: readonly Character[],
-): Player[] {
-  if (things.some(({ sort }) => sort === 'animal')) return [];
-  // With a thing on the page, as in "the kite flew away", the deed may well be the thing's.
-  const part = {
-    count: 1,
-    feeling,
-    action: things.length === 0 && action !== 'fall' ? action : undefined,
-  };
-  if (cast.length === 0 && (part.action ?? feeling))
+function understudies({ things, unclaimed }: PageReading, cast: readonly Character[]): Player[] {
+  const isDone = unclaimed.action ?? unclaimed.feeling;
+  if (
+    things.some(({ sort }) => sort === 'animal') &&
+    /^(|walk|look|talk)$/.test(unclaimed.action ?? '')
+  )
+    return [];
+  const part = { ...unclaimed, count: 1 };
+  if (cast.length === 0 && isDone)
     return [{ ...part, label: 'child', look: dress({}, seededRandom('child')) }];
   return cast
     .slice(0, 3)
@@ -69,6 +66,7 @@ export function playersOf(reading: PageReading, cast: readonly Character[]): Pla
     ...actors.filter(({ temper }) => temper),
     ...actors.filter(({ temper }) => !temper).slice(0, MOST_NEWCOMERS),
   ];
-  const crowd = billed.flatMap(companionsOf).slice(0, Math.max(0, CROWDED - billed.length));
+  const room = billed.some(({ isCounted }) => isCounted) ? CROWDED.counted : CROWDED.uncounted;
+  const crowd = billed.flatMap(companionsOf).slice(0, Math.max(0, room - billed.length));
   return [...billed, ...crowd].slice(0, MOST_PLAYERS);
 }

@@ -3,7 +3,7 @@ import { isOneOf, type Character } from '@storytelling/art/cast/look';
 import type { Random } from '@storytelling/art/draw/random';
 import { THINGS } from '@storytelling/art/reader/lexicon';
 import { readPage } from '@storytelling/art/reader/read-page';
-import type { PageReading, SeenThing } from '@storytelling/art/reader/reading';
+import type { Actor, PageReading, SeenThing } from '@storytelling/art/reader/reading';
 import type { Action } from '@storytelling/art/reader/vocabulary/doings';
 import type { Thing } from '@storytelling/art/reader/vocabulary/thing';
 import {
@@ -13,6 +13,7 @@ import {
   type Weather,
 } from '@storytelling/art/scenery/places';
 import { playersOf, type Player } from './players';
+import { settingOf } from './setting';
 
 export interface PictureRequest {
   text: string;
@@ -27,39 +28,13 @@ export interface Scene {
   time: TimeOfDay;
   weather: Weather;
   players: Player[];
+  thoughtOf: Actor[];
   things: SeenThing[];
   isParty: boolean;
 }
 
 const MOST_THINGS = 6;
-
-const GENRES = new Map<string, { places: Place[]; times: TimeOfDay[] }>([
-  [
-    'fairy_tale',
-    { places: ['castle', 'castle', 'forest', 'meadow'], times: ['day', 'dawn', 'dusk'] },
-  ],
-  [
-    'adventure',
-    { places: ['mountains', 'forest', 'jungle', 'river'], times: ['day', 'day', 'dawn'] },
-  ],
-  ['mystery', { places: ['town', 'forest', 'garden'], times: ['dusk', 'night'] }],
-  ['space', { places: ['space', 'space', 'spaceship'], times: ['night', 'dusk'] }],
-  ['animals', { places: ['meadow', 'meadow', 'forest', 'farm'], times: ['day', 'day', 'dawn'] }],
-  ['funny', { places: ['garden', 'park', 'fair'], times: ['day'] }],
-]);
-
-const PLACE_FOR_ACTION: Partial<Record<Action, Place>> = {
-  sleep: 'bedroom',
-  wake: 'bedroom',
-  wash: 'bathroom',
-  cook: 'kitchen',
-  swim: 'river',
-  fish: 'river',
-  kick: 'pitch',
-  dig: 'garden',
-  read: 'home',
-  sweep: 'home',
-};
+const MOST_THINGS_IN_A_CROWD = 4;
 
 /** Things that a place's backdrop already shows. */
 const ALREADY_THERE: Partial<Record<Place, string[]>> = {
@@ -67,6 +42,7 @@ const ALREADY_THERE: Partial<Record<Place, string[]>> = {
   jungle: ['tree', 'palm tree'],
   beach: ['water', 'palm tree'],
   river: ['water'],
+  pool: ['water'],
   sea: ['water'],
   underwater: ['water', 'coral', 'bush'],
   bathroom: ['water', 'mirror'],
@@ -91,7 +67,6 @@ const ALREADY_THERE: Partial<Record<Place, string[]>> = {
 
 const NEAREST_WILDLIFE: Partial<Record<Place, Place>> = {
   zoo: 'savanna',
-
   village: 'farm',
   sea: 'underwater',
 };
@@ -111,12 +86,6 @@ const has = ({ things }: PageReading, ...names: string[]): boolean =>
 const someone = ({ who }: PageReading, does: Action): boolean =>
   who.some(({ action }) => action === does);
 
-function impliedTime(reading: PageReading, place: Place): TimeOfDay | undefined {
-  if (has(reading, 'moon', 'star') || (place === 'bedroom' && someone(reading, 'sleep')))
-    return 'night';
-  return has(reading, 'sun') || reading.weather || !isOneOf(OUTDOORS, place) ? 'day' : undefined;
-}
-
 /** The things that matter most, without those that the backdrop or an action shows anyway. */
 function thingsToPaint(
   reading: PageReading,
@@ -126,6 +95,9 @@ function thingsToPaint(
 ): SeenThing[] {
   const shown = ['party', ...(ALREADY_THERE[place] ?? [])];
   if (reading.things.some(({ sort }) => sort === 'food')) shown.push('table', 'plate');
+  if (reading.things.some(({ sort, name }) => sort === 'food' && name !== 'food'))
+    shown.push('food');
+  if (someone(reading, 'blaze')) shown.push('fire');
   if (someone(reading, 'sing')) shown.push('music');
   if (place !== 'space') shown.push('earth', time === 'night' ? 'moon' : 'sun');
   const isUsed = (thing: SeenThing): boolean =>
@@ -134,20 +106,15 @@ function thingsToPaint(
     Number(isUsed(thing)) * 2 + Number(thing.sort === 'animal');
   return reading.things
     .flatMap((thing) => (thing.name === 'animals' ? animalsOf(place, random) : thing))
-    .filter(({ name }) => !shown.includes(name))
+    .filter(({ name, isImagined }) => isImagined || !shown.includes(name))
     .sort((a, b) => rank(b) - rank(a))
-    .slice(0, MOST_THINGS);
+    .slice(0, reading.who.length > 2 ? MOST_THINGS_IN_A_CROWD : MOST_THINGS);
 }
 
 export function sceneOf({ text, genre, cast }: PictureRequest, random: Random): Scene {
   const reading = readPage(text, cast);
-  const { places, times } = GENRES.get(genre) ?? { places: ['meadow'], times: ['day'] };
   const players = playersOf(reading, cast);
-  const place =
-    reading.place ??
-    players.map(({ action }) => action && PLACE_FOR_ACTION[action]).find(Boolean) ??
-    random.pick(places);
-  const time = reading.time ?? impliedTime(reading, place) ?? random.pick(times);
+  const { place, time } = settingOf(reading, players, genre, random);
   const things = thingsToPaint(reading, place, time, random);
   const unheld = new Set(things);
   for (const player of players)
@@ -158,6 +125,7 @@ export function sceneOf({ text, genre, cast }: PictureRequest, random: Random): 
     place,
     time,
     players,
+    thoughtOf: reading.thoughtOf,
     weather: reading.weather ?? 'clear',
     things: isDeserted ? animalsOf(place, random) : things,
     isParty:

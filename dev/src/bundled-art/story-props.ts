@@ -14,6 +14,7 @@ import { glow } from '@storytelling/art/draw/light';
 import { line, paired, patch, place, shape } from '@storytelling/art/draw/svg';
 import { WOOD, fence } from '@storytelling/art/scenery/parts/buildings';
 import { table } from '@storytelling/art/scenery/parts/furniture';
+import { EVERYDAY_PROPS } from './everyday-props';
 
 const RED = '#e8535e';
 const STONE = '#bdb5cc';
@@ -24,6 +25,7 @@ const POST = darken(WOOD, 0.25);
 
 export const STORY_PROPS = new Map(
   Object.entries({
+    ...EVERYDAY_PROPS,
     bridge:
       shape(oval(0, -4, 74, 12), WATER) +
       shape('M-104 0Q0-130 104 0H62Q0-76-62 0Z', WOOD) +

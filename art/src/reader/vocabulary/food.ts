@@ -6,25 +6,29 @@ const sort = 'food';
 export const FOOD: ThingEntry[] = [
   ...things(
     { habitat: 'hand', size: 66, sort },
-    `🍎 apple fruit, 🍌 banana, 🍊 orange? tangerine, 🍋 lemon, 🥭 mango papaya pawpaw, 🍐 pear guava, 🍑 peach plum apricot,
+    `🍎 apple fruit pomegranate fig, 🍌 banana, 🍊 orange? tangerine, 🍋 lemon, 🥭 mango papaya pawpaw, 🍐 pear guava, 🍑 peach plum apricot,
     🍒 cherry, 🍓 strawberry raspberry, 🫐 berry blueberry blackberry, 🍇 grape, 🥝 kiwi, 🥥 coconut, 🥑 avocado, 🍅 tomato,
-    🥕 carrot vegetable veggie, 🥔 potato, 🍠 sweet_potato yam cassava, 🌽 corn maize sweetcorn, 🥦 broccoli, 🥬 cabbage lettuce spinach,
+    🥕 carrot vegetable veggie, 🥔 potato, 🍠 sweet_potato yam cassava, 🌽 corn maize sweetcorn, 🥦 broccoli cauliflower, 🥬 cabbage lettuce spinach,
     🥒 cucumber pickle, 🫑 pepper, 🌶 chilli chili, 🧅 onion, 🧄 garlic, 🫛 pea, 🫘 bean, 🥜 peanut nut groundnut, 🌰 acorn chestnut conker,
     🫒 olive, 🥚 egg, 🧀 cheese, 🧈 butter, 🥐 croissant, 🥯 bagel bun, 🥨 pretzel, 🧇 waffle, 🥓 bacon, 🍪 cookie biscuit gingerbread snack,
-    🍩 doughnut donut, 🧁 cupcake muffin, 🍫 chocolate, 🍬 sweets candy sweetie toffee, 🍭 lollipop lolly, 🍦 ice_cream icecream,
+    🍩 doughnut donut, 🧁 cupcake muffin, 🍫 chocolate, 🍬 sweets laddoo laddu ladoo jalebi candy sweetie toffee, 🍭 lollipop lolly, 🍦 ice_cream icecream,
     🥟 dumpling samosa, 🍣 sushi, 🍆 aubergine eggplant brinjal, 🍰 cheesecake dessert, 🍨 sundae yogurt yoghurt, 🥮 mooncake, 🧆 falafel meatball, 🥙 kebab pitta, 🥩 steak,
     🥫 tin? baked_beans, 🍙 rice_ball, 🍘 cracker, 🍡 marshmallow, 🥠 fortune_cookie, 🍧 slushie, root-vegetable turnip beetroot radish, lime lime, 🥛 milk, 🧃 juice, ☕ tea coffee cocoa hot_chocolate cup mug, 🥤 milkshake lemonade soda smoothie, 🧂 salt sugar`,
   ),
   ...things(
     { habitat: 'hand', size: 88, sort },
-    `🍉 watermelon, 🍈 melon, 🍍 pineapple, 🍞 bread toast loaf, 🥖 baguette, 🫓 chapati roti naan tortilla dosa, 🥞 pancake, 🥪 sandwich,
-    🍕 pizza, 🍔 burger hamburger, 🍟 chips fries, 🌭 hot_dog sausage, 🌮 taco, 🌯 burrito, 🍝 spaghetti pasta, 🍜 noodle, 🍚 rice,
-    🍛 curry dal, 🍲 food soup stew dinner lunch supper meal, 🥘 feast, 🥣 breakfast porridge cereal bowl, 🥗 salad, 🍖 meat, 🍗 drumstick,
+    `🍉 watermelon, 🍈 melon jackfruit, 🍍 pineapple, 🍞 bread toast loaf, 🥖 baguette, 🫓 chapati roti naan tortilla dosa injera paratha puri, 🥞 pancake, 🥪 sandwich,
+    🍕 pizza, 🍔 burger hamburger, 🍟 chips fries, 🌭 hot_dog sausage, 🌮 taco, 🌯 burrito, 🍝 spaghetti pasta, 🍜 noodle, 🍚 rice ugali idli biryani,
+    🍛 curry dal, 🍲 food soup stew dinner lunch supper meal, 🥘 feast, 🥣 breakfast porridge cereal bowl, 🥗 salad, 🍖 meat, 🍗 drumstick nugget, 🍤 fish_fingers,
     🥧 pie tart, 🍮 pudding jelly custard, 🍿 popcorn, 🍯 honey jam, 🍳 omelette pan frying_pan`,
   ),
   ...things({ habitat: 'hand', size: 115, sort }, `🎂 cake birthday birthday_cake`),
   ...things(
     { habitat: 'hand', size: 80, home: 'kitchen' },
-    `🫖 teapot kettle, 🍽 plate dish, 🥄 spoon, 🍴 fork knife, 🥢 chopstick, 🫙 jar, 🍼 bottle, 🧊 ice_cube`,
+    `🫖 teapot kettle, 🍽 plate dish, 🥄 spoon, 🍴 fork knife, 🥢 chopstick, 🧊 ice_cube`,
+  ),
+  ...things(
+    { habitat: 'hand', size: 80 },
+    `🫙 jar, 🍼 baby_bottle, bottle bottle, water water? pail_of_water`,
   ),
 ];

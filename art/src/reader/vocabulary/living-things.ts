@@ -14,34 +14,31 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 125, sort, home: 'farm' },
-    `🐓 chicken hen rooster cockerel cock`,
+    `🐓 chicken hen rooster cockerel cock fowl guinea_fowl`,
   ),
   ...things({ habitat: 'ground', size: 350, sort, home: 'savanna' }, `🦒 giraffe, 🐘 elephant`),
   ...things(
     { habitat: 'ground', size: 240, sort, home: 'savanna' },
-    `🦓 zebra, 🦏 rhino rhinoceros, 🐃 buffalo wildebeest, 🦬 bison yak, 🐆 leopard cheetah jaguar panther, 🦘 kangaroo`,
+    `🦓 zebra, 🦏 rhino rhinoceros, 🐃 buffalo wildebeest, 🦬 bison yak, 🐆 leopard cheetah jaguar panther, 🦘 kangaroo, ostrich ostrich emu`,
   ),
   ...things(
     { habitat: 'ground', size: 230, sort, home: 'river' },
     `🦛 hippo hippopotamus, 🐊 crocodile alligator croc, 🦩 flamingo stork heron`,
   ),
-  ...things(
-    { habitat: 'ground', size: 110, sort, home: 'river' },
-    `🦆 duck, 🐢 tortoise turtle, 🦫 beaver`,
-  ),
+  ...things({ habitat: 'ground', size: 110, sort, home: 'river' }, `🦆 duck, 🦫 beaver`),
   ...things(
     { habitat: 'ground', size: 220, sort, home: 'jungle' },
     `🦍 gorilla, 🦧 orangutan, 🦚 peacock, 🦥 sloth`,
   ),
   ...things(
     { habitat: 'ground', size: 230, sort, home: 'forest' },
-    `🦌 deer reindeer stag fawn antelope gazelle impala moose elk`,
+    `🦌 deer reindeer stag fawn antelope gazelle impala springbok kudu duiker buck moose elk`,
   ),
   ...things(
     { habitat: 'ground', size: 105, sort, home: 'forest' },
-    `🐿 squirrel chipmunk, 🦔 hedgehog porcupine, 🦡 badger mongoose mole, 🦨 skunk, 🦝 raccoon`,
+    `🐿 squirrel chipmunk, 🦔 hedgehog porcupine, 🦡 badger mongoose mole meerkat weasel, 🦨 skunk, 🦝 raccoon`,
   ),
-  ...things({ habitat: 'ground', size: 170, sort }, `🐾 animals wildlife`),
+  ...things({ habitat: 'ground', size: 170, sort }, `🐾 animals wildlife every_animal each_animal`),
   ...things({ habitat: 'ground', size: 290, sort, home: 'desert' }, `🐪 camel`),
   ...things(
     { habitat: 'ground', size: 350, sort },
@@ -49,9 +46,12 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 135, sort },
-    `🐕 dog puppy pup doggy, 🐈 cat kitten kitty, 🐩 poodle, 🐍 snake python cobra serpent, 🦤 dodo ostrich`,
+    `🐕 dog puppy pup doggy, 🐈 cat kitten kitty, 🐩 poodle, 🐢 tortoise turtle, 🐍 snake python cobra serpent, 🦤 dodo`,
   ),
-  ...things({ habitat: 'ground', size: 80, sort, home: 'beach' }, `🦀 crab, 🦞 lobster`),
+  ...things(
+    { habitat: 'ground', size: 80, sort, home: 'beach' },
+    `🦀 crab, starfish starfish, 🦞 lobster`,
+  ),
   ...things(
     { habitat: 'ground', size: 75, sort },
     `🐁 mouse mice, 🐀 rat, 🐥 chick duckling, 🦎 lizard chameleon gecko, 🐌 snail slug, 🐛 caterpillar millipede centipede, 🐜 ant termite,
@@ -64,7 +64,7 @@ export const LIVING_THINGS: ThingEntry[] = [
   ...things({ habitat: 'air', size: 190, sort }, `👻 ghost spirit, 🧞 genie, phoenix phoenix`),
   ...things(
     { habitat: 'air', size: 90, sort },
-    `🐦 bird sparrow robin bluebird birdie, 🕊 dove pigeon seagull gull, black-bird crow raven blackbird, 🦇 bat?, 🦋 butterfly moth`,
+    `🐦 bird sparrow robin bluebird birdie cuckoo mynah woodpecker kingfisher hornbill sunbird hummingbird, 🕊 dove pigeon seagull gull, black-bird crow raven blackbird magpie koel, 🦇 bat?, 🦋 butterfly moth`,
   ),
   ...things(
     { habitat: 'air', size: 60, sort },
@@ -80,17 +80,17 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'water', size: 95, sort, home: 'underwater' },
-    `🐠 fish goldfish clownfish, 🐟 salmon tuna trout, 🐡 pufferfish, 🪼 jellyfish, 🦐 shrimp prawn`,
+    `🐠 fish goldfish clownfish, 🐟 salmon tuna trout tadpole eel, 🐡 pufferfish, 🪼 jellyfish, seahorse seahorse, 🦐 shrimp prawn`,
   ),
   ...things({ habitat: 'afloat', size: 140, sort, home: 'river' }, `🦢 swan, 🦦 otter`),
   ...things(
     { habitat: 'distance', size: 400 },
-    `🌳 tree oak branch, 🌲 pine fir, 🌴 palm_tree coconut_tree, 🎋 bamboo,
+    `🌳 tree oak branch baobab banyan neem acacia, 🌲 pine fir, 🌴 palm_tree coconut_tree, 🎋 bamboo sugarcane,
     🍎 apple_tree fruit_tree, 🥭 mango_tree, 🍊 orange_tree, 🍋 lemon_tree, 🍒 cherry_tree, 🍐 pear_tree`,
   ),
   ...things(
     { habitat: 'ground', size: 150 },
-    `🌵 cactus, 🌻 sunflower, 🌾 wheat grain millet hay straw, 🪴 plant? pot_plant, 🪸 coral, 🌿 bush herb weed fern seaweed thorn`,
+    `🌵 cactus, 🌻 sunflower, 🌾 wheat grain millet sorghum crop hay straw, 🪴 plant? pot_plant, 🪸 coral, 🌿 bush herb weed fern seaweed thorn`,
   ),
   ...things(
     { habitat: 'ground', size: 85 },

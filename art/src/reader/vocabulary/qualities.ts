@@ -1,7 +1,7 @@
 // Words that change the thing after them: how many, what colour, how big, or not there at all.
 import type { Skin } from '../../cast/look';
 
-export const wordSet = (list: string): ReadonlySet<string> => new Set(list.split(' '));
+export const wordSet = (list: string): ReadonlySet<string> => new Set(list.split(/\s+/));
 
 /** What "lots of" and large numbers come to. */
 export const MANY = 7;
@@ -50,6 +50,8 @@ export const NEGATIONS = wordSet(
 export const DETERMINERS = wordSet(
   'a an the my your his her its our their some this another every each any no',
 );
+export const SUBJECT_PRONOUNS = wordSet('i we she he they');
+export const COSTUME_PARTS = wordSet('hat costume outfit suit dress');
 export const INTO = wordSet('in inside into entered');
 
 export const TOWARDS = wordSet(

@@ -42,9 +42,9 @@ const STYLES = new Map<string, Style>([
   [
     'watercolour',
     {
-      outline: 1,
+      outline: 1.3,
       scenery: (drawing) => outlined(drawing, WHITE, 1, 0.35),
-      piece: (drawing) => outlined(drawing, glowing(PENCIL), 1, 0.8),
+      piece: (drawing) => outlined(drawing, glowing(PENCIL), 1.3, 0.9),
       overlay: '',
       finish: async (flat) => watercolour(await saturated(flat, 1.2)),
     },

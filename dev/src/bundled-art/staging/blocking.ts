@@ -1,5 +1,6 @@
 // Chooses a shot, and stands the leading pieces in it at different depths.
 import type { Random } from '@storytelling/art/draw/random';
+import { CENTREPIECES } from '@storytelling/art/scenery/backdrops';
 import { HEIGHT, WIDTH } from '@storytelling/art/scenery/places';
 import { WATER_BAND, groundBand, type Piece, type Placed, type Stage } from './stage';
 
@@ -13,8 +14,9 @@ interface Shot {
 }
 
 const SHOTS = {
-  wide: { scale: 1.4, zoom: 1, cropped: 0 },
+  wide: { scale: 1.5, zoom: 1, cropped: 0 },
   full: { scale: 1.8, zoom: 1.08, cropped: 0 },
+  near: { scale: 2.15, zoom: 1.14, cropped: 0 },
   heroInFront: { scale: 1.5, zoom: 1.1, cropped: 1 },
   close: { scale: 1.6, zoom: 1.22, cropped: 2 },
 } satisfies Record<string, Shot>;
@@ -32,10 +34,14 @@ const CLOSE_SCALE = 2.45;
 /** The share of a cropped piece that stays in the frame. */
 const IN_FRAME = 0.8;
 
-function chooseShot(leads: readonly Piece[], dressing: number, random: Random): Shot {
-  const { wide, full, heroInFront, close } = SHOTS;
-  const shots = dressing > 4 ? [wide] : [wide, full, full];
-  const isSnug = leads.reduce((sum, { width }) => sum + width, 0) < 480 && dressing <= 3;
+function chooseShot(leads: readonly Piece[], dressing: number, { place, random }: Stage): Shot {
+  const { wide, full, near, heroInFront, close } = SHOTS;
+  const across = leads.reduce((sum, { width }) => sum + width, 0);
+  // One small subject would be lost in a wide shot.
+  const shots =
+    dressing > 4 ? [wide] : across < 340 && dressing <= 1 ? [full, near] : [wide, full, full];
+  // A close-up would hide the bed or the bath that makes the room.
+  const isSnug = across < 480 && dressing <= 3 && !CENTREPIECES[place];
   if (isSnug && leads[0]?.canBeCropped) shots.push(heroInFront);
   if (isSnug && dressing <= 1 && leads.every(({ canBeCropped }) => canBeCropped)) shots.push(close);
   return random.pick(shots);
@@ -55,7 +61,7 @@ interface Mark {
 }
 
 function marksFor(leads: readonly Piece[], shot: Shot, random: Random): Mark[] {
-  const depths = random.pick(DEPTHS);
+  const depths = leads.length > 1 ? random.pick(DEPTHS) : [random.between(0.7, 1)];
   return leads.map((piece, at) => {
     const isCropped = at < shot.cropped;
     const depth = shot.cropped > 0 ? 0.5 - at * 0.12 : (depths[at] ?? 0.5);
@@ -82,7 +88,11 @@ function shrunkToFit(marks: readonly Mark[], width: number, stage: Stage): Mark[
 /** The width that the leads leave free, for bulky things and for a castle behind them. */
 function widthKept(leads: number, dressing: readonly Piece[], { place }: Stage): number {
   const bulky = dressing.filter(({ zone, height }) => zone !== 'air' && height > 120);
-  return Math.min(340 / Math.max(1, leads), bulky.length * 170 + (place === 'castle' ? 340 : 0));
+  const most = bulky.some(({ zone }) => zone === 'distance') ? 250 : 0;
+  return Math.min(
+    Math.max(most, 340 / Math.max(1, leads)),
+    bulky.length * 170 + (place === 'castle' ? 340 : 0),
+  );
 }
 
 export function blockLeads(
@@ -97,7 +107,7 @@ export function blockLeads(
   const leads = isProcession
     ? [...cast].reverse().sort((a, b) => isFleeing(a) - isFleeing(b))
     : cast;
-  const shot = chooseShot(leads, dressing.length, random);
+  const shot = chooseShot(leads, dressing.length, stage);
   const kept = widthKept(leads.length, dressing, stage);
   const width = Math.min(SPAN - kept, leads.length === 1 ? SPAN * 0.74 : SPAN);
   const marks = shrunkToFit(marksFor(leads, shot, random), width, stage);

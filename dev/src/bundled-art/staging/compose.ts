@@ -100,8 +100,11 @@ export function compose(stage: Stage, decor: Random, brush: Brush): string {
         time,
         piece.zone === 'distance' ? 0.85 : 0.16,
       );
-      return place(lit, placement);
+      return { isCropped: placement.y > HEIGHT, drawing: place(lit, placement) };
     });
+  // Whoever is in close-up is nearer than the flowers at the front.
+  const layer = (isNear: boolean): string =>
+    pieces.map(({ isCropped, drawing }) => (isCropped === isNear ? drawing : '')).join('');
   // A pool of light behind each lead lifts it off a busy or dark backdrop.
   const haloes = placed.map(({ piece, x, y, scale }) =>
     glow(
@@ -117,7 +120,8 @@ export function compose(stage: Stage, decor: Random, brush: Brush): string {
     framed(back + furniture) +
     (stage.isParty ? brush.scenery(partyDecorations(random)) : '') +
     haloes.join('') +
-    pieces.join('') +
-    framed(front, WATER_BAND[where] ? 1 : FOREGROUND_ZOOM)
+    layer(false) +
+    framed(front, WATER_BAND[where] ? 1 : FOREGROUND_ZOOM) +
+    layer(true)
   );
 }

@@ -3,6 +3,8 @@ import { WIDTH } from '@storytelling/art/scenery/places';
 import { WATER_BAND, groundBand, type Piece, type Placed, type Stage } from './stage';
 
 const TRIES = 90;
+/** Tall enough to be seen over the heads of the leads. */
+const LANDMARK_HEIGHT = 380;
 
 function overlap(a: Placed, b: Placed): number {
   const reach = (a.piece.width * a.scale + b.piece.width * b.scale) / 2 + 12;
@@ -19,7 +21,12 @@ function cost(spot: Placed, taken: readonly Placed[]): number {
       spot.y > other.y && spot.piece.height * spot.scale < other.piece.height * other.scale * 0.35;
     return sum + overlap(spot, other) * (isAtFeet ? 0.3 : 1);
   }, 0);
-  return hidden + Math.max(0, Math.abs(spot.x - WIDTH / 2) - 300) * 14;
+  const [hero] = taken;
+  const apart =
+    hero && spot.piece.staysByHero
+      ? Math.hypot(spot.x - hero.x, spot.y - hero.y + hero.piece.height * hero.scale)
+      : 0;
+  return hidden + apart * 30 + Math.max(0, Math.abs(spot.x - WIDTH / 2) - 300) * 14;
 }
 
 function trySpot(piece: Piece, size: number, { place, random }: Stage): Placed {
@@ -37,7 +44,7 @@ function trySpot(piece: Piece, size: number, { place, random }: Stage): Placed {
   const depth = random.between(0, 1);
   const scale =
     piece.zone === 'distance'
-      ? 1
+      ? Math.max(1, LANDMARK_HEIGHT / piece.height)
       : size * (piece.height > 170 && piece.zone !== 'air' ? 0.74 : 0.8 + 0.2 * depth);
   const half = (piece.width * scale) / 2 + 16;
   const x = random.between(half, WIDTH - half);
@@ -71,7 +78,8 @@ export function dressStage(
         cost: cost(spot, taken) / shrink ** 2 + (1 - shrink) * piece.width * piece.height,
       };
     });
-    taken.push(spots.reduce((best, other) => (other.cost < best.cost ? other : best)).spot);
+    const { spot } = spots.reduce((best, other) => (other.cost < best.cost ? other : best));
+    taken.push(piece.staysByHero ? { ...spot, flip: spot.x > (leads[0]?.x ?? 0) } : spot);
   }
   return taken;
 }

@@ -21,6 +21,7 @@ export interface Held {
 const MOUTHFUL = 56;
 const LARGEST_SNACK = 80;
 const READABLE = ['book', 'letter', 'newspaper', 'map', 'scroll', 'note'];
+const BUILT_BY_HAND = ['snowman', 'sandcastle', 'lego', 'nest', 'fire'];
 const OVERHEAD = ['umbrella', 'balloon', 'kite'];
 const BOTH_HANDS: readonly PoseName[] = ['carry', 'read', 'sad', 'scared', 'sit'];
 
@@ -38,15 +39,18 @@ export const isHeldOverhead = ({ name }: SeenThing): boolean => OVERHEAD.include
 
 export function heldBy({ object, action }: Player, stage: Stage): Held | undefined {
   const food = [object, ...stage.things].find((thing) => thing?.sort === 'food');
-  if (food && action === 'eat') {
+  if (food && (action === 'eat' || action === 'drink')) {
     // A whole dish is still set out beside those who eat from it.
     const thing = food.size <= LARGEST_SNACK ? food : undefined;
     return { drawing: centred(drawThing(food, MOUTHFUL, stage), MOUTHFUL), size: MOUTHFUL, thing };
   }
-  const tool = action && PERFORMANCES[action].tool;
+  const isByHand =
+    action === 'build' && stage.things.some(({ name }) => BUILT_BY_HAND.includes(name));
+  const tool = action && !isByHand && PERFORMANCES[action].tool;
   const replacesTool =
     object &&
     ((action === 'cook' && object === food) ||
+      action === 'wash' ||
       (action === 'read' && READABLE.includes(object.name)));
   if (tool && !replacesTool) {
     const [picture, size] = tool;

@@ -16,6 +16,12 @@ interface Performance {
 export const PERFORMANCES: Record<Action, Performance> = {
   wake: { poses: ['happy'] },
   sleep: { poses: [], face: 'asleep' },
+  lie: { poses: ['sit'] },
+  blaze: { poses: ['angry'], face: 'happy' },
+  juggle: { poses: ['happy'] },
+  conjure: { poses: ['hold'], tool: ['🪄', 100] },
+  drink: { poses: ['eat'], tool: ['🥤', 64] },
+  wear: { poses: [] },
   ride: { poses: ['walk'] },
   swim: { poses: ['jump'] },
   fly: { poses: ['fly'] },

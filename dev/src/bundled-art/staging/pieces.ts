@@ -6,6 +6,7 @@ import { INDOORS, type Place } from '@storytelling/art/scenery/places';
 import type { Player } from '../players';
 import { ridePiece, seatsOn } from './rides';
 import { solo } from './solo';
+import { atSpot } from './spots';
 import type { Piece, Stage, Tableau } from './stage';
 import { TABLEAUX } from './tableaux';
 import {
@@ -23,9 +24,11 @@ interface Pieces {
   usesCentrepiece: boolean;
 }
 
-const MOST_LEADING_PLAYERS = 4;
+const MOST_LEADING_PLAYERS = 5;
 const MOST_DRESSING = 14;
 const MOST_OF_A_KIND = 10;
+/** These look the same empty as they do with the cast aboard. */
+const PLAIN_VEHICLES = ['bus', 'boat', 'train'];
 const GROUNDLESS: readonly Place[] = ['sea', 'sky', 'underwater'];
 
 /** Nobody stands on the open sea, so there is a boat there even if the page has none. */
@@ -35,6 +38,23 @@ function boatFor({ place, things }: Stage): SeenThing | undefined {
   const named = things.find(({ habitat, sort }) => habitat === 'afloat' && sort === 'vehicle');
   return named ?? { ...plain, count: 1 };
 }
+
+/** A spot holds whoever reaches it first. */
+function alone(player: Player, staged: readonly Tableau[], stage: Stage): Tableau {
+  const { piece, shows } = solo(player, stage);
+  const spot = atSpot(piece, player, stage);
+  const isVacant =
+    spot && staged.every((other) => !other.shows.some((one) => spot.shows.includes(one)));
+  return isVacant ? { piece: spot.piece, shows: [...shows, ...spot.shows] } : { piece, shows };
+}
+
+/** Things that the page puts somewhere, as in "the ball is under the table". */
+const placedThings = (stage: Stage): Tableau[] =>
+  stage.things.flatMap((thing) => {
+    const spot =
+      thing.spot && atSpot(thingPiece(thing, Math.max(thing.size, 120), stage), thing, stage);
+    return spot ? { piece: spot.piece, shows: [thing, ...spot.shows] } : [];
+  });
 
 function arrangePlayers(stage: Stage): Tableau[] {
   const boat = boatFor(stage);
@@ -48,7 +68,8 @@ function arrangePlayers(stage: Stage): Tableau[] {
     const mount = mountOf(player);
     if (!mount || (mount !== boat && !isFree(mount)))
       return (
-        (player.action && TABLEAUX[player.action]?.(player, others, stage)) ?? solo(player, stage)
+        (player.action && TABLEAUX[player.action]?.(player, others, stage)) ??
+        alone(player, tableaux, stage)
       );
     const riders = [player, ...others]
       .filter((one) => mountOf(one) === mount)
@@ -58,7 +79,10 @@ function arrangePlayers(stage: Stage): Tableau[] {
   // Whoever needs a partner chooses first.
   const needingOthers = stage.players.filter(({ mount, action }) => mount ?? action === 'hug');
   for (const player of [...needingOthers, ...stage.players])
-    if (isFree(player)) tableaux.push(arrange(player));
+    if (isFree(player)) {
+      const tableau = arrange(player);
+      tableaux.push({ ...tableau, shows: [player, ...tableau.shows] });
+    }
   return tableaux;
 }
 
@@ -82,13 +106,17 @@ function loosePieces(
   const spread =
     small.length > (isIndoors ? 0 : 1) && !GROUNDLESS.includes(stage.place) ? small : [];
   // With little else to look at, a ladybird is drawn larger than life.
-  const closeUp = stage.players.length === 0 ? 170 : 100;
+  const sizeOf = (thing: SeenThing): number => {
+    const isSubject = stage.players.length === 0 || (thing.sort === 'animal' && thing.count === 1);
+    return Math.max(thing.size, (isSubject ? 160 : 105) * (loose.length > 3 ? 0.75 : 1));
+  };
   const singles = loose.flatMap((thing, at) => {
     if (spread.includes(thing)) return [];
     const isWorthy = loose.indexOf(thing) === at;
     if (isWorthy && isPerching(thing, stage)) return { piece: perchPiece(thing, stage), isWorthy };
+    const isOwnVehicle = thing.count === 1 && PLAIN_VEHICLES.includes(thing.name);
     return {
-      piece: thingPiece(thing, Math.max(thing.size, loose.length > 3 ? 0 : closeUp), stage),
+      piece: isOwnVehicle ? ridePiece(thing, [], stage) : thingPiece(thing, sizeOf(thing), stage),
       isWorthy,
     };
   });
@@ -102,16 +130,16 @@ function loosePieces(
 function isImagined(thing: SeenThing, stage: Stage): boolean {
   const [hero] = stage.players;
   const isDreamt = hero?.action === 'sleep' && stage.place === 'bedroom' && thing.size > 150;
-  return isOutOfPlace(thing, stage) || isDreamt || Boolean(hero && thing.isWished);
+  return isOutOfPlace(thing, stage) || isDreamt || Boolean(hero && thing.isImagined);
 }
 
 function hasRoomFor(piece: Piece, leads: readonly Piece[]): boolean {
   const across = leads.reduce((sum, { width }) => sum + width, piece.width);
-  return leads.length <= MOST_LEADING_PLAYERS && across < (piece.height > 160 ? 1000 : 760);
+  return leads.length < MOST_LEADING_PLAYERS && across < (piece.height > 160 ? 900 : 760);
 }
 
 export function piecesOf(stage: Stage): Pieces {
-  const tableaux = arrangePlayers(stage);
+  const tableaux = [...arrangePlayers(stage), ...placedThings(stage)];
   const leads = tableaux.map(({ piece }) => piece);
   const dressing = leads.splice(MOST_LEADING_PLAYERS);
   const shown = tableaux.flatMap(({ shows }) => shows);
@@ -119,7 +147,8 @@ export function piecesOf(stage: Stage): Pieces {
   const imagined = stage.things.filter(
     (thing) => !shown.includes(thing) && isImagined(thing, stage),
   );
-  if (imagined.length > 0) dressing.push(thoughtPiece(imagined, stage));
+  const thoughts = [...stage.thoughtOf, ...imagined];
+  if (thoughts.length > 0) dressing.push(thoughtPiece(thoughts, stage));
 
   const loose = stage.things
     .filter((thing) => !imagined.includes(thing))

@@ -11,16 +11,12 @@ import { PERFORMANCES } from './performances';
 import type { Piece, Stage, Tableau } from './stage';
 
 const CHILD_HEIGHT = 245;
+// prettier-ignore
 const FOUR_LEGGED: readonly Kind[] = [
-  'lion',
-  'tiger',
-  'wolf',
-  'fox',
-  'bear',
-  'panda',
-  'unicorn',
-  'dragon',
+  'lion', 'tiger', 'wolf', 'fox', 'bear', 'panda', 'unicorn', 'dragon', 'cat', 'dog', 'pig',
 ];
+/** On all fours, against a lion. */
+const BULK: Partial<Record<Kind, number>> = { fox: 0.72, cat: 0.66, dog: 0.74, pig: 0.8 };
 const TROUBLED: readonly (Emotion | undefined)[] = ['sad', 'scared', 'angry'];
 /** The width that wings and tails add. */
 const SPREAD: Partial<Record<Kind, number>> = { dragon: 80, dinosaur: 40, fox: 40, wolf: 40 };
@@ -37,8 +33,13 @@ const FOOTPRINTS: Partial<Record<PoseName, Footprint>> = {
   walk: { ...UPRIGHT, faces: 'onward' }, run: { ...WHOLE, faces: 'onward' },
 };
 
-function poseOf({ action, feeling, temper }: Player, stage: Stage, isHolding: boolean): PoseName {
+function poseOf(
+  { action, feeling, temper, spot }: Player,
+  stage: Stage,
+  isHolding: boolean,
+): PoseName {
   if (stage.place === 'underwater') return 'swim';
+  if (action === 'sit' && /chair|sofa/.test(spot?.thing.name ?? '')) return 'ride';
   const { poses = [], isSlight = false } = action ? PERFORMANCES[action] : {};
   if (poses.length > 0 && !(feeling && isSlight)) return stage.random.pick(poses);
   const mood = feeling ?? temper;
@@ -50,7 +51,7 @@ function poseOf({ action, feeling, temper }: Player, stage: Stage, isHolding: bo
 function onAllFours(player: Player, stage: Stage): Piece {
   const { look, action } = player;
   const isMoving = action === 'run' || action === 'flee' || action === 'jump' || action === 'fly';
-  const scale = sizeOf(player) * (look.kind === 'fox' ? 0.72 : 1);
+  const scale = sizeOf(player) * (BULK[look.kind] ?? 1);
   const drawing = drawOnAllFours(
     look,
     expressionOf(player, stage),
@@ -61,14 +62,14 @@ function onAllFours(player: Player, stage: Stage): Piece {
     width: 320 * scale,
     height: 235 * scale,
     zone: action === 'fly' ? 'air' : 'ground',
-    faces: isMoving ? 'onward' : 'inward',
+    faces: isMoving ? (action === 'flee' ? 'away' : 'onward') : 'inward',
   };
 }
 
 export function solo(player: Player, stage: Stage): Tableau {
   const { look, object, action } = player;
   if (player.isWild && FOUR_LEGGED.includes(look.kind) && !object)
-    return { piece: onAllFours(player, stage), shows: [player] };
+    return { piece: onAllFours(player, stage), shows: [] };
 
   const held = heldBy(player, stage);
   const lofted = object && isHeldOverhead(object) ? object : undefined;
@@ -91,5 +92,5 @@ export function solo(player: Player, stage: Stage): Tableau {
     height: ((lofted ? 190 : 85) - headY) * scale,
     canBeCropped: footprint.canBeCropped && !look.extras.includes('wheelchair'),
   };
-  return { piece, shows: [player, held?.thing ?? lofted ?? []].flat() };
+  return { piece, shows: [held?.thing ?? lofted ?? []].flat() };
 }

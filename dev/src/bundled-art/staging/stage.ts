@@ -18,14 +18,23 @@ export interface Piece {
   faces: 'inward' | 'away' | 'onward' | 'fixed';
   /** Its lower part can leave the frame in a close-up. */
   canBeCropped?: boolean;
+  /** It belongs beside the hero's head, as a thought does. */
+  staysByHero?: boolean;
 }
 
 export interface Tableau {
   piece: Piece;
-  /** Everyone and everything that it shows, once for each copy. */
+  /** Whoever and whatever it shows, once for each copy. Its own player goes without saying. */
   shows: (Player | SeenThing)[];
   usesCentrepiece?: boolean;
 }
+
+/** `others` are the players not yet in any piece. Gives nothing where the place does not suit. */
+export type Arrange = (
+  player: Player,
+  others: readonly Player[],
+  stage: Stage,
+) => Tableau | undefined;
 
 export interface Placed {
   piece: Piece;
@@ -43,10 +52,11 @@ export interface Stage extends Scene {
 /** The band of open water in each place that has one. */
 export const WATER_BAND: Partial<Record<Place, readonly [top: number, bottom: number]>> = {
   river: [560, 622],
+  pool: [570, 630],
   beach: [490, 548],
   sea: [560, 700],
 };
 
 /** The band that feet can stand in. */
 export const groundBand = (place: Place): readonly [top: number, bottom: number] =>
-  place === 'river' || place === 'underwater' ? [696, 730] : [620, 722];
+  place === 'river' || place === 'pool' || place === 'underwater' ? [696, 730] : [620, 722];

@@ -1,27 +1,23 @@
 // Actions that take furniture, scenery or a partner: each makes one piece of its players.
 import { isOneOf } from '@storytelling/art/cast/look';
-import { GOLD, WHITE } from '@storytelling/art/draw/color';
-import { box, heart, oval, path, repeat } from '@storytelling/art/draw/geometry';
-import { glowing } from '@storytelling/art/draw/light';
+import { WHITE } from '@storytelling/art/draw/color';
+import { heart, oval } from '@storytelling/art/draw/geometry';
 import { line, patch, place, shape } from '@storytelling/art/draw/svg';
 import { heightOf } from '@storytelling/art/puppet/figure';
 import { drawHead } from '@storytelling/art/puppet/head';
 import type { Action } from '@storytelling/art/reader/vocabulary/doings';
 import { CENTREPIECES } from '@storytelling/art/scenery/backdrops';
-import { WOOD } from '@storytelling/art/scenery/parts/buildings';
 import { table } from '@storytelling/art/scenery/parts/furniture';
 import { rock } from '@storytelling/art/scenery/parts/land';
-import { bush, tree } from '@storytelling/art/scenery/parts/trees';
+import { tree } from '@storytelling/art/scenery/parts/trees';
 import { INDOORS } from '@storytelling/art/scenery/places';
-import { rainbow } from '@storytelling/art/scenery/sky';
 import type { Player } from '../players';
 import { bustOf, figureOf, sizeOf } from './acting';
-import { WATER_BAND, type Piece, type Stage, type Tableau } from './stage';
+import { PASTIMES } from './pastimes';
+import { SNORES } from './signs';
+import { atSpot } from './spots';
+import { WATER_BAND, type Arrange, type Piece, type Stage, type Tableau } from './stage';
 import { fruitTree } from './thing-pieces';
-import { solo } from './solo';
-
-/** `others` are the players not yet in any piece. Gives nothing where the place does not suit. */
-type Arrange = (player: Player, others: readonly Player[], stage: Stage) => Tableau | undefined;
 
 const grounded = (drawing: string, width: number, height: number): Piece => ({
   drawing,
@@ -31,30 +27,21 @@ const grounded = (drawing: string, width: number, height: number): Piece => ({
   faces: 'inward',
 });
 
-const SNORES = line(
-  repeat(
-    3,
-    (index) =>
-      path`M${index * 34} ${-index * 40}h${18 + index * 6}l${-18 - index * 6} ${20 + index * 6}h${18 + index * 6}`,
-  ),
-  glowing('#ffc933'),
-  5.5,
-);
-
 const BLANKET =
   shape('M-70 4Q-84-84-14-88Q40-70 84-72Q150-66 156 4Z', '#ef7d7d') +
   line('M-8-80Q-26-40-16 0M44-68Q30-34 38 0M98-64Q88-30 96 0', WHITE, 8, 0.6);
 
-function napping(player: Player): Tableau {
+function napping(player: Player, stage: Stage): Tableau {
   const head = place(drawHead(player.look, 'asleep'), { x: -92, y: -76, rotate: -34, scale: 0.95 });
   const drawing =
     shape(oval(-100, -22, 70, 28), WHITE) + head + BLANKET + place(SNORES, { x: -10, y: -150 });
-  return { piece: { ...grounded(drawing, 340, 240), faces: 'fixed' }, shows: [player] };
+  const piece: Piece = { ...grounded(drawing, 340, 240), faces: 'fixed' };
+  return atSpot(piece, player, stage) ?? { piece, shows: [] };
 }
 
 const inBed: Arrange = (player, _, stage) => {
   const bed = stage.place === 'bathroom' ? undefined : CENTREPIECES[stage.place]?.();
-  if (!bed) return player.action === 'sleep' ? napping(player) : undefined;
+  if (!bed) return player.action === 'sleep' ? napping(player, stage) : undefined;
   const sleeper =
     player.action === 'sleep'
       ? place(drawHead(player.look, 'asleep'), { x: -126, y: -176, rotate: -38, scale: 0.95 }) +
@@ -70,20 +57,21 @@ const inBed: Arrange = (player, _, stage) => {
     : '';
   return {
     piece: { ...grounded(bed.back + sleeper + toy + bed.front, 470, 340), faces: 'fixed' },
-    shows: player.object ? [player, player.object] : [player],
+    shows: player.object ? [player.object] : [],
     usesCentrepiece: true,
   };
 };
 
 const inBath: Arrange = (player, others, stage) => {
   const tub = stage.place === 'bathroom' ? CENTREPIECES.bathroom?.() : undefined;
-  if (!tub) return undefined;
-  const bathers = [player, ...others.filter(({ action }) => action === 'wash')].slice(0, 2);
+  const isFirst = stage.players.find(({ action }) => action === 'wash') === player;
+  if (!tub || !isFirst || player.object) return undefined;
+  const bathers = [player, ...others.filter(({ action }) => action === 'wash')].slice(0, 3);
   const busts = bathers.map((bather, at) =>
     place(bustOf(bather, stage, { pose: 'wave' }), {
-      x: (at - (bathers.length - 1) / 2) * 140,
-      y: -204,
-      scale: 0.92,
+      x: (at - (bathers.length - 1) / 2) * 112,
+      y: -200,
+      scale: 1 - bathers.length * 0.07,
     }),
   );
   return {
@@ -119,9 +107,19 @@ const atTable: Arrange = (player, others, stage) => {
   };
 };
 
+function cradling(player: Player, baby: Player, stage: Stage): Tableau {
+  const inArms =
+    shape(oval(14, 12, 52, 27), '#fff0b8') +
+    place(drawHead(baby.look, baby.feeling ?? 'calm'), { x: -30, scale: 0.52, rotate: -28 });
+  const { drawing } = figureOf(player, stage, { pose: 'carry', inArms });
+  return { piece: grounded(drawing, 200, heightOf(player.look) + 30), shows: [baby] };
+}
+
 const embrace: Arrange = (player, others, stage) => {
-  const partner = others.find((other) => other === player.partner) ?? others[0];
-  if (!partner || player.object) return undefined;
+  const partner =
+    others.find((other) => other === player.partner) ?? (player.object ? undefined : others[0]);
+  if (!partner) return undefined;
+  if (partner.look.kind === 'baby') return cradling(player, partner, stage);
   const hugging = (one: Player, side: number): string =>
     place(figureOf(one, stage, { pose: 'hug', expression: one.feeling ?? 'happy' }).drawing, {
       x: side * 79,
@@ -138,7 +136,7 @@ const embrace: Arrange = (player, others, stage) => {
       ...grounded(hugging(taller, 1) + hugging(shorter, -1) + hearts, 330, top + 56),
       canBeCropped: true,
     },
-    shows: [player, partner],
+    shows: [partner],
   };
 };
 
@@ -158,7 +156,7 @@ const inWater: Arrange = (player, _, stage) => {
       zone: 'water',
       faces: 'onward',
     },
-    shows: [player],
+    shows: [],
   };
 };
 
@@ -183,64 +181,18 @@ const upHigh: Arrange = (player, _, stage) => {
       );
   return {
     piece,
-    shows: [player, ...trees, ...(fruit ? Array.from({ length: fruit.count }, () => fruit) : [])],
-  };
-};
-
-/** The player as usual, with something more drawn in front of them. */
-const withScenery =
-  (extraWidth: number, draw: (stage: Stage, height: number) => string): Arrange =>
-  (player, _, stage) => {
-    const { piece, shows } = solo(player, stage);
-    const drawing = place(piece.drawing + draw(stage, piece.height), { x: -extraWidth / 2 });
-    return {
-      piece: { ...piece, drawing, width: piece.width + extraWidth, canBeCropped: false },
-      shows,
-    };
-  };
-
-const EASEL =
-  line('M130 0L180-250 230 0M180-250V-10', WOOD, 9) +
-  shape(box(112, -226, 136, 120, 4), WHITE) +
-  rainbow(180, -128, 50) +
-  patch(oval(226, -204, 11), GOLD) +
-  shape(box(104, -108, 152, 12, 4), WOOD);
-
-const withBall: Arrange = (player, _, stage) => {
-  const ball = stage.things.find(({ sort }) => sort === 'ball');
-  const isFirst = stage.players.find(({ action }) => action === player.action) === player;
-  if (!isFirst || (!ball && player.action !== 'kick')) return undefined;
-  const { piece } = solo({ ...player, action: 'kick', object: undefined }, stage);
-  const flying =
-    place(stage.drawProp(ball ?? { picture: '⚽' }, 66), { x: 160, y: -44 }) +
-    line('M104-56l16-8M110-36l14-6', WHITE, 4, 0.8);
-  return {
-    piece: {
-      ...piece,
-      drawing: place(piece.drawing + flying, { x: -45 }),
-      width: piece.width + 90,
-    },
-    shows: ball ? [player, ball] : [player],
+    shows: [...trees, ...(fruit ? Array.from({ length: fruit.count }, () => fruit) : [])],
   };
 };
 
 export const TABLEAUX: Partial<Record<Action, Arrange>> = {
   sleep: inBed,
   wake: inBed,
+  lie: inBed,
   wash: inBath,
   eat: atTable,
   hug: embrace,
   swim: inWater,
   climb: upHigh,
-  kick: withBall,
-  play: withBall,
-  paint: withScenery(130, () => EASEL),
-  sing: withScenery(30, ({ drawProp }, height) =>
-    place(drawProp({ picture: '🎶', color: 'purple' }, 64), { x: 112, y: 50 - height }),
-  ),
-  hide: withScenery(0, ({ place: where, random, drawProp }, height) =>
-    isOneOf(INDOORS, where)
-      ? place(drawProp({ picture: '📦' }, height * 0.66), { y: 24 })
-      : bush(random, 0, 14, height * 0.54),
-  ),
+  ...PASTIMES,
 };

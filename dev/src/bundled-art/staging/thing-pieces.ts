@@ -2,16 +2,31 @@
 import { isOneOf } from '@storytelling/art/cast/look';
 import { WHITE, mix } from '@storytelling/art/draw/color';
 import { around, leaf, oval, path, repeat, ring } from '@storytelling/art/draw/geometry';
-import { glow, recolor } from '@storytelling/art/draw/light';
+import { glow, glowing, recolor } from '@storytelling/art/draw/light';
 import { line, patch, place, shape } from '@storytelling/art/draw/svg';
-import type { SeenThing } from '@storytelling/art/reader/reading';
+import { drawHead } from '@storytelling/art/puppet/head';
+import type { Actor, SeenThing } from '@storytelling/art/reader/reading';
 import { COLORS } from '@storytelling/art/reader/vocabulary/qualities';
 import { bigTop, castle, cottage, hut } from '@storytelling/art/scenery/parts/buildings';
 import { mountain } from '@storytelling/art/scenery/parts/land';
 import { table } from '@storytelling/art/scenery/parts/furniture';
 import { bush, palm, pine, tree } from '@storytelling/art/scenery/parts/trees';
 import { INDOORS } from '@storytelling/art/scenery/places';
+import { animated } from './signs';
 import { WATER_BAND, type Piece, type Stage, type Zone } from './stage';
+
+const VOLCANO =
+  glow(0, -150, 110, '#ffb85c', 0.8) +
+  shape(oval(-22, -196, 22, 16) + oval(14, -204, 28, 19), '#b9b2c9') +
+  shape(
+    repeat(5, (at) => leaf(0, -132, at % 2 ? 56 : 68, at * 24 - 48, 20)),
+    glowing('#ffb23d'),
+  ) +
+  shape('M-120 0Q-50-60-26-140H26Q50-60 120 0Z', '#7d5f6e') +
+  shape(
+    'M-27-142H27L40-100Q30-88 22-106Q20-62 6-66Q-4-70-4-104Q-16-78-24-104Q-34-92-38-104Z',
+    glowing('#ff6a3d'),
+  );
 
 /** Scenery that the backdrops draw too, so that a tree named on the page matches those behind it. */
 const DRAWN_HERE = new Map<string, (stage: Stage, size: number, paint?: string) => string>([
@@ -27,6 +42,7 @@ const DRAWN_HERE = new Map<string, (stage: Stage, size: number, paint?: string) 
     (_, size) => recolor(castle(0, 0, size / 370, 'day'), (color) => mix(color, '#e3b263', 0.78)),
   ],
   ['mountain', (_, size) => mountain(0, 0, size * 0.8, '#8d8fd8')],
+  ['volcano', (_, size) => place(VOLCANO, { scale: size / 200 })],
   ['circus', (_, size) => bigTop(0, 0, size / 310)],
 ]);
 
@@ -77,6 +93,14 @@ export function isOutOfPlace(
 }
 
 export function thingPiece(thing: SeenThing, size: number, stage: Stage): Piece {
+  // Of Noto's small birds, only the dove has its wings spread.
+  const isOnTheWing = thing.action === 'fly' && /^(bird|crow)$/.test(thing.name);
+  const color = thing.color ?? (thing.name === 'crow' ? 'black' : 'blue');
+  const still = stillPiece(isOnTheWing ? { ...thing, picture: '🕊', color } : thing, size, stage);
+  return thing.sort === 'animal' ? animated(still, thing) : still;
+}
+
+function stillPiece(thing: SeenThing, size: number, stage: Stage): Piece {
   const drawing = drawThing(thing, size, stage);
   const zone = zoneOf(thing, stage);
   const piece: Piece = {
@@ -106,8 +130,8 @@ const PERCH =
   );
 
 /** Noto draws these with their wings folded, so they need something to sit on. */
-export const isPerching = ({ name }: SeenThing, { place: where }: Stage): boolean =>
-  /^(owl|parrot|bird|crow)$/.test(name) && where !== 'sky' && where !== 'sea';
+export const isPerching = ({ name, action }: SeenThing, { place: where }: Stage): boolean =>
+  /^(owl|parrot|bird|crow)$/.test(name) && action !== 'fly' && where !== 'sky' && where !== 'sea';
 
 export function perchPiece(bird: SeenThing, stage: Stage): Piece {
   const drawing = PERCH + place(drawThing(bird, bird.size, stage), { x: 14, y: -138 });
@@ -142,21 +166,27 @@ export function spreadPiece(things: readonly SeenThing[], stage: Stage): Piece {
   };
 }
 
-export function thoughtPiece(things: readonly SeenThing[], stage: Stage): Piece {
-  const shown = things.slice(0, 2);
+export function thoughtPiece(thoughts: readonly (SeenThing | Actor)[], stage: Stage): Piece {
+  const shown = thoughts.slice(0, 2);
   const stretch = shown.length > 1 ? 1.55 : 1.1;
   const bubble = place(shape(ring(0, 0, 9, 62, 30) + oval(0, 0, 66), WHITE), {
     y: -130,
     scale: stretch,
     scaleY: 0.92,
   });
-  const contents = shown.map((thing, at) =>
-    place(drawThing(thing, 108, stage), { x: (at - (shown.length - 1) / 2) * 116, y: -80 }),
+  const contents = shown.map((thought, at) =>
+    place(
+      'look' in thought
+        ? place(drawHead(thought.look, 'happy'), { y: -42, scale: 0.74 })
+        : drawThing(thought, 108, stage),
+      { x: (at - (shown.length - 1) / 2) * 116, y: -80 },
+    ),
   );
   return {
     drawing: shape(oval(60, -30, 14) + oval(84, -6, 8), WHITE) + bubble + contents.join(''),
     width: 190 * stretch,
     height: 220,
+    staysByHero: true,
     zone: 'air',
     faces: 'inward',
   };
