@@ -67,4 +67,18 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['app/src/**/*.tsx'],
+    ignores: ['app/src/ui/pressable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable'],
+          message: 'ui/pressable is safe from double taps.',
+        },
+      ],
+    },
+  },
 );

@@ -19,7 +19,7 @@ beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false
 export const stack = { url: serverUrl, standInsUrl: process.env.STAND_INS_URL } as Addresses;
 
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }), { nativeEvent: {} });
 }
 
 export async function type(label: string, text: string) {

@@ -29,7 +29,7 @@ export const signedOutStops: Stop[] = [
 export const emptyStops = (): Stop[] => [
   { name: 'my-stories', path: 'stories' },
   { name: 'friends', path: 'friends' },
-  { name: 'premium-prompt', path: 'premium/stories' },
+  { name: 'premium-prompt', path: 'premium' },
   { name: 'dashboard', path: 'parent' },
   { name: 'add-child', path: 'parent/add-child' },
   { name: 'subscription', path: 'parent?tab=subscription' },

@@ -1,6 +1,6 @@
-// A parent's stay behind the PIN. The token and the cache are in memory only, and end with it.
+// A parent's stay behind the PIN. The token is in memory only, and ends with it.
 import type { Device } from './device';
-import { createActor, type Actor } from './server/actor';
+import type { Actor } from './server/actor';
 import type { Connection } from './server/connection';
 import { createClient } from './server/transport';
 
@@ -16,6 +16,7 @@ export class ParentVisit {
     private readonly device: Device,
     connection: Connection,
     token: string,
+    queries: Actor['queries'],
     private readonly onExpired: () => void,
   ) {
     this.lastCallAt = device.clock.now();
@@ -27,7 +28,7 @@ export class ParentVisit {
         if (failure?.kind === 'refused' && failure.problem.code === 'unauthorized') onExpired();
       },
     });
-    this.actor = createActor(api);
+    this.actor = { api, queries };
     this.noteTouch();
   }
 
@@ -43,7 +44,6 @@ export class ParentVisit {
 
   end(): void {
     this.cancelIdle?.();
-    this.actor.queries.clear();
   }
 
   /** Ends every parent token of this tablet on the server too. */

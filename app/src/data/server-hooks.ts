@@ -37,14 +37,15 @@ interface RequestOptions<Path extends GetPath> {
 
 export type ServerQuery<Path extends GetPath> = UseQueryResult<ReplyOf<Path>>;
 
-/** Undefined while that actor is away, as a parent is once the PIN has locked. */
+/** An actor may be away, as a parent is once the PIN has locked. */
 function useActor(name: ActorName): { actor: Actor; present: boolean } {
-  const { nobody } = useData().tablet;
+  const { nobody, lockedParent } = useData().tablet;
   const actor = useTabletState(({ session, family, child, parent }) => {
     if (name === 'public') return nobody;
     return { device: family, child: session?.childId ? child : null, parent }[name]?.actor;
   });
-  return { actor: actor ?? nobody, present: actor !== undefined };
+  const absent = name === 'parent' ? lockedParent : nobody;
+  return { actor: actor ?? absent, present: actor !== undefined };
 }
 
 /** The hooks' own signatures tie a path to its parameters and reply. */

@@ -33,6 +33,11 @@ export class Tablet {
   }));
   readonly connection: Connection;
   readonly nobody: Actor;
+  /**
+   * Has no token. Every visit shares its cache, since a screen stays tied to the cache that it
+   * opened with, and outlasts a lock. A reply leaves the cache with the screen that shows it.
+   */
+  readonly lockedParent: Actor;
 
   constructor(private readonly device: Device) {
     this.connection = new Connection(device);
@@ -40,6 +45,7 @@ export class Tablet {
     this.nobody = createActor(
       createClient(device, { onOutcome: (failure) => this.connection.report(failure) }),
     );
+    this.lockedParent = createActor(this.nobody.api, { gcTime: 0 });
   }
 
   async start(): Promise<void> {
@@ -98,9 +104,16 @@ export class Tablet {
     const { session, parent: earlier } = this.now;
     if (!session) return;
     earlier?.end();
-    const parent: ParentVisit = new ParentVisit(this.device, this.connection, token, () => {
-      if (this.now.parent === parent) this.lockParent();
-    });
+    const { queries } = this.lockedParent;
+    const parent: ParentVisit = new ParentVisit(
+      this.device,
+      this.connection,
+      token,
+      queries,
+      () => {
+        if (this.now.parent === parent) this.lockParent();
+      },
+    );
     this.state.setState({ parent });
     // A parent token is only ever given to an account that has a PIN.
     if (session.account.needsSetup) {

@@ -1,7 +1,8 @@
 // Dictation on tablets and phones, offered only where the sound is sure to stay on the device.
 
+import { isRunningInExpoGo } from 'expo';
 import { getLocales } from 'expo-localization';
-import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
+import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import {
   outcomeOfError,
@@ -11,10 +12,12 @@ import {
 } from './dictation-types';
 import { primaryLanguage } from '../text/languages';
 
+type Recognizer = typeof ExpoSpeechRecognitionModule;
+
 /** Before Android 13, "on device" is only a preference that the recogniser may ignore. */
 const ANDROID_13 = 33;
 
-async function onDeviceLocales(): Promise<string[]> {
+async function onDeviceLocales(recognizer: Recognizer): Promise<string[]> {
   if (!recognizer.supportsOnDeviceRecognition()) return [];
   // iOS answered for the device's own locale alone. For one it has no model for, it would send
   // the sound to Apple without a word.
@@ -27,7 +30,7 @@ async function onDeviceLocales(): Promise<string[]> {
   return (await recognizer.getSupportedLocales({})).installedLocales;
 }
 
-function listen(lang: string, listener: DictationListener): () => void {
+function listen(recognizer: Recognizer, lang: string, listener: DictationListener): () => void {
   let outcome: DictationOutcome = 'finished';
   let stopped = false;
   const end = (): void => {
@@ -55,7 +58,10 @@ function listen(lang: string, listener: DictationListener): () => void {
 }
 
 export async function findDictation(language: string): Promise<Dictate | undefined> {
-  const locales = await onDeviceLocales();
+  // Expo Go lacks the native module, without which importing the library throws.
+  if (isRunningInExpoGo()) return undefined;
+  const { ExpoSpeechRecognitionModule: recognizer } = await import('expo-speech-recognition');
+  const locales = await onDeviceLocales(recognizer);
   const locale = locales.find((tag) => primaryLanguage(tag) === primaryLanguage(language));
-  return locale === undefined ? undefined : (listener) => listen(locale, listener);
+  return locale === undefined ? undefined : (listener) => listen(recognizer, locale, listener);
 }

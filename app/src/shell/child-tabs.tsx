@@ -1,13 +1,16 @@
 // A child's three places, on a rail at the side or a bar along a phone's bottom edge.
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServerQuery } from '../data/server-hooks';
 import { useCurrentChild } from '../data/session-hooks';
 import { pressOnSpace } from '../platform/keys';
 import { t } from '../text/t';
 import { Avatar } from '../ui/avatar';
+import { Badge } from '../ui/badge';
 import { Icon } from '../ui/icon';
 import { useIsPhone } from '../ui/layout';
+import { Pressable } from '../ui/pressable';
 import { useAppNavigation } from '../ui/routes';
 import { Text } from '../ui/text';
 import { color, radius, space } from '../ui/tokens';
@@ -31,6 +34,11 @@ const pictures: Record<Tab, (size: number) => ReactNode> = {
     </View>
   ),
 };
+
+function WaitingRequests(): ReactNode {
+  const count = useServerQuery('child', '/friend-requests').data?.items.length ?? 0;
+  return count > 0 && <Badge count={count} style={styles.badge} />;
+}
 
 function TabButton({ tab, current }: { tab: Tab; current: string }): ReactNode {
   const navigation = useAppNavigation();
@@ -64,6 +72,7 @@ function TabButton({ tab, current }: { tab: Tab; current: string }): ReactNode {
       >
         {t.common.tabs[tab]}
       </Text>
+      {tab === 'Friends' && <WaitingRequests />}
     </Pressable>
   );
 }
@@ -112,6 +121,7 @@ export function ChildTabs({
             tone="white"
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}
+            style={styles.name}
           >
             {child?.nickname}
           </Text>
@@ -155,6 +165,8 @@ const styles = StyleSheet.create({
   barItem: { flex: 1, height: 62, borderRadius: 18 },
   current: { backgroundColor: color.white, boxShadow: '0 4px 0 #3F2796' },
   pressed: { backgroundColor: '#3F2796' },
+  badge: { position: 'absolute', top: 0, right: 0 },
+  name: { paddingHorizontal: space.xs },
   halo: { padding: 3, borderRadius: radius.pill, backgroundColor: color.white },
   pair: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -5,13 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '../data/session-hooks';
 import { PinPad } from '../features/pin/pin-pad';
 import { AudienceContext } from '../ui/audience';
+import { withdrawQuestion } from '../ui/confirm';
 import { useAppNavigation } from '../ui/routes';
 import { LockedContext } from '../ui/sheet';
+
+/** A question stands over the whole app, the PIN pad included, so it must go when its screen does. */
+function useOwnQuestions(isInView: boolean): void {
+  useEffect(() => (isInView ? withdrawQuestion : undefined), [isInView]);
+}
 
 export function ChildGate({ children }: { children: ReactNode }): ReactNode {
   const navigation = useAppNavigation();
   const { childId } = useSession();
-  const isStranded = useIsFocused() && childId === null;
+  const isFocused = useIsFocused();
+  const isStranded = isFocused && childId === null;
+  useOwnQuestions(isFocused);
   useEffect(() => {
     if (isStranded) navigation.popTo('ProfilePicker');
   }, [isStranded, navigation]);
@@ -22,6 +30,7 @@ export function ChildGate({ children }: { children: ReactNode }): ReactNode {
 export function ParentGate({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
   const { parentUnlocked } = useSession();
+  useOwnQuestions(isFocused && parentUnlocked);
   const [hasOpened, setHasOpened] = useState(parentUnlocked);
   if (parentUnlocked && !hasOpened) setHasOpened(true);
   return (

@@ -26,7 +26,7 @@ export const screens: Record<keyof Routes, ScreenEntry> = {
   Illustrate: { area: 'child', path: 'write/:storyId/illustrate/:pageId', kind: 'sheet' },
   SavedWords: { area: 'child', path: 'write/:storyId/saved', kind: 'sheet' },
   Drawing: { area: 'child', path: 'write/:storyId/draw/:pageId' },
-  PremiumPrompt: { area: 'child', path: 'premium/:reason', kind: 'sheet' },
+  PremiumPrompt: { area: 'child', path: 'premium', kind: 'sheet' },
   Explore: { area: 'child', path: 'explore', kind: 'tab' },
   Friends: { area: 'child', path: 'friends', kind: 'tab' },
   FriendProfile: { area: 'child', path: 'friends/:childId' },

@@ -1,15 +1,10 @@
 // The button: a pill that sinks onto its shadow for a child, a flat one for a parent.
 import type { ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  Pressable,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useAudience } from './audience';
 import { Icon, type IconName } from './icon';
 import { useIsPhone } from './layout';
+import { Pressable } from './pressable';
 import { Text, type TextVariant } from './text';
 import { color, radius, raised, space, TARGET, type ColorName, type Surface } from './tokens';
 

@@ -1,6 +1,7 @@
 // Asks a yes-or-no question over the screen. `Alert.alert` would do nothing in a browser.
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { t } from '../text/t';
 import { AudienceContext, type Audience } from './audience';
 import { Button } from './button';
@@ -24,10 +25,29 @@ interface Question {
 
 type OpenQuestion = Question & { answer: (yes: boolean) => void };
 
-const hosts: ((question: OpenQuestion) => void)[] = [];
+const asking = createStore<{ question?: OpenQuestion; hosts: string[] }>(() => ({ hosts: [] }));
+
+function answer(yes: boolean): void {
+  asking.getState().question?.answer(yes);
+  asking.setState({ question: undefined });
+}
+
+/** Answers no for a screen that has gone or locked, so that nobody else can say yes. */
+export const withdrawQuestion = (): void => answer(false);
 
 export function confirm(question: Question): Promise<boolean> {
-  return new Promise((answer) => hosts.at(-1)?.({ ...question, answer }));
+  withdrawQuestion();
+  return new Promise((resolve) => asking.setState({ question: { ...question, answer: resolve } }));
+}
+
+/** The open question, for the topmost host alone. */
+function useHostedQuestion(): OpenQuestion | undefined {
+  const host = useId();
+  useEffect(() => {
+    asking.setState(({ hosts }) => ({ hosts: [...hosts, host] }));
+    return () => asking.setState(({ hosts }) => ({ hosts: hosts.filter((id) => id !== host) }));
+  }, [host]);
+  return useStore(asking, ({ question, hosts }) => (hosts.at(-1) === host ? question : undefined));
 }
 
 export const ANY_ORIENTATION = ['portrait' as const, 'landscape' as const];
@@ -39,18 +59,10 @@ const confirmTones = {
 
 /** One sits at the app's root and one in each sheet: iOS opens a modal only from the topmost. */
 export function ConfirmHost(): ReactNode {
-  const [question, setQuestion] = useState<OpenQuestion>();
-  useEffect(() => {
-    hosts.push(setQuestion);
-    return () => void hosts.splice(hosts.indexOf(setQuestion), 1);
-  }, []);
+  const question = useHostedQuestion();
   if (!question) return null;
 
   const { title, message, danger, audience = 'child' } = question;
-  const answer = (yes: boolean): void => {
-    setQuestion(undefined);
-    question.answer(yes);
-  };
   return (
     <Modal
       transparent

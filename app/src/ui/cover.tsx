@@ -2,12 +2,13 @@
 import { BOOK, WINDOW } from '@storytelling/art/cover/closed-book';
 import { coverSvg } from '@storytelling/art/cover/cover';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { covers } from '../../generated/covers';
 import { Bitmap, SvgDocument } from '../platform/graphics';
 import { lengthOf } from '../text/length';
 import { t } from '../text/t';
 import { Picture } from './picture';
+import { Pressable } from './pressable';
 import { genreLooks } from './story-kinds';
 import { Text } from './text';
 

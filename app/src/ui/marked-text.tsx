@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, Text as Span, type StyleProp, type TextStyle } from 'react-native';
 import type { TextRange } from '../platform/speech';
 import { directionOf } from '../text/languages';
+import { languageByScript } from '../text/scripts';
 import { Text, type TextVariant } from './text';
 import { color } from './tokens';
 
@@ -30,7 +31,7 @@ export function MarkedText({
   variant = 'reading',
   style,
 }: MarkedTextProps): ReactNode {
-  const direction = directionOf(language);
+  const direction = directionOf(languageByScript(text) ?? language);
   // Only the web knows these two.
   const languageOnTheWeb = { lang: language, dir: direction };
   return (

@@ -1,8 +1,9 @@
 // A parent's options, each a whole row to tap: a switch, or one choice among several.
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { pressOnSpace } from '../platform/keys';
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 import { color, radius, space, TARGET } from './tokens';
 

@@ -26,7 +26,7 @@ export type Routes = {
   Drawing: { storyId: string; pageId: string };
   SavedWords: { storyId: string };
   StoryReader: { storyId: string };
-  PremiumPrompt: { reason: 'stories' | 'pictures' };
+  PremiumPrompt: undefined;
 
   // Opening any of these shows the PIN pad first.
   ParentDashboard: { tab?: DashboardTab } | undefined;

@@ -1,6 +1,6 @@
 // A panel that rises over the screen. Render it to open it, as a route or inside a screen.
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../text/t';
@@ -30,11 +30,15 @@ const looks = {
   parent: { panel: color.white, footer: color.parent, close: 'outline' },
 } as const;
 
+/** A tap beside a sheet this new is the rest of the double tap that opened it. */
+const SETTLING_MS = 500;
+
 function Panel({ title, icon, onClose, wide, footer, children }: SheetProps): ReactNode {
   const isPhone = useIsPhone();
   const insets = useSafeAreaInsets();
   const look = looks[useAudience()];
   const translateY = useEntrance().interpolate({ inputRange: [0, 1], outputRange: [48, 0] });
+  const [openedAt] = useState(Date.now);
   const isDocked = wide || isPhone;
   const sides = { paddingHorizontal: isPhone ? space.lg : 36 };
   const floor = { paddingBottom: space.xl + (isDocked ? insets.bottom : space.sm) };
@@ -47,7 +51,7 @@ function Panel({ title, icon, onClose, wide, footer, children }: SheetProps): Re
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={() => Date.now() - openedAt > SETTLING_MS && onClose()}
         />
         <Animated.View
           style={[

@@ -1,6 +1,7 @@
 // Other children's stories on a shelf. It shows no like counts, which would make it a ranking.
+import { useIsFocused } from '@react-navigation/native';
 import type { Schemas } from '@storytelling/api';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../text/t';
 import { Avatar } from './avatar';
@@ -39,10 +40,20 @@ function Byline({ author }: Pick<StoryCard, 'author'>): ReactNode {
 interface StoryShelfProps {
   stories: readonly StoryCard[];
   onEndReached: () => void;
+  /** The child is back from a story. No event tells of other families' changes meanwhile. */
+  onReturn: () => unknown;
   empty: ReactElement;
 }
 
-export function StoryShelf({ stories, ...shelf }: StoryShelfProps): ReactNode {
+export function StoryShelf({ stories, onReturn, ...shelf }: StoryShelfProps): ReactNode {
+  const isFocused = useIsFocused();
+  const refresh = useEffectEvent(onReturn);
+  const wasAway = useRef(false);
+  useEffect(() => {
+    if (isFocused && wasAway.current) refresh();
+    wasAway.current = !isFocused;
+  }, [isFocused]);
+
   return (
     <Shelf
       {...shelf}

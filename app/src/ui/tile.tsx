@@ -1,17 +1,11 @@
 // Picture tiles to choose from, and the labelled group that holds them.
 import type { ReactNode } from 'react';
-import {
-  Animated,
-  Pressable,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { pressOnSpace } from '../platform/keys';
 import { useAudience } from './audience';
 import { Icon } from './icon';
 import { usePop } from './motion';
+import { Pressable } from './pressable';
 import { Text, type TextVariant } from './text';
 import { color, radius, raised, space, TARGET, type Surface } from './tokens';
 

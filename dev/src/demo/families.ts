@@ -24,8 +24,8 @@ export const demoFamilies: DemoFamily[] = [
     displayName: 'Mum',
     subscription: 'active',
     children: [
-      { nickname: 'Mia', handle: 'moon_bunny', avatarColor: '#FF9DB5', avatarKind: 'rabbit' },
-      { nickname: 'Theo', handle: 'rocket_bear', avatarColor: '#7CCBF7', avatarKind: 'bear' },
+      { nickname: 'Mia', handle: 'moon_bunny', avatarColor: '#FF9DB4', avatarKind: 'rabbit' },
+      { nickname: 'Theo', handle: 'rocket_bear', avatarColor: '#7CCBF5', avatarKind: 'bear' },
     ],
   },
   {
@@ -37,8 +37,8 @@ export const demoFamilies: DemoFamily[] = [
     displayName: 'Dad',
     subscription: 'trial',
     children: [
-      { nickname: 'Asha', handle: 'sunny_cat', avatarColor: '#8FDDB2', avatarKind: 'cat' },
-      { nickname: 'Finn', handle: 'tiny_dragon', avatarColor: '#B9A4F7', avatarKind: 'dragon' },
+      { nickname: 'Asha', handle: 'sunny_cat', avatarColor: '#8FDDB0', avatarKind: 'cat' },
+      { nickname: 'Finn', handle: 'tiny_dragon', avatarColor: '#B7A6FA', avatarKind: 'dragon' },
     ],
   },
   {
@@ -50,7 +50,7 @@ export const demoFamilies: DemoFamily[] = [
     displayName: 'Gran',
     subscription: null,
     children: [
-      { nickname: 'Zuri', handle: 'clever_fox', avatarColor: '#FFD466', avatarKind: 'fox' },
+      { nickname: 'Zuri', handle: 'clever_fox', avatarColor: '#FFD666', avatarKind: 'fox' },
     ],
   },
 ];

@@ -10,11 +10,12 @@ export interface Actor {
   queries: QueryClient;
 }
 
-export function createActor(api: Api): Actor {
+export function createActor(api: Api, caching?: { gcTime: number }): Actor {
   const queries = new QueryClient({
     defaultOptions: {
       // The browser's idea of being online is not trusted, and reconnecting refetches everything.
       queries: {
+        ...caching,
         networkMode: 'always',
         retry: (failures, error) => failures < 1 && failureOf(error)?.kind === 'server',
       },

@@ -1,12 +1,13 @@
 // One page under review. All pages stand in one list, so that none can be approved unseen behind a Next button.
 import type { Schemas } from '@storytelling/api';
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { cellKey } from '../../data/drafts/cells';
 import { t } from '../../text/t';
 import { useIsPhone } from '../../ui/layout';
 import { MarkedText } from '../../ui/marked-text';
 import { PagePicture } from '../../ui/page-picture';
+import { Pressable } from '../../ui/pressable';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { color, radius, space } from '../../ui/tokens';

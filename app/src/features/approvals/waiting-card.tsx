@@ -1,7 +1,7 @@
 // One waiting story in the parent's list.
 import type { Schemas } from '@storytelling/api';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { timeAgo } from '../../text/dates';
 import { t } from '../../text/t';
 import { Avatar } from '../../ui/avatar';
@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { titleOf } from '../../ui/cover';
 import { Label } from '../../ui/label';
 import { useLayout } from '../../ui/layout';
+import { Pressable } from '../../ui/pressable';
 import { StoryThumbnail } from '../../ui/story-thumbnail';
 import { Text } from '../../ui/text';
 import { color, radius, space, TARGET } from '../../ui/tokens';

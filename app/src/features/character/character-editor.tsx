@@ -3,7 +3,7 @@ import type { Schemas } from '@storytelling/api';
 import { surpriseLook } from '@storytelling/art/cast/dress-up';
 import { EMOTIONS } from '@storytelling/art/cast/look';
 import { seededRandom } from '@storytelling/art/draw/random';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDrafts } from '../../data/draft-hooks';
 import { cellKey } from '../../data/drafts/cells';
@@ -12,7 +12,6 @@ import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
 import { useLayout } from '../../ui/layout';
-import { useAppNavigation } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
 import { space } from '../../ui/tokens';
 import { useUnsavedGuard } from '../../ui/use-unsaved-guard';
@@ -34,23 +33,16 @@ export function CharacterEditor({
   original,
   language,
 }: CharacterEditorProps): ReactNode {
-  const navigation = useAppNavigation();
   const drafts = useDrafts();
   const { isWide, isPhone, width } = useLayout();
   const form = useCharacterForm(original);
   const look = useLook(form, characterId);
   const [suggestedName, setSuggestedName] = useState('');
-  const [isDone, setDone] = useState(false);
-
-  useUnsavedGuard(form.formState.isDirty && !isDone);
-  // Leaving waits a render, for the guard to stand down.
-  useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
+  const leave = useUnsavedGuard(form.formState.isDirty);
 
   const finish = (character: Schemas['Character'] | null): void => {
     drafts.setCell(storyId, cellKey.character(characterId), character, original ?? null);
-    setDone(true);
+    leave();
   };
   const save = form.handleSubmit(({ name, age, emotion, trait }) =>
     finish({ name, age, emotion, look, ...(trait && { trait }) }),

@@ -1,6 +1,6 @@
 // The form behind Add Child and Edit Child, with saving and deleting.
 import type { Schemas } from '@storytelling/api';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { failureText, useServerAction, useServerQuery } from '../../data/server-hooks';
@@ -12,7 +12,6 @@ import { Columns } from '../../ui/columns';
 import { confirm } from '../../ui/confirm';
 import { resolverFor } from '../../ui/form-field';
 import { Notice } from '../../ui/notice';
-import { useAppNavigation } from '../../ui/routes';
 import { showToast } from '../../ui/toast';
 import { space } from '../../ui/tokens';
 import { useUnsavedGuard } from '../../ui/use-unsaved-guard';
@@ -69,22 +68,16 @@ interface ChildFormProps {
 }
 
 export function ChildForm({ child, initial }: ChildFormProps): ReactNode {
-  const navigation = useAppNavigation();
   const { control, handleSubmit, setError, setValue, getValues, resetField } = useForm({
     resolver: resolverFor(ChildDetails),
     defaultValues: initial,
   });
   const { isDirty, errors } = useFormState({ control });
-  const [isDone, setIsDone] = useState(false);
-  useUnsavedGuard(isDirty && !isDone);
-  // Leaving waits a render, so that the guard above has stood down.
-  useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
+  const leave = useUnsavedGuard(isDirty);
 
   const finish = (news: string): void => {
     showToast(news, 'success');
-    setIsDone(true);
+    leave();
   };
   const suggestion = useServerQuery('parent', '/handle-suggestion', { enabled: !child, gcTime: 0 });
   const suggested = suggestion.data?.handle;

@@ -4,9 +4,10 @@ import { failureText } from '../../data/server-hooks';
 import { useChildren } from '../../data/session-hooks';
 import { refusalText } from '../../text/refusals';
 import { t } from '../../text/t';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import type { ScreenProps } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
-import { ErrorState, Loading } from '../../ui/states';
+import { EmptyState } from '../../ui/states';
 import { detailsOf, newDetails } from './child-details';
 import { ChildForm } from './child-form';
 
@@ -20,18 +21,13 @@ export function AddChildScreen(): ReactNode {
 }
 
 export function EditChildScreen({ route }: ScreenProps<'EditChild'>): ReactNode {
-  const { data, error, isPending, refetch } = useChildren();
-  const child = data?.items.find(({ id }) => id === route.params.childId);
+  const children = useChildren();
+  const child = children.data?.items.find(({ id }) => id === route.params.childId);
   return (
     <Screen title={t.children.edit} maxWidth={1180}>
       {child && <ChildForm child={child} initial={detailsOf(child)} />}
-      {isPending && <Loading />}
-      {!child && !isPending && (
-        <ErrorState
-          message={error ? failureText(error) : refusalText('not_found')}
-          onRetry={refetch}
-        />
-      )}
+      {!children.data && <LoadingOrError query={children} explain={failureText} />}
+      {children.data && !child && <EmptyState title={refusalText('not_found')} />}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 // The story's title in the editor's header, and whether the story is saved.
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDraftPart } from '../../data/draft-hooks';
 import { t } from '../../text/t';
 import { titleOf } from '../../ui/cover';
 import { Icon } from '../../ui/icon';
 import { useIsPhone } from '../../ui/layout';
+import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { radius, space, TARGET } from '../../ui/tokens';
 import { SavedState } from './status/saved-state';

@@ -52,7 +52,13 @@ export function TitleSheet({ storyId, onClose }: TitleSheetProps): ReactNode {
         enterKeyHint="done"
         onChangeText={type}
         onSubmitEditing={done}
-        trailing={<DictateButton size="small" onWords={(words) => type(withWords(typed, words))} />}
+        trailing={
+          <DictateButton
+            size="small"
+            language={drafts.draft(storyId)?.language}
+            onWords={(words) => type(withWords(typed, words))}
+          />
+        }
       />
       <Button
         label={t.common.done}

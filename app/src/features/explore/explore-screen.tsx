@@ -35,6 +35,7 @@ export function ExploreScreen(): ReactNode {
             key={genre}
             stories={items.filter(({ id }) => !reported.includes(id))}
             onEndReached={loadMore}
+            onReturn={query.refetch}
             empty={empty}
           />
         </>

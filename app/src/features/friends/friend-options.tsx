@@ -35,15 +35,7 @@ export function FriendOptions({
     (api) => api.POST('/blocks', { body: { childId } }),
     thenLeave,
   );
-  if (isReporting) {
-    return (
-      <ReportSheet
-        targets={[{ targetType: 'profile', targetId: childId, label: nickname }]}
-        onReport={report}
-        onClose={onClose}
-      />
-    );
-  }
+
   return (
     <Sheet title={nickname} onClose={onClose}>
       <Button
@@ -66,6 +58,14 @@ export function FriendOptions({
         tone="lilac"
         onPress={() => setIsReporting(true)}
       />
+      {/* Inside this sheet, since iOS cannot open one modal while another closes. */}
+      {isReporting && (
+        <ReportSheet
+          targets={[{ targetType: 'profile', targetId: childId, label: nickname }]}
+          onReport={report}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
     </Sheet>
   );
 }

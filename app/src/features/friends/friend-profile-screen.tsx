@@ -63,6 +63,7 @@ export function FriendProfileScreen({ route }: ScreenProps<'FriendProfile'>): Re
       <StoryShelf
         stories={stories.items.filter(({ id }) => !reported.includes(id))}
         onEndReached={stories.loadMore}
+        onReturn={stories.query.refetch}
         empty={
           stories.query.data ? (
             <EmptyState title={words.noStories(friend.nickname)} message={words.noStoriesHint} />

@@ -1,6 +1,6 @@
 // Each friend's house, which leads to their stories.
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { failureText, useServerQuery } from '../../data/server-hooks';
 import { t } from '../../text/t';
 import { House } from '../../ui/house';
@@ -8,6 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Label } from '../../ui/label';
 import { useIsPhone } from '../../ui/layout';
 import { LoadingOrError } from '../../ui/loading-or-error';
+import { Pressable } from '../../ui/pressable';
 import { useAppNavigation } from '../../ui/routes';
 import { EmptyState } from '../../ui/states';
 import { radius, raised, space } from '../../ui/tokens';

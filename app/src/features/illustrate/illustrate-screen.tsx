@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../data/connection-hooks';
-import { useDraft, useDrafts } from '../../data/draft-hooks';
+import { useDraft, useDrafts, useMyStories } from '../../data/draft-hooks';
 import { cellKey } from '../../data/drafts/cells';
 import type { Draft } from '../../data/drafts/draft';
 import { failureText } from '../../data/server-hooks';
@@ -29,12 +29,14 @@ import { usePrompt } from './use-prompt';
 export function IllustrateScreen({ route, navigation }: ScreenProps<'Illustrate'>): ReactNode {
   const { storyId, pageId } = route.params;
   const draft = useDraft(storyId);
+  const { loading } = useMyStories();
   const close = (): void => navigation.popTo('StoryEditor', { storyId }, { merge: true });
   if (draft?.editable && draft.pages.some(({ id }) => id === pageId)) {
     return <Illustrate draft={draft} pageId={pageId} onClose={close} />;
   }
+  if (loading) return null;
   return (
-    <Sheet title={t.illustrate.gone} onClose={close}>
+    <Sheet title={t.editor.picture.illustrate} onClose={close}>
       <ErrorState
         message={refusalText(draft?.status === 'pending' ? 'story_waiting' : 'not_found')}
       />
@@ -67,8 +69,8 @@ function Illustrate({ draft, pageId, onClose }: IllustrateProps): ReactNode {
 
   const reading = (): ReactNode => {
     if (obstacle === 'premium_required') {
-      const { titles, messages } = t.subscription.prompt;
-      return <OwlSays title={titles.pictures} text={messages.pictures} />;
+      const { title, message } = t.subscription.prompt.pictures;
+      return <OwlSays title={title} text={message} />;
     }
     if (obstacle) {
       return (

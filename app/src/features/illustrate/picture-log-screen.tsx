@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { failureText, useServerList } from '../../data/server-hooks';
 import { timeAgo } from '../../text/dates';
 import { t } from '../../text/t';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useIsPhone } from '../../ui/layout';
 import { LoadingOrError } from '../../ui/loading-or-error';
@@ -13,6 +12,7 @@ import { Notice } from '../../ui/notice';
 import { Picture } from '../../ui/picture';
 import type { ScreenProps } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
+import { ShowMore } from '../../ui/show-more';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { color, radius, space } from '../../ui/tokens';
@@ -20,7 +20,7 @@ import { color, radius, space } from '../../ui/tokens';
 const words = t.illustrate.log;
 
 export function PictureLogScreen({ route }: ScreenProps<'PictureLog'>): ReactNode {
-  const { items, loadMore, query } = useServerList('parent', '/stories/{id}/illustrations', {
+  const { items, query } = useServerList('parent', '/stories/{id}/illustrations', {
     params: { path: { id: route.params.storyId } },
   });
   return (
@@ -34,9 +34,7 @@ export function PictureLogScreen({ route }: ScreenProps<'PictureLog'>): ReactNod
         {query.isSuccess && items.length === 0 && (
           <EmptyState icon="ph:images" title={words.none} message={words.noneMessage} />
         )}
-        {query.hasNextPage && (
-          <Button label={words.more} busy={query.isFetchingNextPage} onPress={loadMore} />
-        )}
+        <ShowMore query={query} />
       </View>
     </Screen>
   );

@@ -1,16 +1,20 @@
 // A parent's note: a card beside the book, which opens to show all of it.
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../data/drafts/draft';
 import { useServerQuery } from '../../data/server-hooks';
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { StatusChip } from '../../ui/chip';
+import { Pressable } from '../../ui/pressable';
 import { ReadAloudButton } from '../../ui/read-aloud-button';
 import { useAppNavigation } from '../../ui/routes';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { color, font, radius, raised, space } from '../../ui/tokens';
+
+/** On a narrower card the chip takes two lines. */
+const ROOM_FOR_SENDER = 156;
 
 export function DeclineNote({ story, width }: { story: Draft; width: number }): ReactNode {
   const navigation = useAppNavigation();
@@ -33,9 +37,11 @@ export function DeclineNote({ story, width }: { story: Draft; width: number }): 
         <View style={styles.chip}>
           <StatusChip status="declined" />
         </View>
-        <Text variant="hint" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {from}
-        </Text>
+        {width >= ROOM_FOR_SENDER && (
+          <Text variant="hint" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {from}
+          </Text>
+        )}
         <Text
           variant="lead"
           numberOfLines={width < 185 ? 2 : 3}

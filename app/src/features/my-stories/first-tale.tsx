@@ -1,9 +1,10 @@
 // The empty shelf: the outline of a first book, and the owl beside it.
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../text/t';
 import { Icon } from '../../ui/icon';
 import { Owl } from '../../ui/owl';
+import { Pressable } from '../../ui/pressable';
 import { Shelf } from '../../ui/shelf';
 import { Text } from '../../ui/text';
 import { color, radius, raised, space } from '../../ui/tokens';

@@ -1,6 +1,6 @@
 // A child's own shelf: every story with its status, and the way to a new one.
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useMyStories } from '../../data/draft-hooks';
 import type { Draft } from '../../data/drafts/draft';
 import { t } from '../../text/t';
@@ -10,6 +10,7 @@ import { Cover, titleOf } from '../../ui/cover';
 import { Icon } from '../../ui/icon';
 import { useIsPhone } from '../../ui/layout';
 import { PagePicture } from '../../ui/page-picture';
+import { Pressable } from '../../ui/pressable';
 import { useAppNavigation } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
 import { Shelf } from '../../ui/shelf';
@@ -73,7 +74,7 @@ export function MyStoriesScreen(): ReactNode {
   const [chosen, setChosen] = useState<Draft>();
   const begin = (): void => {
     if (canCreate) navigation.navigate('NewStory');
-    else navigation.navigate('PremiumPrompt', { reason: 'stories' });
+    else navigation.navigate('PremiumPrompt');
   };
   return (
     <Screen

@@ -43,7 +43,7 @@ export function NewStoryScreen({ navigation }: ScreenProps<'NewStory'>): ReactNo
   const start = (): void => {
     setHasTried(true);
     if (title === '' || isTooLong) titleInput.current?.focus();
-    else if (!canCreate) navigation.navigate('PremiumPrompt', { reason: 'stories' });
+    else if (!canCreate) navigation.navigate('PremiumPrompt');
     // A second tap, while this screen slides away, must not make a second story.
     else if (navigation.isFocused())
       navigation.replace('StoryEditor', { storyId: drafts.create({ title, genre, theme }) });

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { failureText, useServerAction, useServerQuery } from '../../data/server-hooks';
 import { timeAgo } from '../../text/dates';
 import { t } from '../../text/t';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Chip, StatusChip } from '../../ui/chip';
 import { titleOf } from '../../ui/cover';
 import { useIsPhone } from '../../ui/layout';
 import { LoadingOrError } from '../../ui/loading-or-error';
 import { useAppNavigation } from '../../ui/routes';
+import { ShowMore } from '../../ui/show-more';
 import { EmptyState } from '../../ui/states';
 import { StoryThumbnail } from '../../ui/story-thumbnail';
 import { Text } from '../../ui/text';
@@ -116,13 +116,12 @@ export function ChildStories({ childId }: { childId: string }): ReactNode {
       {items.slice(0, count).map((story) => (
         <StoryRow key={story.id} story={story} />
       ))}
-      {items.length > count && (
-        <Button
-          label={t.oversight.showMore}
-          icon="ph:caret-down"
-          onPress={() => setCount(count + AT_A_TIME)}
-        />
-      )}
+      <ShowMore
+        query={{
+          hasNextPage: items.length > count,
+          fetchNextPage: () => setCount(count + AT_A_TIME),
+        }}
+      />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { failureText, useServerAction, useServerList } from '../../data/server-h
 import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { LoadingOrError } from '../../ui/loading-or-error';
+import { ShowMore } from '../../ui/show-more';
 import { EmptyState } from '../../ui/states';
 import { TabList } from '../../ui/tab-list';
 import { Text } from '../../ui/text';
@@ -14,7 +15,7 @@ import { CommentCard } from './comment-card';
 const words = t.oversight.comments;
 
 export function CommentsTab(): ReactNode {
-  const { items, loadMore, query } = useServerList('parent', '/parent/comments');
+  const { items, query } = useServerList('parent', '/parent/comments');
   const approveAll = useServerAction(
     'parent',
     (api, ids: string[]) =>
@@ -39,9 +40,7 @@ export function CommentsTab(): ReactNode {
       {items.map((comment) => (
         <CommentCard key={comment.id} {...comment} />
       ))}
-      {query.hasNextPage && (
-        <Button label={t.oversight.showMore} icon="ph:caret-down" onPress={loadMore} />
-      )}
+      <ShowMore query={query} />
       {/* It comes last, so that the parent has passed every comment that it approves. */}
       {shown.length > 1 && (
         <Button

@@ -29,7 +29,8 @@ export function PinPad(): ReactNode {
     'device',
     (api, typed: string) => api.POST('/parent/unlock', { body: { pin: typed } }),
     {
-      onSuccess: ({ token }) => unlockParent(token),
+      // On a slow network the parent may have left, and handed the tablet back, by now.
+      onSuccess: ({ token }) => navigation.isFocused() && unlockParent(token),
       onRefusal({ code, retryAfterSeconds }) {
         if (retryAfterSeconds) lockFor(retryAfterSeconds);
         else setRefusal(refusalText(code));

@@ -2,9 +2,10 @@
 import { box, oval } from '@storytelling/art/draw/geometry';
 import { shape, svgDocument } from '@storytelling/art/draw/svg';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../text/t';
 import { Icon, type IconName } from '../../ui/icon';
+import { Pressable } from '../../ui/pressable';
 import { SvgView } from '../../ui/svg-view';
 import { Text } from '../../ui/text';
 import { color, radius, space } from '../../ui/tokens';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { failureText, useServerQuery } from '../../data/server-hooks';
 import { t } from '../../text/t';
 import { Columns } from '../../ui/columns';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import { PageLinks } from '../../ui/page-links';
 import { Screen } from '../../ui/screen';
-import { ErrorState, Loading } from '../../ui/states';
 import { DevicesCard } from './devices-card';
 import { FamilyDataCard } from './family-data-card';
 import { NoticesCard } from './notices-card';
@@ -14,15 +14,8 @@ import { ParentCard } from './parent-card';
 function Cards(): ReactNode {
   const account = useServerQuery('parent', '/account');
   const devices = useServerQuery('parent', '/account/devices');
-  if (!account.data || !devices.data) {
-    const failed = [account, devices].find((query) => query.isError);
-    const retry = (): unknown => [account.refetch(), devices.refetch()];
-    return failed ? (
-      <ErrorState message={failureText(failed.error)} onRetry={retry} />
-    ) : (
-      <Loading />
-    );
-  }
+  if (!account.data) return <LoadingOrError query={account} explain={failureText} />;
+  if (!devices.data) return <LoadingOrError query={devices} explain={failureText} />;
   const pushOn = devices.data.items.some((device) => device.isThisDevice && device.pushOn);
   return (
     <Columns>

@@ -9,8 +9,9 @@ import { t } from '../../text/t';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Label } from '../../ui/label';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import { Screen } from '../../ui/screen';
-import { ErrorState, Loading } from '../../ui/states';
+import { ErrorState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { space } from '../../ui/tokens';
@@ -84,15 +85,14 @@ function Steps({ provider, needsSignIn, emailHint }: Schemas['PinResetSteps']): 
 }
 
 export function PinResetScreen(): ReactNode {
-  const { data, error, refetch } = useServerQuery('device', '/parent/pin-reset', { gcTime: 0 });
-  const waiting = error ? (
-    <ErrorState message={failureText(error)} onRetry={refetch} />
-  ) : (
-    <Loading />
-  );
+  const steps = useServerQuery('device', '/parent/pin-reset', { gcTime: 0 });
   return (
     <Screen backdrop="parent" title={words.reset} maxWidth={600}>
-      {data ? <Steps {...data} /> : waiting}
+      {steps.data ? (
+        <Steps {...steps.data} />
+      ) : (
+        <LoadingOrError query={steps} explain={failureText} />
+      )}
     </Screen>
   );
 }

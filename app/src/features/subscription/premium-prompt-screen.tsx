@@ -1,4 +1,4 @@
-// What a child sees at the free plan's limits. It shows no price, and leads only to the PIN.
+// What a child sees at the free plan's limit on stories. It shows no price, and leads only to the PIN.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../text/t';
@@ -11,14 +11,9 @@ import { Sheet } from '../../ui/sheet';
 import { space } from '../../ui/tokens';
 import { CoverFan } from './cover-fan';
 
-export function PremiumPromptScreen({
-  navigation,
-  route,
-}: ScreenProps<'PremiumPrompt'>): ReactNode {
+export function PremiumPromptScreen({ navigation }: ScreenProps<'PremiumPrompt'>): ReactNode {
   const words = t.subscription.prompt;
-  // The reason can come from a browser's address bar.
-  const reason = route.params.reason === 'stories' ? 'stories' : 'pictures';
-  const message = words.messages[reason];
+  const { title, message } = words.stories;
   const answers = (
     <View style={styles.answers}>
       <Button
@@ -38,7 +33,7 @@ export function PremiumPromptScreen({
     </View>
   );
   return (
-    <Sheet title={words.titles[reason]} onClose={navigation.goBack} footer={answers}>
+    <Sheet title={title} onClose={navigation.goBack} footer={answers}>
       <CoverFan size={useIsPhone() ? 96 : 140} />
       <Bubble text={message} fill="lilac" trailing={<ReadAloudButton text={message} iconOnly />} />
     </Sheet>

@@ -11,8 +11,8 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Columns } from '../../ui/columns';
 import { useLayout } from '../../ui/layout';
+import { LoadingOrError } from '../../ui/loading-or-error';
 import { PageLinks } from '../../ui/page-links';
-import { ErrorState, Loading } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { space } from '../../ui/tokens';
@@ -41,11 +41,8 @@ export function SubscriptionTab(): ReactNode {
     hasPremium(found) ? showToast(words.restored, 'success') : showToast(words.nothingToRestore),
   );
 
-  if (!subscription.data || !offer.data) {
-    const error = subscription.error ?? offer.error;
-    const retry = (): unknown => [subscription.refetch(), offer.refetch()];
-    return error ? <ErrorState message={failureText(error)} onRetry={retry} /> : <Loading />;
-  }
+  if (!subscription.data) return <LoadingOrError query={subscription} explain={failureText} />;
+  if (!offer.data) return <LoadingOrError query={offer} explain={failureText} />;
   const { store } = subscription.data;
   return (
     <ScrollView contentContainerStyle={[styles.tab, { padding: margin }]}>

@@ -1,8 +1,9 @@
 // Apple's and Google's sign-in buttons, in the colours and the system face that each asks for.
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { t } from '../../text/t';
 import { Icon } from '../../ui/icon';
+import { Pressable } from '../../ui/pressable';
 import { radius, space } from '../../ui/tokens';
 
 const brands = {

@@ -2,6 +2,7 @@
 import type { FunctionComponent, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSessionActions } from '../../data/session-hooks';
 import { ApprovalsTab } from '../../features/approvals/approvals-tab';
 import { ChildrenTab } from '../../features/children/children-tab';
 import { CommentsTab } from '../../features/oversight/comments-tab';
@@ -32,6 +33,12 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'ParentDashbo
   const insets = useSafeAreaInsets();
   const current = route.params?.tab && route.params.tab in panels ? route.params.tab : 'approvals';
   const Panel = panels[current];
+  const { lockParent } = useSessionActions();
+  // The screen underneath may be a parent's too, as after a PIN reset.
+  const lockAndLeave = (): void => {
+    navigation.goBack();
+    lockParent();
+  };
   const tabBar = <TabBar current={current} onSelect={(tab) => navigation.setParams({ tab })} />;
   return (
     <KeyboardRoom
@@ -64,7 +71,7 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'ParentDashbo
             spokenLabel={words.leave}
             icon="ph:lock-key"
             size="small"
-            onPress={navigation.goBack}
+            onPress={lockAndLeave}
           />
         </View>
         {!isPhone && tabBar}

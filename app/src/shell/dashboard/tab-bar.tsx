@@ -1,12 +1,13 @@
 // The dashboard's five tabs with their counts: along the top, or along a phone's bottom edge.
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServerQuery } from '../../data/server-hooks';
 import { pressOnSpace } from '../../platform/keys';
 import { t } from '../../text/t';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { useLayout } from '../../ui/layout';
+import { Pressable } from '../../ui/pressable';
 import type { DashboardTab } from '../../ui/routes';
 import { Text } from '../../ui/text';
 import { color, space } from '../../ui/tokens';

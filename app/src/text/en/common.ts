@@ -9,6 +9,7 @@ export const common = {
   save: 'Save',
   done: 'Done',
   loading: 'Loading…',
+  showMore: 'Show more',
   tryAgain: 'Try again',
   couldNotLoad: 'Oh no, that didn’t load. Shall we try again?',
   untitled: 'My story',

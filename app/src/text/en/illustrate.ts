@@ -2,7 +2,7 @@
 
 export const illustrate = {
   title: (page: number): string => `Illustrate page ${page}`,
-  gone: 'Illustrate',
+
   prompt: 'What we’ll paint',
   readingPage: 'Reading your page…',
   emptyPage: 'This page has no words yet.',
@@ -10,7 +10,6 @@ export const illustrate = {
   genre: (genre: string): string => `${genre} story`,
   keptPrivate: 'Your name and private details stay secret from the painter.',
   parts: { who: 'Who', where: 'Where', what: 'What' },
-  found: (part: string, words: string[]): string => `${part}: ${words.join(', ')}`,
   missing: (part: string): string => `${part}?`,
   questions: {
     who: 'Who is on this page?',
@@ -62,6 +61,5 @@ export const illustrate = {
       failed: 'Failed',
       unsafe: 'Refused as unsuitable',
     },
-    more: 'Show earlier ones',
   },
 };

@@ -2,7 +2,6 @@
 import { counted } from '../numbers';
 
 export const oversight = {
-  showMore: 'Show more',
   requests: {
     none: 'No friend requests',
     noneHint:

@@ -54,12 +54,15 @@ export const subscription = {
   smallPrint:
     'Premium renews by itself, and is charged to your store account, unless you cancel at least 24 hours before a period ends.',
   prompt: {
-    titles: { stories: 'Want room for more stories?', pictures: 'Want more pictures?' },
-    messages: {
-      stories:
+    stories: {
+      title: 'Want room for more stories?',
+      message:
         'Your shelf is full for now. Ask a grown-up about Premium. You can keep adding to the stories you have!',
-      pictures:
-        'The paint pots are empty for now. Ask a grown-up about Premium. Your pictures are safe, and you can draw your own!',
+    },
+    pictures: {
+      title: 'Want more pictures?',
+      message:
+        'The paint pots are closed for now. Ask a grown-up about Premium. Your pictures are safe, and you can draw your own!',
     },
     ask: 'Ask a grown-up',
     notNow: 'Not now',

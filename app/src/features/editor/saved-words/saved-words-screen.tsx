@@ -11,12 +11,13 @@ import type { Draft } from '../../../data/drafts/draft';
 import { failureText, useServerAction, useServerQuery } from '../../../data/server-hooks';
 import { t } from '../../../text/t';
 import { Button } from '../../../ui/button';
+import { LoadingOrError } from '../../../ui/loading-or-error';
 import { Notice } from '../../../ui/notice';
 import { PagePicture } from '../../../ui/page-picture';
 import { ReadAloudButton } from '../../../ui/read-aloud-button';
 import type { ScreenProps } from '../../../ui/routes';
 import { Sheet } from '../../../ui/sheet';
-import { EmptyState, ErrorState, Loading } from '../../../ui/states';
+import { EmptyState } from '../../../ui/states';
 import { SvgView } from '../../../ui/svg-view';
 import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
@@ -122,8 +123,7 @@ function SavedList({ draft }: { draft: Draft }): ReactNode {
     params: { path: { id: draft.id } },
   });
   const words = t.editor.saved;
-  if (query.isPending) return <Loading />;
-  if (!query.data) return <ErrorState message={failureText(query.error)} onRetry={query.refetch} />;
+  if (!query.data) return <LoadingOrError query={query} explain={failureText} />;
   const { items } = query.data;
   if (items.length === 0) return <EmptyState title={words.empty} />;
   return (

@@ -37,7 +37,7 @@ function Finish({ storyId, onFinish }: MainActionProps): ReactNode {
 
   const finish = async (): Promise<void> => {
     if (drafts.draft(storyId)?.overLimit) {
-      return navigation.navigate('PremiumPrompt', { reason: 'stories' });
+      return navigation.navigate('PremiumPrompt');
     }
     onFinish();
     if (!online) showToast(t.sync.queued.finish);

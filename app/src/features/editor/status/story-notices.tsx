@@ -1,5 +1,5 @@
 // What the child should know about this story, above the book. Each notice can be heard.
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDraftPart } from '../../../data/draft-hooks';
 import { t } from '../../../text/t';
@@ -7,16 +7,37 @@ import { Button, type ButtonProps } from '../../../ui/button';
 import { StatusChip } from '../../../ui/chip';
 import { Icon } from '../../../ui/icon';
 import { useIsPhone } from '../../../ui/layout';
+import { Pressable } from '../../../ui/pressable';
 import { ReadAloudButton } from '../../../ui/read-aloud-button';
 import { useAppNavigation } from '../../../ui/routes';
 import { Text } from '../../../ui/text';
-import { radius, raised, space } from '../../../ui/tokens';
+import { radius, raised, space, TARGET } from '../../../ui/tokens';
 
 interface SlipProps {
   mark: ReactNode;
   title?: string;
   text: string;
   action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+}
+
+/** On a phone, more than this would push the page's own words out of sight. */
+const LONG_NOTICE = 90;
+
+function FoldedWords({ text }: { text: string }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={isOpen}
+      onPress={() => setOpen(!isOpen)}
+      style={styles.fold}
+    >
+      <Text variant="hint" tone="ink" numberOfLines={isOpen ? undefined : 2} style={styles.words}>
+        {text}
+      </Text>
+      <Icon name={isOpen ? 'ph:caret-up' : 'ph:caret-down'} size={18} tone="grape" />
+    </Pressable>
+  );
 }
 
 function Slip({ mark, title, text, action }: SlipProps): ReactNode {
@@ -30,9 +51,13 @@ function Slip({ mark, title, text, action }: SlipProps): ReactNode {
             {title}
           </Text>
         )}
-        <Text variant={isPhone ? 'hint' : 'lead'} tone="ink">
-          {text}
-        </Text>
+        {isPhone && text.length > LONG_NOTICE ? (
+          <FoldedWords text={text} />
+        ) : (
+          <Text variant={isPhone ? 'hint' : 'lead'} tone="ink">
+            {text}
+          </Text>
+        )}
       </View>
       <ReadAloudButton text={text} iconOnly size="small" />
       {action && <Button {...action} tone="lilac" size="small" style={isPhone && styles.ownRow} />}
@@ -55,7 +80,7 @@ export function StoryNotices({ storyId }: { storyId: string }): ReactNode {
   );
   if (!story) return null;
   const { waiting, approved, declined, overLimit, saved } = t.editor;
-  const askGrownUp = (): void => navigation.navigate('PremiumPrompt', { reason: 'stories' });
+  const askGrownUp = (): void => navigation.navigate('PremiumPrompt');
   const showSaved = (): void => navigation.navigate('SavedWords', { storyId });
   return (
     <>
@@ -110,5 +135,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   words: { flex: 1 },
+  fold: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET },
   ownRow: { width: '100%' },
 });

@@ -1,12 +1,13 @@
 // The story's characters: tap one to change it, or add one. A phone keeps them behind a button.
 import { portraitSvg } from '@storytelling/art/puppet/puppet';
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DraftCharacter } from '../../../data/drafts/draft';
 import { t } from '../../../text/t';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
 import { useIsPhone } from '../../../ui/layout';
+import { Pressable } from '../../../ui/pressable';
 import { useAppNavigation } from '../../../ui/routes';
 import { Sheet } from '../../../ui/sheet';
 import { SvgView } from '../../../ui/svg-view';

@@ -1,11 +1,12 @@
 // The story's pages in a row: tap one to open it, add one, or arrange them.
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useDrafts } from '../../../data/draft-hooks';
 import { newId } from '../../../platform/ids';
 import { t } from '../../../text/t';
 import { useIsPhone } from '../../../ui/layout';
 import { useReducedMotion } from '../../../ui/motion';
+import { Pressable } from '../../../ui/pressable';
 import { showToast } from '../../../ui/toast';
 import { radius } from '../../../ui/tokens';
 import { usePageOrder, type OpenPage } from '../open-page';

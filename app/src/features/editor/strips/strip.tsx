@@ -1,16 +1,10 @@
 // What the two strips under the book share: a labelled row that scrolls, and its dashed buttons.
 import type { ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '../../../ui/icon';
 import { Label } from '../../../ui/label';
 import { useIsPhone } from '../../../ui/layout';
+import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
 import { color, radius, space } from '../../../ui/tokens';
 

@@ -19,7 +19,12 @@ const compliments = [
   { ...words.compliments.more, icon: 'noto:clapping-hands' },
 ] as const;
 
-export function CommentForm({ control, sendTyped, sendCompliment }: CommentFormState): ReactNode {
+export function CommentForm({
+  control,
+  sendTyped,
+  sendCompliment,
+  sentCompliments,
+}: CommentFormState): ReactNode {
   const isPhone = useIsPhone();
   return (
     <View style={styles.form}>
@@ -30,6 +35,7 @@ export function CommentForm({ control, sendTyped, sendCompliment }: CommentFormS
             key={label}
             label={label}
             tint="butter"
+            disabled={sentCompliments.includes(text)}
             onPress={() => sendCompliment(text)}
             style={styles.compliment}
           >

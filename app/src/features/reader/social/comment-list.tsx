@@ -9,6 +9,7 @@ import { Button } from '../../../ui/button';
 import { ErrorText } from '../../../ui/notice';
 import { ReportSheet } from '../../../ui/report-sheet';
 import { confirmCommentRemoval } from '../../../ui/sharing-questions';
+import { ShowMore } from '../../../ui/show-more';
 import { Loading } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { BlockButton } from './block-button';
@@ -63,7 +64,7 @@ function CommentActions({
 
 export function CommentList({ storyId }: { storyId: string }): ReactNode {
   const me = useCurrentChild();
-  const { items, loadMore, query } = useServerList('child', '/stories/{id}/comments', {
+  const { items, query } = useServerList('child', '/stories/{id}/comments', {
     params: { path: { id: storyId } },
   });
   const reported = useReportedIds();
@@ -90,16 +91,7 @@ export function CommentList({ storyId }: { storyId: string }): ReactNode {
       {query.isPending && <Loading />}
       {query.isLoadingError && <ErrorText text={failureText(query.error)} />}
       {query.data && sent.length + queued.length === 0 && <Text tone="soft">{words.empty}</Text>}
-      {query.hasNextPage && (
-        <Button
-          label={words.older}
-          icon="ph:caret-down"
-          tone="cream"
-          size="small"
-          busy={query.isFetchingNextPage}
-          onPress={loadMore}
-        />
-      )}
+      <ShowMore query={query} label={words.older} tone="cream" size="small" />
     </>
   );
 }

@@ -1,20 +1,14 @@
 // The heart. It answers a tap at once; the outbox tells the server.
 import type { Schemas } from '@storytelling/api';
 import type { ReactNode } from 'react';
-import {
-  Animated,
-  Pressable,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLike } from '../../../data/outbox-hooks';
 import { formatNumber } from '../../../text/numbers';
 import { t } from '../../../text/t';
 import { Icon } from '../../../ui/icon';
 import { useLayout } from '../../../ui/layout';
 import { usePop } from '../../../ui/motion';
+import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
 import { radius, raised, space, TARGET } from '../../../ui/tokens';
 

@@ -1,7 +1,7 @@
 // The comment being written, and the return of one that the server turned down.
 import { NewComment } from '@storytelling/api/zod';
-import { useEffect } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import * as z from 'zod';
 import { useCommentBox } from '../../../data/outbox-hooks';
 import { useChildPreference } from '../../../data/preference-hooks';
@@ -24,16 +24,27 @@ export interface CommentFormState {
   control: Control<{ text: string }>;
   sendTyped: () => Promise<void>;
   sendCompliment: (text: string) => void;
+  /** Each goes once a visit, however often its tile is tapped. */
+  sentCompliments: string[];
 }
 
 export function useCommentForm(storyId: string): CommentFormState {
   const { refused, send, dismissRefused } = useCommentBox(storyId);
   const [wasReminded, setWasReminded] = useChildPreference('commentReminder', false);
+  const [sentCompliments, setSentCompliments] = useState<string[]>([]);
   const { control, formState, handleSubmit, getValues, setError, reset } = useForm({
     resolver,
     defaultValues: { text: '' },
   });
-  useUnsavedGuard(formState.isDirty);
+  const isEmpty = useWatch({ control, name: 'text', compute: (text) => text === '' });
+  useUnsavedGuard(formState.isDirty && !isEmpty);
+
+  // A refused comment that the child rubs out must not come back at the next visit.
+  const wasEmptied = formState.isDirty && isEmpty;
+  const letGo = useEffectEvent(dismissRefused);
+  useEffect(() => {
+    if (wasEmptied) letGo();
+  }, [wasEmptied]);
 
   const { id: refusedId, text: refusedText, code } = refused ?? {};
   useEffect(() => {
@@ -50,5 +61,9 @@ export function useCommentForm(storyId: string): CommentFormState {
     reset({ text: '' });
     send(text);
   });
-  return { control, sendTyped, sendCompliment: send };
+  const sendCompliment = (text: string): void => {
+    setSentCompliments([...sentCompliments, text]);
+    send(text);
+  };
+  return { control, sendTyped, sendCompliment, sentCompliments };
 }

@@ -1,10 +1,11 @@
 // The words that the child may have meant, each to hear and to pick.
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../../../text/t';
 import { Button } from '../../../../ui/button';
 import { Icon } from '../../../../ui/icon';
 import { useAnnouncement } from '../../../../ui/notice';
+import { Pressable } from '../../../../ui/pressable';
 import { ReadAloudButton } from '../../../../ui/read-aloud-button';
 import { Text } from '../../../../ui/text';
 import { color, radius, space, TARGET } from '../../../../ui/tokens';
