@@ -158,3 +158,12 @@ test.describe('on a touch screen', () => {
     await expect.poll(async () => (await story.draft()).cells.title).toBe('The Silver Key');
   });
 });
+
+test('a story typed in Arabic runs right to left without being told', async ({ page, stack }) => {
+  const story = await writeStory(await newChild(stack), { pages: [''] });
+  await openEditor(page, story);
+  await pageText(page).pressSequentially('كان هناك قط');
+  await expect(pageText(page)).toHaveValue('كان هناك قط');
+  await expect(pageText(page)).toHaveCSS('direction', 'rtl');
+  await expect.poll(async () => (await story.draft()).cells.language).toBe('ar');
+});

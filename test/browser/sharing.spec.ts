@@ -61,6 +61,27 @@ test('check 9: comment filter', async ({ page, stack }) => {
   expect((await mia.get(`${story.path}/comments`)).body.items).toEqual([]);
 });
 
+test('a refused comment comes back after a reload, until it is rubbed out', async ({
+  page,
+  stack,
+}) => {
+  const { mia, asha } = await twoFriends(stack);
+  const story = await (await writeStory(asha)).publish();
+  await openAsChild(page, mia, `read/${story.id}`);
+  await commentBox(page).fill('Call me on 2025550143');
+  await button(page, 'Send').click();
+  await button(page, 'OK, send it').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await page.reload();
+  await expect(commentBox(page)).toHaveValue('Call me on 2025550143');
+
+  await commentBox(page).clear();
+  await button(page, 'Back').click();
+  await page.goto(`/app/read/${story.id}`);
+  await expect(page.getByText('No comments yet.')).toBeVisible();
+  await expect(commentBox(page)).toBeEmpty();
+});
+
 test('check 12: story deletion', async ({ page, anotherPage, stack }) => {
   const { mia, asha } = await twoFriends(stack);
   const story = await writeStory(mia, { title: 'The Vanishing Cake' });
