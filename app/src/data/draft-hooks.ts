@@ -1,7 +1,8 @@
 // The current child's own stories, for screens. All of it works offline but deleting.
 import type { UseMutationResult } from '@tanstack/react-query';
+import equal from 'fast-deep-equal';
+import { useState } from 'react';
 import { useStore, type ExtractState } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import type { Draft } from './drafts/draft';
 import type { DraftStore } from './drafts/draft-store';
 import { useServerAction } from './server-hooks';
@@ -15,16 +16,20 @@ export function useMyStories(): ExtractState<DraftStore['shelf']> {
   return useStore(useDrafts().shelf);
 }
 
-/** Renders again only when the picked part, or one of its own fields or items, changes. */
+/** Hands back the last value for as long as new ones equal it. */
+function steadier<Value>(): (next: Value | undefined) => Value | undefined {
+  let last: Value | undefined;
+  return (next) => (equal(last, next) ? last : (last = next));
+}
+
+/** Renders again only when the picked part changes. */
 export function useDraftPart<Part>(id: string, pick: (draft: Draft) => Part): Part | undefined {
   const drafts = useDrafts();
-  return useStore(
-    drafts.changes,
-    useShallow(() => {
-      const draft = drafts.draft(id);
-      return draft && pick(draft);
-    }),
-  );
+  const [steady] = useState(() => steadier<Part>());
+  return useStore(drafts.changes, () => {
+    const draft = drafts.draft(id);
+    return steady(draft && pick(draft));
+  });
 }
 
 /** Renders again at every keystroke, so the editor's own parts use `useDraftPart`. */

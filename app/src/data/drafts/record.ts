@@ -10,7 +10,6 @@ import {
   pickCells,
   withoutPictures,
   type Cells,
-  type CellValues,
   type Changes,
 } from './cells';
 
@@ -51,9 +50,12 @@ export function exists(record: StoryRecord): boolean {
 
 /** The story as the child sees it: the server's cells, under everything not yet confirmed. */
 export function cellsOf(record: StoryRecord): Cells {
-  const cells: CellValues = { ...serverCells(record.snapshot) };
-  for (const [key, { now }] of unsentChanges(record)) cells[key] = now;
-  return pickCells(cells, (_key, value) => value !== null) as Cells;
+  const cells = { ...serverCells(record.snapshot) };
+  for (const [key, { now }] of unsentChanges(record)) {
+    if (now === null) Reflect.deleteProperty(cells, key);
+    else cells[key] = now;
+  }
+  return cells;
 }
 
 export function dirtyBatches(record: StoryRecord, newId: NewId): Batch[] {
