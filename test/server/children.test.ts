@@ -76,7 +76,7 @@ test('a change touches only what it names, and only its own family may make it',
 
 test('a suggested handle can be used as it is', async () => {
   const family = await newFamily(stack);
-  for (const _ of [1, 2, 3, 4, 5])
+  for (let added = 0; added < 5; added++)
     await addChild(family, await ok(family.parent.get('/handle-suggestion')));
   expect(await childrenOf(family.device)).toHaveLength(5);
 });

@@ -70,7 +70,7 @@ test('a lock passes after a minute, and the third in a day mails the parent', as
 
 test('the right PIN forgives earlier tries, also as the fifth', async () => {
   const { device, pin } = await newFamily(stack);
-  for (const _ of ['first', 'second']) {
+  for (let round = 0; round < 2; round++) {
     await tryWrong(device, 4);
     expect(await tryPin(device, pin)).toBe('unlocked');
   }
