@@ -6,7 +6,7 @@ import { addChild, befriend, newChild, newFamily, signIn } from '@storytelling/d
 import { writeStory } from '@storytelling/dev/families/story';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { idTokenFor, mailedCode } from '../support/proofs';
+import { idTokenFor, mailedCode, postForm } from '../support/proofs';
 import { stackForFile } from '../support/server';
 
 const stack = await stackForFile({
@@ -74,7 +74,7 @@ describe('deletion', () => {
   test.each([
     ['child', 'quillowen', ({ id }) => `/children/${id}`],
     ['account', 'marzipanda', () => '/account'],
-  ])('of a %s leaves no trace, and tells the tablets', async (kind, mark, pathOf) => {
+  ])('of the %s leaves no trace, and tells the tablets', async (kind, mark, pathOf) => {
     const { child, friend, story, picture, friendsStory } = await busyChild(mark);
     const sibling = await addChild(child.family);
     const marks = [mark, picture.id, ...(kind === 'account' ? [child.family.email] : [])];
@@ -107,7 +107,7 @@ describe('deletion', () => {
 
   test('from the public page takes the mailed code', async () => {
     const { email, device } = await newFamily(stack);
-    const submit = async (fields) => (await fetch(`${stack.url}/delete-account`, { method: 'POST', body: new URLSearchParams(fields) })).text();
+    const submit = async (fields) => (await postForm(`${stack.url}/delete-account`, fields)).text();
     expect(await submit({ email: '"><script>' })).toContain('value="&quot;&gt;&lt;script&gt;"');
     const code = await mailedCode(stack, email, () => submit({ email: email.toUpperCase() }));
     expect(await submit({ email, code: 'wrong' })).toContain('That code is wrong');

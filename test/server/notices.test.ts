@@ -3,12 +3,14 @@ import { ok } from '@storytelling/dev/families/caller';
 import { newChild } from '@storytelling/dev/families/family';
 import { writeStory } from '@storytelling/dev/families/story';
 import { expect, onTestFinished, test } from 'vitest';
+import { databaseIn, inDatabase } from '../support/database';
 import { stackForFile } from '../support/server';
 
 const stack = await stackForFile({ settings: { NOTICE_DELAY_SECONDS: '0' } });
 
 const subjectsOf = ({ email }) => async () => (await stack.mailTo(email)).map(({ subject }) => subject);
 const pushedTo = (token) => async () => (await ok(stack.standIns.get(`/control/push?to=${token}`))).items;
+const pushOn = async ({ family }) => (await ok(family.parent.get('/account/devices'))).items[0].pushOn;
 const submitStory = async (child) => (await writeStory(child)).submit();
 
 async function enrol({ parent }, name = randomUUID()) {
@@ -57,12 +59,23 @@ test('the switch stops notices by mail, but neither push nor mail about the PIN'
 
 test('a push address is dropped when its app is gone, or another family enrols it', async () => {
   const [gone, earlier, later] = [await newChild(stack), await newChild(stack), await newChild(stack)];
-  const pushOn = async ({ family }) => (await ok(family.parent.get('/account/devices'))).items[0].pushOn;
+  
   await enrol(gone.family, 'gone');
   await submitStory(gone);
   await enrol(earlier.family, 'hand-me-down');
   await enrol(later.family, 'hand-me-down');
   await expect.poll(() => Promise.all([gone, earlier, later].map(pushOn))).toEqual([false, false, true]);
+});
+
+test('a push address is dropped when the later receipt says that its app is gone', async () => {
+  const child = await newChild(stack);
+  await enrol(child.family, 'gone-later');
+  await submitStory(child);
+  const afterTheWait = () => {
+    inDatabase(databaseIn(stack.dataDir), (db) => db.exec("UPDATE jobs SET run_at = 0 WHERE kind = 'check_push_receipts'"));
+    return pushOn(child);
+  };
+  await expect.poll(afterTheWait).toBe(false);
 });
 
 test.each(['fail', 'hang'])('mail outlasts a crash and a mail server that would %s, which delays nothing else', async (mode) => {

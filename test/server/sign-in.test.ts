@@ -3,7 +3,7 @@ import { Caller, ok } from '@storytelling/dev/families/caller';
 import { newFamily, signIn } from '@storytelling/dev/families/family';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { databaseIn, inDatabase } from '../support/database';
-import { idTokenFor, mailedCode } from '../support/proofs';
+import { answerAtProvider, idTokenFor, mailedCode } from '../support/proofs';
 import { stackForFile } from '../support/server';
 
 const stack = await stackForFile();
@@ -82,9 +82,7 @@ test('an address that the provider has not verified is not kept', async () => {
 describe('a sign-in through the browser', () => {
   async function visit(answer) {
     const started = await ok(nobody.post('/auth/browser/start', { provider: 'apple', returnUrl: 'storytelling://sign-in' }));
-    const page = await (await fetch(started.url, { method: 'POST', body: new URLSearchParams(answer) })).text();
-    const body = new URLSearchParams([...page.matchAll(/name="(\w+)" value="(.*?)"/g)].map(([, ...field]) => field));
-    const callBack = () => fetch(`${stack.url}/auth/browser/callback`, { method: 'POST', body, redirect: 'manual' });
+    const callBack = await answerAtProvider(started.url, answer);
     const returned = new URL((await callBack()).headers.get('location'));
     return { ...started, callBack, returned: Object.fromEntries(returned.searchParams) };
   }

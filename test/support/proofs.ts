@@ -26,3 +26,21 @@ export async function mailedCode(stack: TestStack, address: string, ask: () => P
   await pWaitFor(async () => (await codes()).length > before);
   return (await codes())[0];
 }
+
+export function postForm(url: string, fields: Record<string, string>) {
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  return fetch(url, {
+    method: 'POST',
+    headers,
+    body: String(new URLSearchParams(fields)),
+    redirect: 'manual',
+  });
+}
+
+/** Does what a browser would on the provider's page. The function returned posts the result on. */
+export async function answerAtProvider(url: string, answer = {}) {
+  const page = await (await postForm(url, answer)).text();
+  const fields = [...page.matchAll(/name="(\w+)" value="(.*?)"/g)].map(([, ...field]) => field);
+  return () =>
+    postForm(String(new URL(url).searchParams.get('redirect_uri')), Object.fromEntries(fields));
+}

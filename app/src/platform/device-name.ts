@@ -2,6 +2,6 @@
 import { Platform } from 'react-native';
 
 export function deviceName(): string | undefined {
-  if (Platform.OS === 'android') return Platform.constants.Model.slice(0, 40) || undefined;
+  if (Platform.OS === 'android') return Platform.constants.Model || undefined;
   return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
 }

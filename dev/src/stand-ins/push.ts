@@ -1,4 +1,5 @@
-// The stand-in for Expo's push service. A token with "gone" in it belongs to an uninstalled app.
+// The stand-in for Expo's push service. A token with "gone" in it belongs to an uninstalled app:
+// the ticket says so, or for "gone-later", only the receipt.
 import { randomUUID } from 'node:crypto';
 import { Hono } from 'hono';
 import { z } from 'zod';
@@ -15,7 +16,7 @@ export function pushStandIn({ url, outages }: Surroundings): StandIn {
   const delivered = new Map<string, z.infer<typeof message>>();
 
   function deliver(each: z.infer<typeof message>): object {
-    if (each.to.includes('gone')) return NOT_REGISTERED;
+    if (/gone(?!-later)/.test(each.to)) return NOT_REGISTERED;
     const id = randomUUID();
     delivered.set(id, each);
     return { status: 'ok', id };
@@ -34,8 +35,12 @@ export function pushStandIn({ url, outages }: Surroundings): StandIn {
     )
     .post('/push/getReceipts', async (c) => {
       const { ids } = z.object({ ids: z.string().array().max(1000) }).parse(await c.req.json());
-      const known = ids.filter((id) => delivered.has(id));
-      return c.json({ data: Object.fromEntries(known.map((id) => [id, { status: 'ok' }])) });
+      const receipts = [...delivered]
+        .filter(([id]) => ids.includes(id))
+        .map(
+          ([id, { to }]) => [id, to.includes('gone') ? NOT_REGISTERED : { status: 'ok' }] as const,
+        );
+      return c.json({ data: Object.fromEntries(receipts) });
     })
     .get('/control/push', (c) =>
       c.json({

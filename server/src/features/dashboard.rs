@@ -34,7 +34,7 @@ struct Badges {
     approvals: u32,
     friend_requests: u32,
     comments: u32,
-    children: u32,
+    children: children::ChildCount,
     /// 1 if the subscription has expired, or the trial ends within three days.
     subscription: u32,
 }

@@ -2,14 +2,14 @@
 
 use anyhow::{Context, Result, ensure};
 use async_trait::async_trait;
-use lettre::message::Mailbox;
-use lettre::message::header::ContentType;
-use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
+use lettre::{
+    AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
+    message::{Mailbox, header::ContentType},
+};
 use serde::{Deserialize, Serialize};
 use tokio::time::timeout;
 
-use super::PATIENCE;
-use super::failure::Failure;
+use super::{PATIENCE, failure::Failure};
 
 #[derive(clap::Args, Clone)]
 #[group(skip)]

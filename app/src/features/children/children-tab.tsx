@@ -1,5 +1,6 @@
 // The dashboard's list of children, and the way to add one.
 import type { Schemas } from '@storytelling/api';
+import { limits } from '@storytelling/api/limits';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { failureText } from '../../data/server-hooks';
@@ -18,7 +19,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 
 const words = t.children;
-const MOST_CHILDREN = 5;
+const MOST_CHILDREN = limits.ChildCount.max;
 
 function ChildRow({ child }: { child: Schemas['ChildProfile'] }): ReactNode {
   const navigation = useAppNavigation();

@@ -190,3 +190,8 @@ pre {
   font: inherit;
   white-space: pre-wrap;
 }
+@media (max-width: 480px) {
+  .choice:has(.chip) .disc {
+    display: none;
+  }
+}

@@ -18,7 +18,7 @@ pub fn register(r: &mut Registry) {
     r.replay::<SignedOut>();
 }
 
-wire_text!(pub DeviceName, 1..=60, tidy = one_line);
+wire_text!(pub DeviceName, 1..=100, tidy = one_line);
 wire_text!(PushToken, 1..=200, pattern = r"^Expo(nent)?PushToken\[.+\]$");
 
 #[derive(Serialize, ToSchema)]

@@ -4,6 +4,8 @@
 use super::Handle;
 use crate::{base::filter::Profile, features::prelude::*};
 
+/// "Taken" reveals that a handle exists, so it must not be a way round the limit on searching.
+const HANDLE_CHECKS: Limit = Limit::new("handle_checks", 80, DAY);
 const HANDLE_TAKEN: Refusal =
     Refusal::conflict("handle_taken", "Another child has that handle.").field("handle");
 
@@ -18,7 +20,8 @@ const CREATURES: [&str; 24] = [
     "tiger", "wren",
 ];
 
-pub fn check_free(db: &Sql, handle: &Handle, child: Uuid) -> Result<()> {
+pub fn check_free(app: App, db: &Sql, parent: Parent, handle: &Handle, child: Uuid) -> Result<()> {
+    app.limit(&HANDLE_CHECKS, parent.account())?;
     let taken =
         db.exists("SELECT 1 FROM children WHERE handle = ? AND id != ?", (handle, child))?;
     if taken { Err(HANDLE_TAKEN.into()) } else { Ok(()) }

@@ -11,8 +11,10 @@ use self::{
 };
 use super::{prelude::*, stories::Color};
 
-const MOST_CHILDREN: u32 = 5;
+const MOST_CHILDREN: i32 = 5;
 const CHILD_LIMIT: Refusal = Refusal::conflict("child_limit", "Maximum of 5 child profiles.");
+
+wire_number!(pub ChildCount, 0..=MOST_CHILDREN);
 
 pub fn register(r: &mut Registry) {
     r.get("/children", list, "The account's children");
@@ -91,10 +93,10 @@ async fn add(app: App, parent: Parent, Json(child): Json<NewChild>) -> Result<Js
     details::check(app, Some(&child.nickname), Some(&child.handle), Some(child.birth_year))?;
     let (id, account) = (Uuid::new_v4(), parent.account());
     app.write(move |tx| {
-        if count(tx, parent)? >= MOST_CHILDREN {
+        if *count(tx, parent)? >= MOST_CHILDREN {
             return Err(CHILD_LIMIT.into());
         }
-        handles::check_free(tx, &child.handle, id)?;
+        handles::check_free(app, tx, parent, &child.handle, id)?;
         tx.run(
             "INSERT INTO children (id, account_id, nickname, handle, birth_year, avatar_color, avatar_kind, created_at)
              VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
@@ -105,7 +107,7 @@ async fn add(app: App, parent: Parent, Json(child): Json<NewChild>) -> Result<Js
     .await
 }
 
-pub fn count(db: &Sql, parent: Parent) -> Result<u32> {
+pub fn count(db: &Sql, parent: Parent) -> Result<ChildCount> {
     db.value("SELECT count(*) FROM children WHERE account_id = ?", [parent.account()])
 }
 
@@ -131,7 +133,7 @@ async fn change(
     app.write(move |tx| {
         let child = parent.child(tx, id)?;
         if let Some(handle) = &change.handle {
-            handles::check_free(tx, handle, id)?;
+            handles::check_free(app, tx, parent, handle, id)?;
         }
         tx.run(
             "UPDATE children SET nickname = coalesce(?, nickname), handle = coalesce(?, handle),

@@ -21,3 +21,4 @@ button.danger { background: #be2853; }
 .hint { color: #5d5279; font-size: 15px; }
 .warning, .error { padding: 12px 16px; border-radius: 14px; background: #ffebad; color: #6b4200; }
 .error { background: #ffd9e0; color: #961b40; }
+@media (max-width: 480px) { nav a { padding: 0 8px; font-size: 15px; } }

@@ -6,10 +6,8 @@ use anyhow::anyhow;
 use serde::Deserialize;
 use serde_json::{Value, json};
 
-use super::discovery::Endpoints;
-use super::openid::OpenId;
-use crate::outside::failure::Failure;
-use crate::outside::signing_key::SigningKey;
+use super::{discovery::Endpoints, openid::OpenId};
+use crate::outside::{failure::Failure, signing_key::SigningKey};
 
 pub const ISSUER: &str = "https://appleid.apple.com";
 

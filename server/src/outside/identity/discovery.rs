@@ -1,7 +1,6 @@
 //! What an OpenID provider publishes: its endpoints and signing keys, cached and kept current.
 
-use std::sync::Arc;
-use std::time::Duration;
+use std::{sync::Arc, time::Duration};
 
 use anyhow::{Context, Result};
 use jsonwebtoken::jwk::JwkSet;

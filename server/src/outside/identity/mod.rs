@@ -4,8 +4,7 @@ mod apple;
 mod discovery;
 mod openid;
 
-use std::path::PathBuf;
-use std::sync::Arc;
+use std::{path::PathBuf, sync::Arc};
 
 use anyhow::{Result, bail};
 use async_trait::async_trait;
@@ -14,8 +13,10 @@ use url::Url;
 pub use self::apple::{AppleAccounts, AppleEventKind};
 use self::discovery::Discovery;
 pub(super) use self::openid::OpenId;
-use super::failure::{Failure, answered};
-use super::signing_key::SigningKey;
+use super::{
+    failure::{Failure, answered},
+    signing_key::SigningKey,
+};
 
 #[derive(clap::Args, Clone)]
 #[group(skip)]

@@ -3,13 +3,11 @@
 use anyhow::Context;
 use async_trait::async_trait;
 use jsonwebtoken::{Algorithm, DecodingKey, Validation};
-use serde::Deserialize;
-use serde::de::DeserializeOwned;
+use serde::{Deserialize, de::DeserializeOwned};
 use serde_json::Value;
 use url::Url;
 
-use super::discovery::Discovery;
-use super::{Identity, IdentityProvider};
+use super::{Identity, IdentityProvider, discovery::Discovery};
 use crate::outside::failure::Failure;
 
 /// What differs between the providers. Issuers are pinned here, not taken from discovery.

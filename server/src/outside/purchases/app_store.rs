@@ -3,24 +3,30 @@
 use std::path::PathBuf;
 
 use anyhow::{Context, Result, bail};
-use app_store_server_library::models::auto_renew_status::AutoRenewStatus;
-use app_store_server_library::models::jws_renewal_info_decoded_payload::JWSRenewalInfoDecodedPayload as Renewal;
-use app_store_server_library::models::jws_transaction_decoded_payload::JWSTransactionDecodedPayload as Transaction;
-use app_store_server_library::models::last_transactions_item::LastTransactionsItem;
-use app_store_server_library::models::offer_discount_type::OfferDiscountType;
-use app_store_server_library::models::status::Status;
-use app_store_server_library::models::status_response::StatusResponse;
-use app_store_server_library::signed_data_verifier::SignedDataVerifier as Verifier;
+use app_store_server_library::{
+    models::{
+        auto_renew_status::AutoRenewStatus,
+        jws_renewal_info_decoded_payload::JWSRenewalInfoDecodedPayload as Renewal,
+        jws_transaction_decoded_payload::JWSTransactionDecodedPayload as Transaction,
+        last_transactions_item::LastTransactionsItem, offer_discount_type::OfferDiscountType,
+        status::Status, status_response::StatusResponse,
+    },
+    signed_data_verifier::SignedDataVerifier as Verifier,
+};
 use async_trait::async_trait;
 use reqwest::StatusCode;
 use serde_json::json;
 use url::Url;
 
-use super::app_store_signatures::{APPLE_ROOT_SHA256, Signatures};
-use super::{Phase, Purchase, PurchaseStore, beneath};
-use crate::base::time::Time;
-use crate::outside::failure::Failure;
-use crate::outside::signing_key::SigningKey;
+use super::{
+    Phase, Purchase, PurchaseStore,
+    app_store_signatures::{APPLE_ROOT_SHA256, Signatures},
+    beneath,
+};
+use crate::{
+    base::time::Time,
+    outside::{failure::Failure, signing_key::SigningKey},
+};
 
 #[derive(clap::Args, Clone)]
 #[group(skip)]

@@ -1,8 +1,10 @@
 //! Checks what the App Store signs: the chain up to the pinned root, our app, and the environment.
 
 use anyhow::{Result, ensure};
-use app_store_server_library::models::app_store_environment::Environment;
-use app_store_server_library::signed_data_verifier::{SignedDataVerifier, SignedDataVerifierError};
+use app_store_server_library::{
+    models::app_store_environment::Environment,
+    signed_data_verifier::{SignedDataVerifier, SignedDataVerifierError},
+};
 use aws_lc_rs::digest::{SHA256, digest};
 
 use crate::outside::failure::Failure;

@@ -2,17 +2,23 @@
 
 use std::path::PathBuf;
 
-use app_store_server_library::chain_verifier::ChainVerifier;
-use app_store_server_library::models::app_store_environment::Environment;
-use app_store_server_library::models::response_body_v2_decoded_payload::ResponseBodyV2DecodedPayload as Notification;
-use app_store_server_library::models::status::Status;
-use app_store_server_library::signed_data_verifier::SignedDataVerifier as Verifier;
+use app_store_server_library::{
+    chain_verifier::ChainVerifier,
+    models::{
+        app_store_environment::Environment,
+        response_body_v2_decoded_payload::ResponseBodyV2DecodedPayload as Notification,
+        status::Status,
+    },
+    signed_data_verifier::SignedDataVerifier as Verifier,
+};
 use serde::de::DeserializeOwned;
 use serde_json::{Value, from_value};
 
-use super::Phase;
-use super::app_store::{describe, latest_of};
-use super::app_store_signatures::{APPLE_ROOT_SHA256, Signatures, fingerprint};
+use super::{
+    Phase,
+    app_store::{describe, latest_of},
+    app_store_signatures::{APPLE_ROOT_SHA256, Signatures, fingerprint},
+};
 
 struct Vectors(PathBuf);
 

@@ -11,13 +11,16 @@ use anyhow::Result;
 use async_trait::async_trait;
 use uuid::Uuid;
 
-use self::app_store::{AppStore, AppStoreSettings};
-use self::play::{Play, PlaySettings};
-use super::beneath;
-use super::failure::{Failure, answered};
-use super::identity::{self, Identities};
-use crate::base::time::Time;
-use crate::wire_enum;
+use self::{
+    app_store::{AppStore, AppStoreSettings},
+    play::{Play, PlaySettings},
+};
+use super::{
+    beneath,
+    failure::{Failure, answered},
+    identity::{self, Identities},
+};
+use crate::{base::time::Time, wire_enum};
 
 #[derive(clap::Args, Clone)]
 #[group(skip)]

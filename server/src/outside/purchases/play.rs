@@ -1,7 +1,6 @@
 //! Google Play: `subscriptionsv2`, acknowledgement, and notifications pushed by Pub/Sub.
 
-use std::path::PathBuf;
-use std::sync::Arc;
+use std::{path::PathBuf, sync::Arc};
 
 use anyhow::{Context, Result, bail};
 use async_trait::async_trait;
@@ -10,11 +9,11 @@ use reqwest::StatusCode;
 use serde_json::{Value, json};
 use url::Url;
 
-use super::play_access::PlayAccess;
-use super::{Phase, Purchase, PurchaseStore, beneath};
-use crate::base::time::Time;
-use crate::outside::failure::Failure;
-use crate::outside::identity::OpenId;
+use super::{Phase, Purchase, PurchaseStore, beneath, play_access::PlayAccess};
+use crate::{
+    base::time::Time,
+    outside::{failure::Failure, identity::OpenId},
+};
 
 #[derive(clap::Args, Clone)]
 #[group(skip)]

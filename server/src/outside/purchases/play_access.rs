@@ -1,15 +1,16 @@
 //! Access tokens for the Play Developer API, from a service account's key file.
 
-use std::path::Path;
-use std::time::{Duration, Instant};
+use std::{
+    path::Path,
+    time::{Duration, Instant},
+};
 
 use anyhow::Result;
 use parking_lot::Mutex;
 use serde::Deserialize;
 use serde_json::json;
 
-use crate::outside::failure::Failure;
-use crate::outside::signing_key::SigningKey;
+use crate::outside::{failure::Failure, signing_key::SigningKey};
 
 const SCOPE: &str = "https://www.googleapis.com/auth/androidpublisher";
 const GRANT_TYPE: &str = "urn:ietf:params:oauth:grant-type:jwt-bearer";
