@@ -10,7 +10,11 @@ import { idTokenFor, mailedCode, postForm } from '../support/proofs';
 import { stackForFile } from '../support/server';
 
 const stack = await stackForFile({
-  settings: { OPERATOR_NAME: 'Tales & Co', SUPPORT_EMAIL: 'help@example.com', OUTSIDE_PAINTER_NAME: 'Brush AI' },
+  settings: {
+    OPERATOR_NAME: 'Tales & Co',
+    SUPPORT_EMAIL: 'help@example.com',
+    OUTSIDE_PAINTER_NAME: 'Brush AI',
+  },
 });
 
 /** A child with a picture, a friend, a like and a comment, whose every text holds `mark`. */
@@ -36,7 +40,11 @@ async function tracesOf(marks) {
   for (const name of await readdir(stack.dataDir, { recursive: true })) {
     if (name.startsWith('backups')) continue;
     const bytes = await readFile(join(stack.dataDir, name)).catch(() => '');
-    traces.push(...marks.filter((mark) => name.includes(mark) || bytes.includes(mark)).map((mark) => `${mark} in ${name}`));
+    traces.push(
+      ...marks
+        .filter((mark) => name.includes(mark) || bytes.includes(mark))
+        .map((mark) => `${mark} in ${name}`),
+    );
   }
   return traces;
 }
@@ -46,7 +54,13 @@ describe('the export', () => {
     const { child, friend, picture, friendsStory } = await busyChild('zephyrling');
     const files = unzipSync(await ok(child.family.parent.get('/account/export')));
     const folder = 'stories by zephyrling/01 b zephyrling b';
-    expect(Object.keys(files)).toEqual(['index.html', 'account.json', `${folder}/story.html`, `${folder}/story.json`, `${folder}/${picture.id}.png`]);
+    expect(Object.keys(files)).toEqual([
+      'index.html',
+      'account.json',
+      `${folder}/story.html`,
+      `${folder}/story.json`,
+      `${folder}/${picture.id}.png`,
+    ]);
     const [index, account, page, story, png] = Object.values(files).map((file) => strFromU8(file));
 
     expect(index).toContain(`href="${folder}/story.html"`);
@@ -54,11 +68,22 @@ describe('the export', () => {
     expect(page).toContain('A fox called zephyrlingina sailed');
     expect(page).toContain(`src="${picture.id}.png"`);
     expect(png.slice(1, 4)).toBe('PNG');
-    expect(JSON.parse(story)).toMatchObject({ status: 'approved', characters: [{ age: 7 }], illustrations: [{ id: picture.id }] });
+    expect(JSON.parse(story)).toMatchObject({
+      status: 'approved',
+      characters: [{ age: 7 }],
+      illustrations: [{ id: picture.id }],
+    });
     expect(JSON.parse(account)).toMatchObject({
       account: { email: child.family.email },
       subscription: { status: 'active' },
-      children: [{ handle: 'zephyrling', friends: [{ nickname: 'Leo' }], likes: [{ storyId: friendsStory.id }], comments: [{ text: 'So zephyrling!' }] }],
+      children: [
+        {
+          handle: 'zephyrling',
+          friends: [{ nickname: 'Leo' }],
+          likes: [{ storyId: friendsStory.id }],
+          comments: [{ text: 'So zephyrling!' }],
+        },
+      ],
     });
     expect(account).not.toMatch(new RegExp(`argon2|${friend.handle}|${friend.family.email}`));
   });
@@ -81,7 +106,10 @@ describe('deletion', () => {
     expect((await tracesOf(marks)).length).toBeGreaterThanOrEqual(marks.length);
 
     await ok(child.family.parent.delete(pathOf(child)));
-    expect((await child.get('/friends')).body).toMatchObject({ status: 410, code: `${kind}_deleted` });
+    expect((await child.get('/friends')).body).toMatchObject({
+      status: 410,
+      code: `${kind}_deleted`,
+    });
     expect((await sibling.get('/friends')).status).toBe(kind === 'child' ? 200 : 410);
     expect((await friend.get(story.path)).status).toBe(404);
     expect(await ok(friend.get('/friends'))).toEqual({ items: [] });
@@ -91,13 +119,16 @@ describe('deletion', () => {
 
   test("revokes Apple's token once Apple is back, and warns that billing goes on", async () => {
     const family = await newFamily(stack, { provider: 'apple' });
-    const liveTokens = async () => (await ok(stack.standIns.get(`/control/apple-tokens?sub=${family.sub}`))).live;
+    const liveTokens = async () =>
+      (await ok(stack.standIns.get(`/control/apple-tokens?sub=${family.sub}`))).live;
     const { token } = await ok(stack.nobody.post('/auth/sign-in', await idTokenFor(stack, family)));
     await expect.poll(liveTokens).toBe(1);
 
     const recover = await stack.outage('apple', 'fail');
     await ok(family.parent.delete('/account'));
-    await expect.poll(() => stack.mailTo(family.email)).toMatchObject([{ text: expect.stringContaining('go on billing') }]);
+    await expect
+      .poll(() => stack.mailTo(family.email))
+      .toMatchObject([{ text: expect.stringContaining('go on billing') }]);
     await recover();
     await expect.poll(liveTokens).toBe(0);
 
@@ -119,8 +150,12 @@ describe('deletion', () => {
 
 test("the public pages are filled from the operator's settings", async () => {
   for (const path of ['/privacy', '/terms', '/support']) {
-    expect(String(await ok(stack.nobody.get(path)))).toMatch(/Tales &amp; Co.*mailto:help@example.com/);
+    expect(String(await ok(stack.nobody.get(path)))).toMatch(
+      /Tales &amp; Co.*mailto:help@example.com/,
+    );
   }
   expect(String(await ok(stack.nobody.get('/privacy')))).toContain('are sent to Brush AI');
-  expect(await ok(stack.nobody.get('/account/notice'))).toMatchObject({ outsidePainter: 'Brush AI' });
+  expect(await ok(stack.nobody.get('/account/notice'))).toMatchObject({
+    outsidePainter: 'Brush AI',
+  });
 });

@@ -8,9 +8,14 @@ import { stackForFile } from '../support/server';
 
 const stack = await stackForFile({ settings: { NOTICE_DELAY_SECONDS: '0' } });
 
-const subjectsOf = ({ email }) => async () => (await stack.mailTo(email)).map(({ subject }) => subject);
-const pushedTo = (token) => async () => (await ok(stack.standIns.get(`/control/push?to=${token}`))).items;
-const pushOn = async ({ family }) => (await ok(family.parent.get('/account/devices'))).items[0].pushOn;
+const subjectsOf =
+  ({ email }) =>
+  async () =>
+    (await stack.mailTo(email)).map(({ subject }) => subject);
+const pushedTo = (token) => async () =>
+  (await ok(stack.standIns.get(`/control/push?to=${token}`))).items;
+const pushOn = async ({ family }) =>
+  (await ok(family.parent.get('/account/devices'))).items[0].pushOn;
 const submitStory = async (child) => (await writeStory(child)).submit();
 
 async function enrol({ parent }, name = randomUUID()) {
@@ -32,7 +37,9 @@ test("a waiting story is announced by mail and push, without the child's name or
   await submitStory(child);
   await expect.poll(subjectsOf(child.family)).toEqual(['1 story is waiting for you']);
   await expect.poll(pushedTo(token)).toMatchObject([{ title: '1 story is waiting for you' }]);
-  expect(JSON.stringify([await stack.mailTo(child.family.email), await pushedTo(token)()])).not.toMatch(/Mia|Pip|forest/);
+  expect(
+    JSON.stringify([await stack.mailTo(child.family.email), await pushedTo(token)()]),
+  ).not.toMatch(/Mia|Pip|forest/);
 
   await submitStory(child);
   await submitStory(child);
@@ -40,7 +47,11 @@ test("a waiting story is announced by mail and push, without the child's name or
 });
 
 test('a waiting friend request and a waiting comment are announced too', async () => {
-  const [asker, commenter, author] = [await newChild(stack), await newChild(stack), await newChild(stack)];
+  const [asker, commenter, author] = [
+    await newChild(stack),
+    await newChild(stack),
+    await newChild(stack),
+  ];
   const story = await (await writeStory(author)).publish('everyone');
   await ok(asker.post('/friend-requests', { handle: author.handle }));
   await ok(commenter.post(`${story.path}/comments`, { id: randomUUID(), text: 'Lovely!' }));
@@ -58,13 +69,19 @@ test('the switch stops notices by mail, but neither push nor mail about the PIN'
 });
 
 test('a push address is dropped when its app is gone, or another family enrols it', async () => {
-  const [gone, earlier, later] = [await newChild(stack), await newChild(stack), await newChild(stack)];
-  
+  const [gone, earlier, later] = [
+    await newChild(stack),
+    await newChild(stack),
+    await newChild(stack),
+  ];
+
   await enrol(gone.family, 'gone');
   await submitStory(gone);
   await enrol(earlier.family, 'hand-me-down');
   await enrol(later.family, 'hand-me-down');
-  await expect.poll(() => Promise.all([gone, earlier, later].map(pushOn))).toEqual([false, false, true]);
+  await expect
+    .poll(() => Promise.all([gone, earlier, later].map(pushOn)))
+    .toEqual([false, false, true]);
 });
 
 test('a push address is dropped when the later receipt says that its app is gone', async () => {
@@ -72,23 +89,28 @@ test('a push address is dropped when the later receipt says that its app is gone
   await enrol(child.family, 'gone-later');
   await submitStory(child);
   const afterTheWait = () => {
-    inDatabase(databaseIn(stack.dataDir), (db) => db.exec("UPDATE jobs SET run_at = 0 WHERE kind = 'check_push_receipts'"));
+    inDatabase(databaseIn(stack.dataDir), (db) =>
+      db.exec("UPDATE jobs SET run_at = 0 WHERE kind = 'check_push_receipts'"),
+    );
     return pushOn(child);
   };
   await expect.poll(afterTheWait).toBe(false);
 });
 
-test.each(['fail', 'hang'])('mail outlasts a crash and a mail server that would %s, which delays nothing else', async (mode) => {
-  const child = await newChild(stack);
-  const token = await enrol(child.family);
-  const recover = await stack.outage('mail', mode);
-  onTestFinished(recover);
-  await submitStory(child);
-  await expect.poll(pushedTo(token)).not.toEqual([]);
-  expect(await subjectsOf(child.family)()).toEqual([]);
+test.each(['fail', 'hang'])(
+  'mail outlasts a crash and a mail server that would %s, which delays nothing else',
+  async (mode) => {
+    const child = await newChild(stack);
+    const token = await enrol(child.family);
+    const recover = await stack.outage('mail', mode);
+    onTestFinished(recover);
+    await submitStory(child);
+    await expect.poll(pushedTo(token)).not.toEqual([]);
+    expect(await subjectsOf(child.family)()).toEqual([]);
 
-  await stack.server.stop('SIGKILL');
-  await stack.server.start();
-  await recover();
-  await expect.poll(subjectsOf(child.family)).toEqual(['1 story is waiting for you']);
-});
+    await stack.server.stop('SIGKILL');
+    await stack.server.start();
+    await recover();
+    await expect.poll(subjectsOf(child.family)).toEqual(['1 story is waiting for you']);
+  },
+);

@@ -12,7 +12,9 @@ const send = ({ path, body, bearer }) => new Caller(stack.url, bearer).post(path
 async function shopper(store) {
   const family = await newFamily(stack, { subscription: null });
   const control = (details) =>
-    ok(stack.standIns.post('/control/purchase', { store, accountId: family.accountId, ...details }));
+    ok(
+      stack.standIns.post('/control/purchase', { store, accountId: family.accountId, ...details }),
+    );
   const deliver = ({ receipt }) => family.device.post('/subscription/receipts', { store, receipt });
   const subscription = () => ok(family.parent.get('/subscription'));
   return {
@@ -25,7 +27,10 @@ async function shopper(store) {
     async buy(state, details) {
       const purchase = await control({ state, ...details });
       await ok(deliver(purchase));
-      return { ...purchase, moveTo: (state, details) => control({ purchaseId: purchase.purchaseId, state, ...details }) };
+      return {
+        ...purchase,
+        moveTo: (state, details) => control({ purchaseId: purchase.purchaseId, state, ...details }),
+      };
     },
   };
 }
@@ -45,7 +50,11 @@ describe.each([
     const date = expect.any(String);
     expect(await family.subscription()).toMatchObject({ status: 'none', renewsAt: null });
     const purchase = await family.buy('trial');
-    expect(await family.subscription()).toMatchObject({ status: 'trial', trialEndsAt: date, store });
+    expect(await family.subscription()).toMatchObject({
+      status: 'trial',
+      trialEndsAt: date,
+      store,
+    });
 
     for (const [state, expected] of [
       ['active', { status: 'active', trialEndsAt: null, renewsAt: date }],
@@ -78,7 +87,10 @@ describe.each([
 
   test('is asked about at the end of its period, when the notification goes missing', async () => {
     const [renewing, lapsing] = [await shopper(store), await shopper(store)];
-    for (const [family, state] of [[renewing, 'active'], [lapsing, 'expired']]) {
+    for (const [family, state] of [
+      [renewing, 'active'],
+      [lapsing, 'expired'],
+    ]) {
       await family.buy('trial', { endsInMs: 3000, thenSilently: state });
     }
     await expect.poll(renewing.status).toBe('active');
@@ -89,7 +101,9 @@ describe.each([
     const family = await shopper(store);
     await (await family.buy('expired')).moveTo('active', { notify: false });
     expect(await family.status()).toBe('expired');
-    expect(await ok(family.parent.post('/subscription/restore'))).toMatchObject({ status: 'active' });
+    expect(await ok(family.parent.post('/subscription/restore'))).toMatchObject({
+      status: 'active',
+    });
   });
 
   test('ignores a forged notification', async () => {
@@ -106,7 +120,10 @@ describe.each([
     const family = await shopper(store);
     const other = await family.control({ state: 'active', productId: 'stickers' });
     for (const receipt of ['nonsense', '../../x?y#z', other.receipt]) {
-      expect((await family.deliver({ receipt })).body).toMatchObject({ status: 422, code: 'invalid_receipt' });
+      expect((await family.deliver({ receipt })).body).toMatchObject({
+        status: 422,
+        code: 'invalid_receipt',
+      });
     }
     expect(await family.status()).toBe('none');
   });
@@ -115,7 +132,10 @@ describe.each([
     const families = [await shopper(store), await shopper(store)];
     const purchase = await families[0].control({ state: 'active', accountId: randomUUID() });
     const replies = await Promise.all(families.map((family) => family.deliver(purchase)));
-    expect(replies.map(({ body }) => body.code ?? body.status).sort()).toEqual(['active', 'purchase_taken']);
+    expect(replies.map(({ body }) => body.code ?? body.status).sort()).toEqual([
+      'active',
+      'purchase_taken',
+    ]);
   });
 
   test("is its buyer's until they delete their account", async () => {
@@ -133,7 +153,10 @@ describe.each([
     const purchase = await buying.control({ state: 'trial' });
     const recover = await stack.outage(service, 'fail');
     onTestFinished(recover);
-    expect((await buying.deliver(purchase)).body).toMatchObject({ status: 503, code: 'store_unavailable' });
+    expect((await buying.deliver(purchase)).body).toMatchObject({
+      status: 503,
+      code: 'store_unavailable',
+    });
     expect((await send(notification)).status).toBe(503);
     expect(await paying.status()).toBe('active');
     await recover();
@@ -149,7 +172,9 @@ describe.each([
 
     await ok(family.deliver(purchase));
     await ok(family.parent.put('/parent/pin', { pin: '9876' }));
-    await expect.poll(subjects).toEqual(['Your parent PIN was changed', 'Your free trial ends soon']);
+    await expect
+      .poll(subjects)
+      .toEqual(['Your parent PIN was changed', 'Your free trial ends soon']);
   });
 });
 
@@ -157,7 +182,9 @@ describe('the App Store', () => {
   test('counts Sandbox, where App Review buys, and never an unsigned environment', async () => {
     const family = await shopper('apple');
     for (const environment of ['Xcode', 'LocalTesting']) {
-      expect((await family.deliver(await family.control({ state: 'active', environment }))).status).toBe(422);
+      expect(
+        (await family.deliver(await family.control({ state: 'active', environment }))).status,
+      ).toBe(422);
     }
     await family.buy('active', { environment: 'Sandbox' });
     expect(await family.status()).toBe('active');
@@ -165,22 +192,31 @@ describe('the App Store', () => {
 
   test('refuses a receipt altered to name another purchase', async () => {
     const family = await shopper('apple');
-    const [{ receipt }, { purchaseId }] = [await family.control({ state: 'expired' }), await family.control({ state: 'active' })];
-    const reply = await family.deliver({ receipt: tampered(receipt, { originalTransactionId: purchaseId }) });
+    const [{ receipt }, { purchaseId }] = [
+      await family.control({ state: 'expired' }),
+      await family.control({ state: 'active' }),
+    ];
+    const reply = await family.deliver({
+      receipt: tampered(receipt, { originalTransactionId: purchaseId }),
+    });
     expect(reply.body.code).toBe('invalid_receipt');
   });
 
   test('is given up on when it hangs', async () => {
     const family = await shopper('apple');
     onTestFinished(await stack.outage('app_store', 'hang'));
-    expect((await family.deliver(await family.control({ state: 'active' }))).body.code).toBe('store_unavailable');
+    expect((await family.deliver(await family.control({ state: 'active' }))).body.code).toBe(
+      'store_unavailable',
+    );
   });
 });
 
 describe('Google Play', () => {
   test('has each purchase acknowledged, or it would refund it', async () => {
     const { purchaseId } = await (await shopper('google')).buy('trial');
-    await expect.poll(() => ok(stack.standIns.get(`/control/purchase/${purchaseId}`))).toMatchObject({ acknowledged: true });
+    await expect
+      .poll(() => ok(stack.standIns.get(`/control/purchase/${purchaseId}`)))
+      .toMatchObject({ acknowledged: true });
   });
 
   test('retires the purchase that a new one replaces', async () => {
@@ -190,10 +226,15 @@ describe('Google Play', () => {
     expect(await ok(family.deliver(old))).toMatchObject({ status: 'expired' });
   });
 
-  test("is the only sender whose Google-signed push counts", async () => {
+  test('is the only sender whose Google-signed push counts', async () => {
     const family = await shopper('google');
     const { notification } = await family.control({ state: 'active' });
-    const stranger = { provider: 'google', sub: '7', email: 'someone@example.com', claims: { aud: 'play-notifications' } };
+    const stranger = {
+      provider: 'google',
+      sub: '7',
+      email: 'someone@example.com',
+      claims: { aud: 'play-notifications' },
+    };
     const { idToken } = await ok(stack.standIns.post('/control/id-token', stranger));
     for (const bearer of [idToken, undefined]) {
       expect((await send({ ...notification, bearer })).status).toBe(401);

@@ -19,7 +19,11 @@ describe.each(['google', 'apple'])('an ID token from %s', (provider) => {
     const family = await newFamily(stack, { provider, sub, email: 'Jo@Example.com' });
     const again = await ok(signInWith({ provider, sub, email: null }));
     expect(again.account).toEqual({ id: account.id, needsSetup: false });
-    expect(await ok(family.parent.get('/account'))).toMatchObject({ provider, email: 'jo@example.com', consentVersion: expect.any(String) });
+    expect(await ok(family.parent.get('/account'))).toMatchObject({
+      provider,
+      email: 'jo@example.com',
+      consentVersion: expect.any(String),
+    });
   });
 
   test.each([
@@ -35,12 +39,17 @@ describe.each(['google', 'apple'])('an ID token from %s', (provider) => {
     ['no nonce', { nonce: null }],
     ['a nonce that the server never gave', { nonce: 'made-up' }],
   ])('is refused with %s', async (_, claims) => {
-    expect((await signInWith({ provider, claims })).body).toMatchObject({ status: 401, code: 'sign_in_failed' });
+    expect((await signInWith({ provider, claims })).body).toMatchObject({
+      status: 401,
+      code: 'sign_in_failed',
+    });
   });
 
   test('works once, even when sent five times at once', async () => {
     const proof = await idTokenFor(stack, { provider });
-    const replies = await Promise.all([1, 2, 3, 4, 5].map(() => nobody.post('/auth/sign-in', proof)));
+    const replies = await Promise.all(
+      [1, 2, 3, 4, 5].map(() => nobody.post('/auth/sign-in', proof)),
+    );
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401, 401]);
   });
 
@@ -48,15 +57,21 @@ describe.each(['google', 'apple'])('an ID token from %s', (provider) => {
     const [header, payload] = (await idTokenFor(stack, { provider })).idToken.split('.');
     const [, , signature] = (await idTokenFor(stack, { provider })).idToken.split('.');
     const none = Buffer.from(Buffer.from(header, 'base64url').toString().replace('RS256', 'none'));
-    for (const idToken of [`${none.toString('base64url')}.${payload}.`, `${header}.${payload}.${signature}`]) {
+    for (const idToken of [
+      `${none.toString('base64url')}.${payload}.`,
+      `${header}.${payload}.${signature}`,
+    ]) {
       expect((await nobody.post('/auth/sign-in', { provider, idToken })).status).toBe(401);
     }
   });
 });
 
-test.each(['https://accounts.google.com', 'accounts.google.com'])('Google may call itself %s', async (iss) => {
-  expect((await signInWith({ claims: { iss } })).status).toBe(200);
-});
+test.each(['https://accounts.google.com', 'accounts.google.com'])(
+  'Google may call itself %s',
+  async (iss) => {
+    expect((await signInWith({ claims: { iss } })).status).toBe(200);
+  },
+);
 
 test('a new key verifies at once, also as the third one published', async () => {
   for (const _ of ['second', 'third']) {
@@ -81,7 +96,12 @@ test('an address that the provider has not verified is not kept', async () => {
 
 describe('a sign-in through the browser', () => {
   async function visit(answer) {
-    const started = await ok(nobody.post('/auth/browser/start', { provider: 'apple', returnUrl: 'storytelling://sign-in' }));
+    const started = await ok(
+      nobody.post('/auth/browser/start', {
+        provider: 'apple',
+        returnUrl: 'storytelling://sign-in',
+      }),
+    );
     const callBack = await answerAtProvider(started.url, answer);
     const returned = new URL((await callBack()).headers.get('location'));
     return { ...started, callBack, returned: Object.fromEntries(returned.searchParams) };
@@ -106,13 +126,17 @@ describe('a sign-in through the browser', () => {
   });
 
   test("never returns to someone else's site", async () => {
-    const reply = await nobody.post('/auth/browser/start', { provider: 'google', returnUrl: 'https://other.example/' });
+    const reply = await nobody.post('/auth/browser/start', {
+      provider: 'google',
+      returnUrl: 'https://other.example/',
+    });
     expect(reply.body.code).toBe('return_url_not_allowed');
   });
 });
 
 describe('a mailed code', () => {
-  const codeFor = (email, typed = email) => mailedCode(stack, email, () => ok(nobody.post('/auth/email/code', { email: typed })));
+  const codeFor = (email, typed = email) =>
+    mailedCode(stack, email, () => ok(nobody.post('/auth/email/code', { email: typed })));
   const enter = (email, code) => nobody.post('/auth/email/sign-in', { email, code });
 
   test('signs in once, however the address and the code are typed', async () => {
@@ -123,7 +147,10 @@ describe('a mailed code', () => {
     expect(second.account.id).toBe(first.account.id);
   });
 
-  test.each([[4, 200], [5, 422]])('after %i wrong tries is answered %i', async (tries, status) => {
+  test.each([
+    [4, 200],
+    [5, 422],
+  ])('after %i wrong tries is answered %i', async (tries, status) => {
     const email = `tries${tries}@example.com`;
     const code = await codeFor(email);
     const wrong = code === '000000' ? '000001' : '000000';
@@ -134,7 +161,8 @@ describe('a mailed code', () => {
   test('runs out after ten minutes, as a nonce does', async () => {
     const [code, proof] = [await codeFor('slow@example.com'), await idTokenFor(stack)];
     inDatabase(databaseIn(stack.dataDir), (db) => {
-      for (const table of ['mailed_codes', 'tickets']) db.exec(`UPDATE ${table} SET expires_at = expires_at - 600000`);
+      for (const table of ['mailed_codes', 'tickets'])
+        db.exec(`UPDATE ${table} SET expires_at = expires_at - 600000`);
     });
     expect((await enter('slow@example.com', code)).status).toBe(422);
     expect((await nobody.post('/auth/sign-in', proof)).status).toBe(401);
@@ -144,30 +172,48 @@ describe('a mailed code', () => {
     expect((await enter('theirs@example.com', await codeFor('mine@example.com'))).status).toBe(422);
   });
 
-  test.each(['nobody', 'a@b', 'a@example.com\r\nBcc: b@example.com', 'a,b@example.com'])('is not sent to %j', async (email) => {
-    expect((await nobody.post('/auth/email/code', { email })).body).toMatchObject({ status: 422, field: 'email' });
-  });
+  test.each(['nobody', 'a@b', 'a@example.com\r\nBcc: b@example.com', 'a,b@example.com'])(
+    'is not sent to %j',
+    async (email) => {
+      expect((await nobody.post('/auth/email/code', { email })).body).toMatchObject({
+        status: 422,
+        field: 'email',
+      });
+    },
+  );
 });
 
 describe("Apple's account notification", () => {
-  const notify = async (event) => (await ok(stack.standIns.post('/control/apple-event', event))).status;
+  const notify = async (event) =>
+    (await ok(stack.standIns.post('/control/apple-event', event))).status;
 
-  test.each(['consent-revoked', 'account-deleted', 'account-delete'])('%s signs the family out, and deletes nothing', async (type) => {
-    const family = await newFamily(stack, { provider: 'apple' });
-    expect(await notify({ type, sub: family.sub, claims: { aud: 'other.app' } })).toBe(401);
-    await ok(family.device.get('/children'));
-    expect(await notify({ type, sub: family.sub })).toBe(204);
-    expect((await family.device.get('/children')).status).toBe(401);
-    expect((await signIn(stack, family)).account).toEqual({ id: family.accountId, needsSetup: false });
-  });
+  test.each(['consent-revoked', 'account-deleted', 'account-delete'])(
+    '%s signs the family out, and deletes nothing',
+    async (type) => {
+      const family = await newFamily(stack, { provider: 'apple' });
+      expect(await notify({ type, sub: family.sub, claims: { aud: 'other.app' } })).toBe(401);
+      await ok(family.device.get('/children'));
+      expect(await notify({ type, sub: family.sub })).toBe(204);
+      expect((await family.device.get('/children')).status).toBe(401);
+      expect((await signIn(stack, family)).account).toEqual({
+        id: family.accountId,
+        needsSetup: false,
+      });
+    },
+  );
 });
 
 test('a parent sees their devices and signs one out', async () => {
   const [family, other] = [await newFamily(stack), await newFamily(stack)];
-  const { token } = await ok(nobody.post('/auth/sign-in', { ...(await idTokenFor(stack, family)), deviceName: 'iPad' }));
+  const { token } = await ok(
+    nobody.post('/auth/sign-in', { ...(await idTokenFor(stack, family)), deviceName: 'iPad' }),
+  );
   const renewed = await ok(new Caller(stack.url, token).post('/auth/renew'));
   const { items } = await ok(family.parent.get('/account/devices'));
-  expect(items).toMatchObject([{ name: 'iPad', isThisDevice: false }, { name: null, isThisDevice: true }]);
+  expect(items).toMatchObject([
+    { name: 'iPad', isThisDevice: false },
+    { name: null, isThisDevice: true },
+  ]);
 
   expect((await other.parent.delete(`/account/devices/${items[0].id}`)).status).toBe(404);
   await ok(family.parent.delete(`/account/devices/${items[0].id}`));
@@ -192,8 +238,19 @@ test('a provider that is down signs nobody out, and is asked again once it is ba
 
 test('each way to sign in can be left unconfigured', async () => {
   await stack.server.stop();
-  await stack.server.start({ GOOGLE_CLIENT_IDS: undefined, APPLE_SERVICES_ID: undefined, SMTP_URL: undefined });
-  expect(await ok(nobody.get('/auth/providers'))).toEqual({ google: false, apple: true, appleInBrowser: false, email: false });
+  await stack.server.start({
+    GOOGLE_CLIENT_IDS: undefined,
+    APPLE_SERVICES_ID: undefined,
+    SMTP_URL: undefined,
+  });
+  expect(await ok(nobody.get('/auth/providers'))).toEqual({
+    google: false,
+    apple: true,
+    appleInBrowser: false,
+    email: false,
+  });
   expect((await signInWith()).body.code).toBe('provider_not_offered');
-  expect((await nobody.post('/auth/email/code', { email: 'a@example.com' })).body.code).toBe('mail_not_configured');
+  expect((await nobody.post('/auth/email/code', { email: 'a@example.com' })).body.code).toBe(
+    'mail_not_configured',
+  );
 });
