@@ -17,7 +17,7 @@ for (const provider of ['Apple', 'Google']) {
   }) => {
     // As on plain HTTP over a home network.
     await page.addInitScript(() =>
-      ['subtle', 'randomUUID'].map((name) => delete Crypto.prototype[name]),
+      ['subtle', 'randomUUID'].map((name) => Reflect.deleteProperty(Crypto.prototype, name)),
     );
     await page.goto('/');
     await button(page, `Sign in with ${provider}`).click();

@@ -74,9 +74,9 @@ test.each(['https://accounts.google.com', 'accounts.google.com'])(
 );
 
 test('a new key verifies at once, also as the third one published', async () => {
-  for (const _ of ['second', 'third']) {
+  for (const key of ['second', 'third']) {
     await ok(stack.standIns.post('/control/rotate-key', { provider: 'google' }));
-    expect((await signInWith()).status).toBe(200);
+    expect((await signInWith()).status, key).toBe(200);
   }
 });
 
