@@ -11,7 +11,15 @@ for (const name of [
   Reflect.deleteProperty(Intl, name);
 }
 Reflect.deleteProperty(Array.prototype, 'toSorted');
-Object.assign(globalThis, { WebSocket: require('ws') });
+
+/** Unlike a device, Node throws when a socket is closed while it is still connecting. */
+class DeviceSocket extends require('ws') {
+  constructor(url: string) {
+    super(url);
+    this.on('error', () => undefined);
+  }
+}
+Object.assign(globalThis, { WebSocket: DeviceSocket });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
