@@ -2,8 +2,8 @@
 import { seededRandom } from '@storytelling/art/draw/random';
 import { sampleLines } from '../support/samples';
 
-/** Faults on these seeds' pages have been mended, so those pages no longer measure anything. */
-const SPENT_SEEDS = ['1', '2', '3', '4'];
+/** Faults on these seeds' pages have been mended, so each round leaves the pool before the next. */
+const SPENT_ROUNDS = [['1', '2', '3', '4'], ['5'], ['6']];
 
 const half = (parity: 0 | 1): string[] =>
   (sampleLines('stories.jsonl') ?? [])
@@ -18,10 +18,11 @@ function thirtyOf([...pages]: string[], seed: string) {
 export const tuningPages = (seed: string) => thirtyOf(half(0), seed);
 
 export function unseenPages(seed: string) {
-  const pages = half(1);
-  const spent = new Set(SPENT_SEEDS.flatMap((used) => thirtyOf(pages, used)));
-  return thirtyOf(
-    pages.filter((page) => !spent.has(page)),
-    seed,
-  );
+  let pages = half(1);
+  for (const round of SPENT_ROUNDS) {
+    if (round.includes(seed)) break;
+    const spent = new Set(round.flatMap((used) => thirtyOf(pages, used)));
+    pages = pages.filter((page) => !spent.has(page));
+  }
+  return thirtyOf(pages, seed);
 }

@@ -28,8 +28,10 @@ const ROLES: Record<string, Traits> = {
   'father dad daddy papa appa baba stepfather': man,
   'aunt auntie aunty': woman,
   uncle: man,
-  'woman lady wife mrs madam midwife': { ...woman, outfit: 'tunic' },
-  'man husband mr sir guy gentleman': man,
+  wife: woman,
+  husband: man,
+  'woman lady mrs madam midwife': { ...woman, outfit: 'tunic' },
+  'man mr sir guy gentleman': man,
   parent: grownUp,
   'human traveller traveler tourist owner leader president mayor priest customer passenger':
     grownUp,

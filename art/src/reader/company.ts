@@ -9,7 +9,7 @@ import { COLORS, wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
 export const RELATIVES = wordSet(
-  'mother father parent sister brother baby grandma grandpa aunt uncle',
+  'mother father parent sister brother baby grandma grandpa aunt uncle wife husband',
 );
 
 export interface Company {

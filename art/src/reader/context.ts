@@ -63,7 +63,8 @@ export function otherHalf(
       isNamed(first) &&
       word.sentence === words[at]?.sentence &&
       APPOSITION.test(gap) &&
-      !neighboursOf(words, last)[1]
+      (!neighboursOf(words, last)[1] ||
+        (gap.startsWith('the') && !first.isSpoken && Boolean(words[last + 1]?.means.action)))
     );
   });
 }
@@ -115,7 +116,17 @@ export function isImagined(words: readonly Word[], at: number): boolean {
   const [word, after] = [words[at], neighboursOf(words, at)[1]];
   if (!word || word.isPossessive || (after?.means.action && !after.text.endsWith('ing')))
     return false;
-  return THINKING.test(phrase) || (Boolean(word.means.lemma) && WANTING.test(phrase));
+  // What is remembered or only promised stays so to the end of its sentence.
+  const isSupposed = words
+    .slice(0, at)
+    .some(
+      ({ text, sentence, isSpoken }) =>
+        sentence === word.sentence &&
+        (text === 'remembered' || (isSpoken && word.isSpoken && text === 'if')),
+    );
+  return (
+    THINKING.test(phrase) || (Boolean(word.means.lemma) && (isSupposed || WANTING.test(phrase)))
+  );
 }
 
 /** The colour in "my rabbit is white". */

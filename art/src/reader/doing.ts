@@ -20,6 +20,7 @@ import type { Word } from './words';
 
 const JOINS = wordSet('and but so then when while because until as that who');
 const ABOARD = wordSet('ride sit sleep');
+const RELATIVE = wordSet('that who which');
 const ITSELF = wordSet('it he she');
 
 /** Fills in the doings of each actor and thing, and gives back those that are nobody's. */
@@ -48,6 +49,10 @@ export function followActions(
       clause.next === 'joining' && (!before || words[at - lead.length - 1]?.text === 'and');
     if (beings && hasVerb && !isJoined && !linkIn(lead, PAST)) clause.next = 'new';
     if (!actors && ITSELF.has(word.text) && after?.means.action) clause.subjects = lastAnimal;
+    // In "butterflies that flew", nobody else flies.
+    const antecedent =
+      before && RELATIVE.has(word.text) && (thingAt.get(before) ?? actorsAt.get(before));
+    if (antecedent && after?.means.action) clause.subjects = [antecedent].flat();
     if (animal?.length) lastAnimal = animal;
     if (beings) noteChase(clause, lead, beings);
 

@@ -42,6 +42,12 @@ describe('what is only thought of', () => {
     expect(read('Pip looked for the unicorn. The unicorn came.').thoughtOf).toEqual([]);
   });
 
+  test('includes what is only promised', () => {
+    expect(read('"If you win I will buy a bike," said Pip.').things).toMatchObject([
+      { isImagined: true },
+    ]);
+  });
+
   test('does not choose the place', () => {
     expect(read('Pip read about sharks.')).toMatchObject({
       place: null,
@@ -77,6 +83,13 @@ describe('doings', () => {
     expect(read('Mum carried the baby.').who[0]).toMatchObject({
       action: 'hug',
       partner: { label: 'baby' },
+    });
+  });
+
+  test('"that" hands the verb to the noun before it', () => {
+    expect(read('Pip saw bees that flew off.')).toMatchObject({
+      who: [{ action: 'look' }],
+      things: [{ action: 'fly' }],
     });
   });
 

@@ -3,7 +3,7 @@ import { isPerson, type Character } from '../cast/look';
 import { roleOf } from '../cast/look-of';
 import type { Gender } from '../cast/roles';
 import { castMember, newcomer, wholeCast, type Company } from './company';
-import { isNamed, leadUpTo, phraseOf } from './context';
+import { isNamed, leadUpTo, neighboursOf, phraseOf } from './context';
 import type { Actor } from './reading';
 import { wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
@@ -32,6 +32,10 @@ const isSomeone = (word: Word): boolean =>
     word.means.thing?.sort === 'animal' ||
     (word.isCapital && !isPerson(word.means.role?.kind ?? 'child')));
 
+/** A word alone on a line, as the "Nile" of a wrapped "river Nile", opens nothing. */
+const opensSentence = (words: readonly Word[], at: number): boolean =>
+  words[at - 1]?.sentence !== words[at]?.sentence && neighboursOf(words, at)[1] !== undefined;
+
 /** In "the goat shook her head" and "when she woke, Zola ran", but not in "she saw a goat". */
 function standsForAnother(words: readonly Word[], pronoun: Word): boolean {
   const at = words.indexOf(pronoun);
@@ -40,7 +44,11 @@ function standsForAnother(words: readonly Word[], pronoun: Word): boolean {
     /^(when|as|after|before|while)$/.test(words[at - 1]?.text ?? '');
   return words.some(
     (word, other) =>
-      isSomeone(word) && !word.means.isPlural && (other < at || (looksAhead && word.isCapital)),
+      isSomeone(word) &&
+      !word.means.isPlural &&
+      (other < at ||
+        (looksAhead && word.isCapital) ||
+        (word.isName && opensSentence(words, other))),
   );
 }
 

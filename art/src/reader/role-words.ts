@@ -27,6 +27,7 @@ const PLAIN_WORDS = wordSet('girl boy child man woman baby');
 const LIVELY_ACTIONS = wordSet(
   'run flee jump climb swim dig hide fall kick play eat drink wash wake',
 );
+const SPOUSES = wordSet('wife husband');
 const FAMILY = wordSet('mother father parent sister brother baby child friend');
 
 /** The words after the one at `at`, up to the next that could be a subject. */
@@ -63,8 +64,7 @@ function isAnimalsKin({ words, actors }: Company, at: number, role: Role): boole
     words[at - 1]?.isPossessive ||
     words[at]?.isSpoken;
   return (
-    FAMILY.has(role.name) &&
-    Boolean(isOwned) &&
+    (SPOUSES.has(role.name) || (FAMILY.has(role.name) && Boolean(isOwned))) &&
     actors.length === 0 &&
     words.slice(0, at).some(({ means }) => means.thing?.sort === 'animal')
   );
@@ -134,6 +134,9 @@ function parents(company: Company, role: Role): Actor[] {
 /** The role as the word before it changes it: "old man", "baby brother", "King Lion", "lion king". */
 function titled(role: Role, before: Word | undefined): Role {
   if (before?.text === 'old' && role.kind === 'grown_up') return { ...role, kind: 'grandparent' };
+  // "The hunter's wife" is no relative of the hero's.
+  if (SPOUSES.has(role.name) && before?.means.role?.kind === 'grown_up')
+    return { ...role, name: 'person' };
   const title = before?.isPossessive ? undefined : before?.means.role;
   if (!title) return role;
   const keepsKind = title.kind === 'baby' || !isPerson(title.kind ?? 'child');

@@ -10,6 +10,7 @@ import type { Word } from './words';
 
 const LEAVING = wordSet('from left out after before near');
 const BESIDE = wordSet('by beside near');
+const OUTSIDE = wordSet('behind outside near beside past front');
 const WEIGHT = { suggested: 1, inhabited: 1.5, kept: 1.8, left: 2, named: 4, entered: 6 };
 
 /** What someone does narrows a place down: at home, sleepers are in the bedroom. */
@@ -50,6 +51,8 @@ function namedBy({ means }: Word, lead: readonly Word[]): Place | undefined {
   if (means.lemma === 'home' && isOnTheWay) return 'garden';
   if (means.lemma === 'school' && /\b(going|way|walk\w*|r[au]n\w*) to$/.test(phraseOf(lead)))
     return 'road';
+  if (isOneOf(INDOORS, means.place) && means.thing?.habitat === 'distance' && linkIn(lead, OUTSIDE))
+    return 'meadow';
   if (means.place === 'castle' && link && link !== 'in') return 'castle_hall';
   return (link && INTERIORS.get(means.lemma ?? '')) || means.place;
 }
@@ -81,7 +84,7 @@ export function findWhere(
       place,
       (scores.get(place) ?? 0) +
         weightOf(word, lead, own !== undefined) *
-          (word.isSpoken || (own && word.means.isPlural) ? 0.6 : 1) +
+          (word.isSpoken ? 0.24 : own && word.means.isPlural ? 0.6 : 1) +
         at / 1e4,
     );
   });

@@ -9,6 +9,7 @@ import { usualGender } from './vocabulary/names';
 import { wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
+const OF_GROWN_UPS = wordSet('wife husband married pregnant job');
 const BEFORE_PLACE_NAMES = wordSet('in at from of the on reached');
 
 /** Surnames, towns and cries of "Whoosh!" are capitalised too. */
@@ -38,7 +39,11 @@ function byName(company: Company, word: Word, at: number): Actor | undefined {
   // "Daisy the cow" is drawn as the cow.
   if (!role && (thing || !namesSomeonePresent(company, word, at))) return undefined;
   const label = word.text.charAt(0).toUpperCase() + word.text.slice(1);
+  const isGrown = words.some(
+    ({ text, sentence }) => sentence === word.sentence && OF_GROWN_UPS.has(text),
+  );
   return newcomer(company, label, {
+    ...(isGrown && { kind: 'grown_up' }),
     gender: usualGender(word.text) ?? genderAfter(words, at),
     ...role,
   });

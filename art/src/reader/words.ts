@@ -112,6 +112,17 @@ function understand(word: Word, at: number, words: readonly Word[]): Word {
   return { ...word, text, means: meant ?? {} };
 }
 
+/** A name is a name wherever it stands, and however it is capitalised. */
+function understandAll(written: readonly Word[]): Word[] {
+  const words = written.map(understand);
+  const names = new Set(
+    words.filter(({ isName, text }) => isName && !lookUp(text)).map(({ text }) => text),
+  );
+  return written.map((word, at) =>
+    names.has(word.text) ? { ...word, isName: true } : (words[at] ?? word),
+  );
+}
+
 function joinPhrases(words: readonly Word[]): Word[] {
   const joined: Word[] = [];
   words.forEach((first, at) => {
@@ -156,7 +167,7 @@ export function wordsOf(
   castNames: readonly string[],
 ): { words: Word[]; isUnderstood: boolean } {
   const written = withCast(split(page), page, castNames);
-  const understood = written.map(understand);
+  const understood = understandAll(written);
   if (understood.every(isNamed) || isEnglish(understood))
     return { words: withSpeech(withSenses(joinPhrases(understood))), isUnderstood: true };
   const words = written

@@ -82,7 +82,7 @@ function animalsOf(place: Place, random: Random): SeenThing[] {
 }
 
 const has = ({ things }: PageReading, ...names: string[]): boolean =>
-  things.some(({ name }) => names.includes(name));
+  things.some(({ name, isImagined }) => !isImagined && names.includes(name));
 const someone = ({ who }: PageReading, does: Action): boolean =>
   who.some(({ action }) => action === does);
 

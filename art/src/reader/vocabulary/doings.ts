@@ -30,7 +30,7 @@ export const ACTION_WORDS = {
   fish: 'fishing fished',
   hide: 'hide hid hidden peek peep',
   fall: 'fall fell tumble slip tripped',
-  jump: 'jump leap leapt hop bounce skip backflip cartwheel gymnastics somersault',
+  jump: 'jump leap leapt hop bounce skip backflip cartwheel gymnastics somersault exercise',
   flee: 'flee fled escape ran_away run_away',
   run: 'run ran race chase rush hurry dash',
   play: 'play',
@@ -40,7 +40,7 @@ export const ACTION_WORDS = {
   wave: 'wave hello hi goodbye bye greet welcome meet met',
   walk: 'walk went go goes march wander follow explore travel hike creep crept tiptoe came come return visit',
   look: 'look see saw seen watch spot notice point search stare',
-  talk: 'say said tell told ask talk shout call whisper answer reply speak spoke explain thank beg',
+  talk: 'say said tell told ask talk shout call whisper answer reply speak spoke explain thank beg declare repeat warn promise agree',
 } as const;
 
 export type Action = keyof typeof ACTION_WORDS;

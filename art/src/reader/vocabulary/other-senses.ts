@@ -23,6 +23,7 @@ export const OTHER_SENSES: readonly OtherSense[] = [
   ['net', /\b(?:ball|football|goal|scored?)\b/, 'goal'],
   ['teeth', /\b(?:brush|clean)\w*(?: \w+){1,2} \*/, 'toothbrush'],
   ['chicken', EATEN, 'drumstick'],
+  ['fish', /\bto \*/, 'fishing'],
   ['fish', EATEN, 'fish fingers'],
   ['water', /\b(?:fetch|carr|collect|pour|br[io])\w* \*/, 'pail of water'],
   ['hands face', /\bwash\w* \w+ \*/, 'soap'],
