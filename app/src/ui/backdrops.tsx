@@ -84,7 +84,8 @@ export const backdrops = {
   night: {
     color: color.night,
     dark: true,
-    draw: (width, height): string => starField(width, height, 0.55),
+    // The header and the footer have words on the bare sky.
+    draw: (width, height): string => place(starField(width, height - 180, 0.7), { y: 90 }),
   },
   parent: { color: color.parent, audience: 'parent' },
   /** The ways into the parent's area. */
