@@ -164,7 +164,7 @@ describe('sessions', () => {
     const stranger = await newChild(stack);
     await tablet.signIn(stranger);
     reply.release();
-    await syncing;
+    expect(await syncing).toBe(false);
     await tablet.family.catchUp();
     expect(tablet.drafts.shelf.getState().stories).toEqual([]);
     expect(await ok(stranger.get('/drafts'))).toMatchObject({ items: [] });

@@ -1,7 +1,7 @@
 // All that the data layer takes from outside. The app passes the real things; tests pass their own.
 import type { DeviceStorage } from '../platform/storage-types';
 
-export interface Clock {
+interface Clock {
   now(): number;
   /** Runs a task once, later. Returns a way to cancel it. */
   after(ms: number, task: () => void): () => void;

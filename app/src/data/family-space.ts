@@ -7,7 +7,7 @@ import { ChildSpace } from './child-space';
 import type { Device } from './device';
 import { createActor, queryKey, type Actor } from './server/actor';
 import type { Connection } from './server/connection';
-import { unwrap, type Failure } from './server/failure';
+import { RequestError, unwrap, type Failure } from './server/failure';
 import { LiveEvents, type LiveEvent } from './server/live-events';
 import { createClient } from './server/transport';
 import { eraseFolder, recall, remember, subfolder, type Folder } from './storage/folder';
@@ -37,6 +37,7 @@ export class FamilySpace {
   private readonly children = new Map<string, ChildSpace>();
   private readonly events: LiveEvents;
   private stopWatchingChildren: (() => void) | undefined;
+  private closed = false;
 
   constructor(
     private readonly device: Device,
@@ -127,6 +128,7 @@ export class FamilySpace {
   }
 
   async close(): Promise<void> {
+    this.closed = true;
     this.events.close();
     this.stopWatchingChildren?.();
     this.actor.queries.clear();
@@ -140,6 +142,8 @@ export class FamilySpace {
 
   private client(childId?: string): Api {
     const onOutcome = (failure: Failure | undefined): void => {
+      // Dropped, or its queue would go on draining beside the next sign-in's.
+      if (this.closed) throw new RequestError({ kind: 'offline' });
       this.connection.report(failure);
       if (failure?.kind !== 'refused') return;
       const { code } = failure.problem;
