@@ -26,10 +26,10 @@ export function App(): ReactNode {
               onReady={() => requestAnimationFrame(() => requestAnimationFrame(loadTheRest))}
             />
           )}
+          {isUp && <ToastHost isRoot />}
         </Banners>
       </DataProvider>
       <ConfirmHost />
-      {isUp && <ToastHost isRoot />}
     </SafeAreaProvider>
   );
 }

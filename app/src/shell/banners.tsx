@@ -56,7 +56,7 @@ export function Banners({ children }: { children: ReactNode }): ReactNode {
     <View style={styles.app}>
       {trouble && <Banner trouble={trouble} />}
       <SafeAreaInsetsContext value={trouble ? { ...insets, top: 0 } : insets}>
-        {children}
+        <View style={styles.rest}>{children}</View>
       </SafeAreaInsetsContext>
     </View>
   );
@@ -64,6 +64,7 @@ export function Banners({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   app: { flex: 1, backgroundColor: color.night },
+  rest: { flex: 1 },
   retry: { margin: space.xs, boxShadow: 'none' },
   strip: {
     flexDirection: 'row',

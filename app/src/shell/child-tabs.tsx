@@ -165,7 +165,7 @@ const styles = StyleSheet.create({
   barItem: { flex: 1, height: 62, borderRadius: 18 },
   current: { backgroundColor: color.white, boxShadow: '0 4px 0 #3F2796' },
   pressed: { backgroundColor: '#3F2796' },
-  badge: { position: 'absolute', top: 0, right: 0 },
+  badge: { position: 'absolute', top: 0, left: '50%', marginLeft: space.xl },
   name: { paddingHorizontal: space.xs },
   halo: { padding: 3, borderRadius: radius.pill, backgroundColor: color.white },
   pair: { flexDirection: 'row', alignItems: 'center' },

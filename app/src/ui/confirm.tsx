@@ -40,6 +40,10 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => asking.setState({ question: { ...question, answer: resolve } }));
 }
 
+export function useIsAsking(): boolean {
+  return useStore(asking, ({ question }) => question !== undefined);
+}
+
 /** The open question, for the topmost host alone. */
 function useHostedQuestion(): OpenQuestion | undefined {
   const host = useId();

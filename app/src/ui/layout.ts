@@ -9,16 +9,20 @@ export interface Layout {
   isPhone: boolean;
   /** There is room for two columns side by side. */
   isWide: boolean;
+  /** A phone on its side, which has width to spare and hardly any height. */
+  isSideways: boolean;
   width: number;
   height: number;
   /** The gap between a screen's edge and its content. */
   margin: number;
 }
 
+const NARROWEST_TABLET = 600;
+
 function sizeOf({ width, height }: { width: number; height: number }): LayoutSize {
   // A keyboard makes a tablet's window short too, so height counts only below a tablet's width.
   if (width >= 960) return 'landscape';
-  return width < 600 || height < 450 ? 'phone' : 'portrait';
+  return width < NARROWEST_TABLET || height < 450 ? 'phone' : 'portrait';
 }
 
 function onResize(listener: () => void): () => void {
@@ -37,5 +41,13 @@ export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const size = sizeOf({ width, height });
   const isPhone = size === 'phone';
-  return { size, isPhone, isWide: size === 'landscape', width, height, margin: isPhone ? 14 : 28 };
+  return {
+    size,
+    isPhone,
+    isWide: size === 'landscape',
+    isSideways: isPhone && width >= NARROWEST_TABLET,
+    width,
+    height,
+    margin: isPhone ? 14 : 28,
+  };
 }

@@ -20,6 +20,13 @@ interface PagePictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** The page whose picture or drawing goes on the cover. */
+export function coverPageOf<Page extends Pick<PagePictureProps, 'image' | 'drawing'>>(story: {
+  pages: Page[];
+}): Page | undefined {
+  return story.pages.find(({ image, drawing }) => image ?? drawing);
+}
+
 export function PagePicture({
   image,
   drawing,

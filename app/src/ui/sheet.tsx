@@ -6,7 +6,7 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { t } from '../text/t';
 import { useAudience } from './audience';
 import { Button } from './button';
-import { ANY_ORIENTATION, ConfirmHost } from './confirm';
+import { ANY_ORIENTATION, ConfirmHost, useIsAsking } from './confirm';
 import { Icon, type IconName } from './icon';
 import { useIsPhone } from './layout';
 import { useEntrance } from './motion';
@@ -105,6 +105,7 @@ export function Sheet(props: SheetProps): ReactNode {
       statusBarTranslucent
       visible={useIsFocused() && !isLocked}
       aria-label={props.title}
+      aria-hidden={useIsAsking()}
       supportedOrientations={ANY_ORIENTATION}
       onRequestClose={props.onClose}
     >

@@ -13,7 +13,7 @@ import { useLayout } from '../../ui/layout';
 import { LoadingOrError } from '../../ui/loading-or-error';
 import { Notice } from '../../ui/notice';
 import { ChoiceRow } from '../../ui/option-rows';
-import { PagePicture } from '../../ui/page-picture';
+import { coverPageOf, PagePicture } from '../../ui/page-picture';
 import { useAppNavigation, type ScreenProps } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -31,7 +31,7 @@ const usualPaper = (): PaperName =>
 function Showcase({ story }: { story: BookStory }): ReactNode {
   const navigation = useAppNavigation();
   const { isPhone, isWide } = useLayout();
-  const page = story.pages.find(({ image, drawing }) => image ?? drawing);
+  const page = coverPageOf(story);
   return (
     <View style={[styles.showcase, isWide && styles.half]}>
       <Cover

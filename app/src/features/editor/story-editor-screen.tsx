@@ -28,7 +28,7 @@ const ROOMY_WIDTH = 1150;
 
 function Desk({ storyId, editable }: { storyId: string; editable: boolean }): ReactNode {
   const navigation = useAppNavigation();
-  const { size, isPhone, isWide, width, margin } = useLayout();
+  const { size, isPhone, isWide, isSideways, width, margin } = useLayout();
   const keyboard = useKeyboard();
   const desk = useRef<ScrollView>(null);
   const order = usePageOrder(storyId);
@@ -63,7 +63,7 @@ function Desk({ storyId, editable }: { storyId: string; editable: boolean }): Re
           iconOnly={isPhone || (isWide && width < ROOMY_WIDTH)}
           onPress={() => navigation.navigate('StoryReader', { storyId })}
         />
-        {isWide && mainAction}
+        {(isWide || isSideways) && mainAction}
       </>
     ),
   };
@@ -112,7 +112,7 @@ function Desk({ storyId, editable }: { storyId: string; editable: boolean }): Re
               {mainAction}
             </View>
           )}
-          {isPhone && mainAction}
+          {isPhone && !isSideways && mainAction}
         </View>
       )}
       {flying && <PaperPlane onGone={() => setFlying(false)} />}

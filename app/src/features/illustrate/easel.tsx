@@ -17,10 +17,13 @@ import { color, radius, space } from '../../ui/tokens';
 const SHEET_CHROME = 330;
 
 export function Easel({ url, source }: Pick<Schemas['Illustration'], 'url' | 'source'>): ReactNode {
-  const { height } = useLayout();
+  const { height, isSideways } = useLayout();
+  const narrowest = isSideways && url ? 180 : 360;
   useAnnouncement(url ? t.illustrate.newPicture : t.illustrate.painting);
   return (
-    <View style={[styles.easel, { maxWidth: Math.max(((height - SHEET_CHROME) * 4) / 3, 360) }]}>
+    <View
+      style={[styles.easel, { maxWidth: Math.max(((height - SHEET_CHROME) * 4) / 3, narrowest) }]}
+    >
       <View aria-live="polite" style={styles.canvas}>
         {url ? (
           <Picture url={url} label={t.illustrate.newPicture} style={StyleSheet.absoluteFill} />

@@ -53,7 +53,7 @@ interface IllustrateProps {
 function Illustrate({ draft, pageId, onClose }: IllustrateProps): ReactNode {
   const words = t.illustrate;
   const drafts = useDrafts();
-  const { isWide } = useLayout();
+  const { isWide, isSideways } = useLayout();
   const index = draft.pages.findIndex(({ id }) => id === pageId);
   const [picked, pick] = useState<PictureStyle>();
   const offline = useConnection().status !== 'online';
@@ -98,7 +98,7 @@ function Illustrate({ draft, pageId, onClose }: IllustrateProps): ReactNode {
   const footer = (
     <>
       {painting.failure && <Notice kind="error" text={words.failures[painting.failure]} />}
-      <View style={[styles.shelfAndActions, isWide && styles.sideBySide]}>
+      <View style={[styles.shelfAndActions, (isWide || isSideways) && styles.sideBySide]}>
         <PaintPots
           used={draft.imagesUsed}
           locked={!painting.onEasel && obstacle === 'premium_required'}

@@ -53,7 +53,7 @@ function shelfSvg(used: number): string {
 }
 
 export function PaintPots({ used, locked }: { used: number; locked: boolean }): ReactNode {
-  const { width, height } = useLayout();
+  const { isWide, isSideways } = useLayout();
   return (
     <Section
       large
@@ -62,11 +62,13 @@ export function PaintPots({ used, locked }: { used: number; locked: boolean }): 
       aside={t.illustrate.potRule}
       style={styles.pots}
     >
-      <SvgView
-        svg={shelfSvg(used)}
-        width="100%"
-        style={[styles.shelf, width > height && styles.low, locked && styles.locked]}
-      />
+      {!isSideways && (
+        <SvgView
+          svg={shelfSvg(used)}
+          width="100%"
+          style={[styles.shelf, isWide && styles.low, locked && styles.locked]}
+        />
+      )}
     </Section>
   );
 }

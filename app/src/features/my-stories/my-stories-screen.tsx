@@ -9,7 +9,7 @@ import { StatusChip } from '../../ui/chip';
 import { Cover, titleOf } from '../../ui/cover';
 import { Icon } from '../../ui/icon';
 import { useIsPhone } from '../../ui/layout';
-import { PagePicture } from '../../ui/page-picture';
+import { coverPageOf, PagePicture } from '../../ui/page-picture';
 import { Pressable } from '../../ui/pressable';
 import { useAppNavigation } from '../../ui/routes';
 import { Screen } from '../../ui/screen';
@@ -32,7 +32,7 @@ const placesOf = (story: Draft): Place[] =>
 
 function Book({ story, width }: { story: Draft; width: number }): ReactNode {
   const navigation = useAppNavigation();
-  const page = story.pages.find(({ image, drawing }) => image ?? drawing);
+  const page = coverPageOf(story);
   const route =
     story.status === 'approved' && !story.editable && !story.deleted
       ? 'StoryReader'

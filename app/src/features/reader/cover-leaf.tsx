@@ -7,7 +7,7 @@ import { lengthOf } from '../../text/length';
 import { t } from '../../text/t';
 import { titleOf } from '../../ui/cover';
 import { MarkedText, spokenMarks } from '../../ui/marked-text';
-import { PagePicture } from '../../ui/page-picture';
+import { coverPageOf, PagePicture } from '../../ui/page-picture';
 import { genreLooks } from '../../ui/story-kinds';
 import { SvgView } from '../../ui/svg-view';
 import { Text } from '../../ui/text';
@@ -25,7 +25,7 @@ const SHORT_TITLE = 24;
 
 export function CoverLeaf({ story, size, word }: CoverLeafProps): ReactNode {
   const title = titleOf(story);
-  const page = story.pages.find(({ image, drawing }) => image ?? drawing);
+  const page = coverPageOf(story);
   const width = size.sideways ? size.height * 0.9 : Math.min(size.width * 0.8, size.height * 0.76);
   const fontSize = (size.small ? 30 : 44) * (lengthOf(title) > SHORT_TITLE ? 0.7 : 1);
   const arch = {

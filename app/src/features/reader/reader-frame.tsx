@@ -28,7 +28,7 @@ interface ReaderFrameProps {
 }
 
 export function ReaderFrame({ story, actions, social }: ReaderFrameProps): ReactNode {
-  const { isWide, isPhone, width, height } = useLayout();
+  const { isWide, isPhone, isSideways, width, height } = useLayout();
   // An upright screen has height to spare, and no width: the title gets a line of its own.
   const isUpright = !isWide && height > width;
   const reading = useReading(story);
@@ -58,7 +58,7 @@ export function ReaderFrame({ story, actions, social }: ReaderFrameProps): React
       title={!isUpright && heading}
       actions={<View style={[styles.row, isPhone && styles.close]}>{actions}</View>}
       scroll={false}
-      contentStyle={[styles.spaced, isWide && styles.columns]}
+      contentStyle={[styles.spaced, (isWide || isSideways) && styles.columns]}
     >
       <View style={[styles.fill, styles.spaced]}>
         {isUpright && heading}

@@ -17,13 +17,20 @@ interface OpenBookProps {
 }
 
 function Spread({ typing, picture, writing }: OpenBookProps): ReactNode {
-  const { size, isWide } = useLayout();
+  const { size, isWide, isSideways } = useLayout();
   const opacity = useEntrance(350);
   const translateX = opacity.interpolate({ inputRange: [0, 1], outputRange: [space.md, 0] });
   return (
-    <Animated.View style={[styles.spread, styles[size], { opacity, transform: [{ translateX }] }]}>
+    <Animated.View
+      style={[
+        styles.spread,
+        styles[size],
+        isSideways && styles.sideways,
+        { opacity, transform: [{ translateX }] },
+      ]}
+    >
       {(isWide || !typing) && picture}
-      <View style={isWide ? styles.half : styles.spread}>{writing}</View>
+      <View style={isWide || isSideways ? styles.half : styles.spread}>{writing}</View>
     </Animated.View>
   );
 }
@@ -55,6 +62,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 4px 0 ${BINDING.edge}, 0 10px 0 ${BINDING.cover}`,
   },
   spread: { flexGrow: 1 },
+  sideways: { flexDirection: 'row' },
   half: { flex: 1 },
   landscape: {
     flexDirection: 'row',

@@ -28,7 +28,7 @@ export function PicturePage({
 }: OpenPage & { typing: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const drafts = useDrafts();
-  const { size, isPhone, isWide } = useLayout();
+  const { size, isPhone, isWide, isSideways } = useLayout();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const characters = useCast(storyId);
   const image = usePagePart(storyId, pageId, (page) => page.image) ?? null;
@@ -69,7 +69,7 @@ export function PicturePage({
   const fitted = { width: Math.min(room.width, room.height * SHAPE) };
 
   return (
-    <View style={[styles[size], room.width > 0 && tall]}>
+    <View style={[styles[size], isSideways ? styles.sideways : room.width > 0 && tall]}>
       <View onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={styles.wall}>
         <View style={[styles.frame, image || drawing ? fitted : StyleSheet.absoluteFill]}>
           {image || drawing ? (
@@ -141,6 +141,7 @@ const styles = StyleSheet.create({
   landscape: { flex: 1, gap: space.xl, paddingTop: space.xs },
   portrait: { flexGrow: 20, minHeight: 240, flexDirection: 'row', gap: space.xl },
   phone: { flexGrow: 20, minHeight: 196, gap: space.sm },
+  sideways: { flexGrow: 0, width: '42%', height: 196 },
   wall: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   // Out of the flow, so that the book sets the picture's height and not the other way round.
   frame: { position: 'absolute', borderRadius: radius.tile, overflow: 'hidden' },

@@ -19,15 +19,10 @@ const compliments = [
   { ...words.compliments.more, icon: 'noto:clapping-hands' },
 ] as const;
 
-export function CommentForm({
-  control,
-  sendTyped,
-  sendCompliment,
-  sentCompliments,
-}: CommentFormState): ReactNode {
+function Compliments({ sendCompliment, sentCompliments }: CommentFormState): ReactNode {
   const isPhone = useIsPhone();
   return (
-    <View style={styles.form}>
+    <>
       <Label text={words.saySomething} icon="ph:sparkle" variant="small" />
       <View style={styles.row}>
         {compliments.map(({ label, text, icon }) => (
@@ -43,6 +38,18 @@ export function CommentForm({
           </Tile>
         ))}
       </View>
+    </>
+  );
+}
+
+export function CommentForm({
+  typing,
+  ...form
+}: CommentFormState & { typing: boolean }): ReactNode {
+  const { control, sendTyped } = form;
+  return (
+    <View style={styles.form}>
+      {!typing && <Compliments {...form} />}
       <FormField
         control={control}
         name="text"

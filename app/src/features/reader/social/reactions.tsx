@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Schemas } from '@storytelling/api';
+import { useKeyboard } from '../../../platform/keyboard';
 import { t } from '../../../text/t';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -22,20 +23,21 @@ interface ReactionsProps {
 }
 
 export function Reactions({ storyId, reactions }: ReactionsProps): ReactNode {
-  const { isWide } = useLayout();
+  const { isWide, isSideways } = useLayout();
+  // Above a tablet's keyboard there is room for little but the box itself.
+  const typing = useKeyboard().open;
+  const share = !isWide && !isSideways && styles.half;
   const [isOpen, setIsOpen] = useState(false);
   // Kept here, so that a half-written comment outlives closing the sheet or turning the tablet.
   const commentForm = useCommentForm(storyId);
-  const heart = (
-    <LikeButton storyId={storyId} reactions={reactions} style={!isWide && styles.half} />
-  );
+  const heart = <LikeButton storyId={storyId} reactions={reactions} style={share} />;
   const list = <CommentList storyId={storyId} />;
-  const form = reactions.mayComment && <CommentForm {...commentForm} />;
+  const form = reactions.mayComment && <CommentForm {...commentForm} typing={typing} />;
 
   if (isWide) {
     return (
       <View style={styles.column}>
-        {heart}
+        {!typing && heart}
         {reactions.showsComments && (
           <Card role="region" aria-label={title} style={styles.card}>
             <Label text={title} icon="ph:chats-circle" />
@@ -49,7 +51,7 @@ export function Reactions({ storyId, reactions }: ReactionsProps): ReactNode {
     );
   }
   return (
-    <View style={styles.row}>
+    <View style={[styles.buttons, !isSideways && styles.row]}>
       {heart}
       {reactions.showsComments && (
         <Button
@@ -57,7 +59,7 @@ export function Reactions({ storyId, reactions }: ReactionsProps): ReactNode {
           icon="ph:chats-circle"
           tone="lilac"
           onPress={() => setIsOpen(true)}
-          style={styles.half}
+          style={share}
         />
       )}
       {isOpen && (
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: space.lg },
   card: { flex: 1, padding: space.xl, gap: space.md },
   list: { flexGrow: 1, gap: space.md },
-  row: { flexDirection: 'row', gap: space.md },
+  buttons: { gap: space.md },
+  row: { flexDirection: 'row' },
   half: { flex: 1 },
 });
