@@ -30,7 +30,7 @@ export function Easel({ url, source }: Pick<Schemas['Illustration'], 'url' | 'so
         ) : (
           <OwlAtWork />
         )}
-        {source && (
+        {source && !isSideways && (
           <Chip icon="ph:palette" label={t.illustrate.sources[source]} style={styles.source} />
         )}
       </View>
