@@ -1,7 +1,9 @@
+import { isRunningInExpoGo } from 'expo';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { findDictation } from './dictation';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'GB' }],
 }));
@@ -42,4 +44,10 @@ test('without leave to use the microphone, nothing starts', async () => {
   const dictate = await findDictation('en');
   expect(await new Promise((onEnd) => dictate({ onWords() {}, onEnd }))).toBe('not_allowed');
   expect(recognizer.start).not.toHaveBeenCalled();
+});
+
+test('Expo Go, which lacks the native module, gets no dictation', async () => {
+  device();
+  jest.mocked(isRunningInExpoGo).mockReturnValueOnce(true);
+  expect(await findDictation('en')).toBeUndefined();
 });
