@@ -27,7 +27,13 @@ test('the parent reads exactly what the service was sent, which names nobody', a
 
 test('none of the service’s failures costs a slot', async () => {
   const story = await writeStory(await newChild(stack));
-  const faults = ['quota_gone', 'empty_body', 'not_a_picture', 'endless_reply', { retryAfterSeconds: 90 }];
+  const faults = [
+    'quota_gone',
+    'empty_body',
+    'not_a_picture',
+    'endless_reply',
+    { retryAfterSeconds: 90 },
+  ];
   for (const turn of ['refusal', ...faults]) {
     service.play(turn);
     expect(await story.paint()).toMatchObject({ failure: turn === 'refusal' ? 'unsafe' : 'error' });

@@ -8,14 +8,22 @@ import { stackForFile } from '../support/server';
 import { refusal, review, savedValues, sync } from './story-calls';
 
 const stack = await stackForFile();
-const [child, friend, stranger] = [await newChild(stack), await newChild(stack), await newChild(stack)];
+const [child, friend, stranger] = [
+  await newChild(stack),
+  await newChild(stack),
+  await newChild(stack),
+];
 await befriend(child, friend);
 const { parent } = child.family;
 const words = 'Once there was a very small dragon.';
 
 async function sent(author = child) {
   const story = await (await writeStory(author, { pages: [words] })).submit();
-  return { story, page: `page/${story.pageIds[0]}`, submissionId: (await story.draft()).submissionId };
+  return {
+    story,
+    page: `page/${story.pageIds[0]}`,
+    submissionId: (await story.draft()).submissionId,
+  };
 }
 
 function whoReads(story: Story, viewers: Child[] = [friend, stranger]) {
@@ -25,7 +33,9 @@ function whoReads(story: Story, viewers: Child[] = [friend, stranger]) {
 test('Finish needs a title, and 20 characters on one page, not counting blanks around them', async () => {
   const finish = async (manuscript: object) =>
     child.post(`${(await writeStory(child, manuscript)).path}/submit`, { requestId: randomUUID() });
-  expect(await finish({ pages: [` ${'🦊'.repeat(19)}  `, 'a'.repeat(19)] })).toMatchObject(refusal(422, 'too_short'));
+  expect(await finish({ pages: [` ${'🦊'.repeat(19)}  `, 'a'.repeat(19)] })).toMatchObject(
+    refusal(422, 'too_short'),
+  );
   expect(await finish({ title: '' })).toMatchObject(refusal(422, 'untitled'));
   expect((await finish({ pages: ['', '🦊'.repeat(20)] })).status).toBe(200);
 });
@@ -33,8 +43,12 @@ test('Finish needs a title, and 20 characters on one page, not counting blanks a
 test('a waiting story is counted and listed, and can be neither changed nor deleted', async () => {
   const author = await newChild(stack);
   const { story, page, submissionId } = await sent(author);
-  expect(await ok(author.family.parent.get('/parent/dashboard'))).toMatchObject({ badges: { approvals: 1 } });
-  expect(await ok(author.family.parent.get('/parent/approvals'))).toMatchObject({ items: [{ id: story.id }] });
+  expect(await ok(author.family.parent.get('/parent/dashboard'))).toMatchObject({
+    badges: { approvals: 1 },
+  });
+  expect(await ok(author.family.parent.get('/parent/approvals'))).toMatchObject({
+    items: [{ id: story.id }],
+  });
 
   await ok(sync(story, { [page]: [words, 'slipped in'] }, { reopen: submissionId }));
   expect((await review(story)).story.pages[0]?.text).toBe(words);
@@ -50,7 +64,10 @@ test('a decline returns the story with its note, and a late copy of the submit d
   await story.decline('Add an ending');
   await ok(child.post(`${story.path}/submit`, request));
   expect(await story.draft()).toMatchObject({ status: 'draft', declineNote: 'Add an ending' });
-  expect(await (await story.submit()).draft()).toMatchObject({ status: 'pending', declineNote: null });
+  expect(await (await story.submit()).draft()).toMatchObject({
+    status: 'pending',
+    declineNote: null,
+  });
 });
 
 test('a decision on a version that was taken back is stale', async () => {
@@ -66,9 +83,13 @@ test('a decision on a version that was taken back is stale', async () => {
 test('of decisions made at once, exactly one stands', async () => {
   const { story, submissionId } = await sent();
   const decisions = Array.from({ length: 10 }, (_, n) => (n % 2 ? 'approve' : 'decline'));
-  const replies = await Promise.all(decisions.map((decision) => parent.post(`${story.path}/decision`, { submissionId, decision })));
+  const replies = await Promise.all(
+    decisions.map((decision) => parent.post(`${story.path}/decision`, { submissionId, decision })),
+  );
   const { status } = await story.draft();
-  expect(decisions.filter((_, n) => replies[n]?.status !== 409)).toEqual([status === 'approved' ? 'approve' : 'decline']);
+  expect(decisions.filter((_, n) => replies[n]?.status !== 409)).toEqual([
+    status === 'approved' ? 'approve' : 'decline',
+  ]);
 });
 
 test("another family's parent finds nothing", async () => {
@@ -116,7 +137,13 @@ test('contact details in any field are marked for the parent, and hold the story
     characters: [{ name: 'Pip', age: 7, emotion: 'brave', trait: 'pip@example.com' }],
   });
   const { flags } = await review(await story.submit());
-  expect(flags).toContainEqual({ key: `page/${story.pageIds[0]}`, field: null, kind: 'phone', start: 13, end: 24 });
+  expect(flags).toContainEqual({
+    key: `page/${story.pageIds[0]}`,
+    field: null,
+    kind: 'phone',
+    start: 13,
+    end: 24,
+  });
   expect(flags).toContainEqual(expect.objectContaining({ field: 'trait', kind: 'email' }));
   await story.approve('family');
   await ok(parent.put(`${story.path}/visibility`, { visibility: 'everyone' }));
@@ -124,12 +151,18 @@ test('contact details in any field are marked for the parent, and hold the story
 });
 
 test('sharing says yes to the friends whom the review named, and to no later one', async () => {
-  const [author, named, later] = [await newChild(stack), await newChild(stack), await newChild(stack)];
+  const [author, named, later] = [
+    await newChild(stack),
+    await newChild(stack),
+    await newChild(stack),
+  ];
   await befriend(named, author, { bothParents: false });
   const { story, submissionId } = await sent(author);
   expect((await review(story)).friends).toMatchObject([{ id: named.id }]);
   await befriend(later, author, { bothParents: false });
-  await ok(author.family.parent.post(`${story.path}/decision`, { submissionId, decision: 'approve' }));
+  await ok(
+    author.family.parent.post(`${story.path}/decision`, { submissionId, decision: 'approve' }),
+  );
   const { items } = await ok(author.get<{ items: Schemas['Friend'][] }>('/friends'));
   expect(items.filter((friend) => friend.parentSaidYes)).toMatchObject([{ id: named.id }]);
 });
@@ -144,7 +177,9 @@ test('freehand strokes reach only children whose parent said yes, unless a pictu
 
   const { id } = await story.illustrate();
   await story.publish('everyone');
-  expect(await ok(stranger.get(story.path))).toMatchObject({ pages: [{ image: { id }, drawing: null }] });
+  expect(await ok(stranger.get(story.path))).toMatchObject({
+    pages: [{ image: { id }, drawing: null }],
+  });
 });
 
 test("a parent lists, reads and deletes their child's drafts", async () => {
@@ -152,7 +187,9 @@ test("a parent lists, reads and deletes their child's drafts", async () => {
   const story = await writeStory(author, { title: 'Unfinished' });
   const list = () => ok(author.family.parent.get(`/parent/children/${author.id}/stories`));
   expect(await list()).toMatchObject({ items: [{ title: 'Unfinished', status: 'draft' }] });
-  expect(await ok(author.family.parent.get(`/parent${story.path}`))).toMatchObject({ title: 'Unfinished' });
+  expect(await ok(author.family.parent.get(`/parent${story.path}`))).toMatchObject({
+    title: 'Unfinished',
+  });
   await ok(author.family.parent.delete(`/parent${story.path}`));
   expect(await list()).toEqual({ items: [] });
 });

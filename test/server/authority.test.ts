@@ -8,7 +8,11 @@ const stack = await stackForFile();
 type Paths = Record<string, Record<string, { 'x-caller': string }>>;
 const { paths } = await ok(stack.nobody.get<{ paths: Paths }>('/openapi.json'));
 const routes = Object.entries(paths).flatMap(([path, methods]) =>
-  Object.entries(methods).map(([method, { 'x-caller': needs }]) => ({ method: method.toUpperCase(), path, needs })),
+  Object.entries(methods).map(([method, { 'x-caller': needs }]) => ({
+    method: method.toUpperCase(),
+    path,
+    needs,
+  })),
 );
 
 async function household() {
@@ -26,7 +30,13 @@ const signedOut = await newChild(stack);
 await ok(signedOut.family.parent.post('/auth/sign-out'));
 
 const admitted = 'admitted';
-const refusals = ['401 unauthorized', '403 child_required', '403 parent_required', '410 child_deleted', '410 account_deleted'] as const;
+const refusals = [
+  '401 unauthorized',
+  '403 child_required',
+  '403 parent_required',
+  '410 child_deleted',
+  '410 account_deleted',
+] as const;
 const [badToken, needsChild, needsParent, childGone, accountGone] = refusals;
 const always = (answer: string) => ({ device: answer, child: answer, parent: answer });
 
@@ -43,7 +53,10 @@ function grid(): Record<string, [Caller, Record<string, string>]> {
     "a signed-out tablet's parent": [signedOut.family.parent, always(badToken)],
     'a deleted account': [ofDeletedAccount, always(accountGone)],
     'a tablet': [device, asDevice],
-    "a tablet naming another family's child": [new Caller(stack.url, device.token, neighbour.id), asDevice],
+    "a tablet naming another family's child": [
+      new Caller(stack.url, device.token, neighbour.id),
+      asDevice,
+    ],
     'a deleted child': [deletedChild, { ...asDevice, child: childGone }],
     'a child': [child, { ...asDevice, child: admitted }],
     'a parent': [parent, { ...asDevice, parent: admitted }],
@@ -56,7 +69,9 @@ test.for(routes)('$method $path admits exactly: $needs', async ({ method, path, 
     const url = stack.url + path.replaceAll(/{\w+}/g, () => randomUUID());
     const reply = await fetch(url, { method, headers, redirect: 'manual' });
     const answer = `${reply.status} ${/"code":"(\w+)"/.exec(await reply.text())?.[1]}`;
-    expect(refusals.find((refusal) => refusal === answer) ?? admitted, who).toBe(expected[needs] ?? admitted);
+    expect(refusals.find((refusal) => refusal === answer) ?? admitted, who).toBe(
+      expected[needs] ?? admitted,
+    );
     expect(reply.status, who).toBeLessThan(500);
 
     // Some routes sign out, lock or delete whoever they admit.
@@ -68,6 +83,7 @@ test.for(routes)('$method $path admits exactly: $needs', async ({ method, path, 
 
 test('only signing in, notices, links that carry a pass and operations are open to anyone', () => {
   const open = routes.filter(({ needs }) => needs === 'anyone').map(({ path }) => path);
-  const meantToBeOpen = /^\/(auth\/|pictures\/|exports\/|account\/notice$|health$|openapi\.json$|ws$)|\/notifications\b/;
+  const meantToBeOpen =
+    /^\/(auth\/|pictures\/|exports\/|account\/notice$|health$|openapi\.json$|ws$)|\/notifications\b/;
   expect(open.filter((path) => !meantToBeOpen.test(path))).toEqual([]);
 });

@@ -51,11 +51,17 @@ export class BusyFamily {
     const files = [];
     for (const [story, { likeCount, ...acknowledged }] of this.stories) {
       const draft = await vi.waitFor(async () => {
-        const { story: draft } = await ok(this.author.get<Schemas['DraftReply']>(`${story.path}/draft`));
+        const { story: draft } = await ok(
+          this.author.get<Schemas['DraftReply']>(`${story.path}/draft`),
+        );
         expect(draft.pictures.map(({ status }) => status)).not.toContain('generating');
         return draft;
       }, 90_000);
-      expect(draft).toMatchObject({ ...acknowledged, savedCount: 0, imagesUsed: draft.pictures.length });
+      expect(draft).toMatchObject({
+        ...acknowledged,
+        savedCount: 0,
+        imagesUsed: draft.pictures.length,
+      });
       expect(await ok(this.author.get(story.path))).toMatchObject({ likeCount });
       files.push(...draft.pictures.flatMap(({ id }) => filesOfPicture(id)));
     }
@@ -69,7 +75,10 @@ export class BusyFamily {
     const story = new Story(this.author, randomUUID(), [randomUUID(), randomUUID(), randomUUID()]);
     const cells: Acknowledged['cells'] = {};
     const keys = ['title', ...story.pageIds.map((id) => `page/${id}`)];
-    for (const key of [...keys, ...Array.from({ length: 20 }, () => keys[randomInt(keys.length)]!)]) {
+    for (const key of [
+      ...keys,
+      ...Array.from({ length: 20 }, () => keys[randomInt(keys.length)]!),
+    ]) {
       const now = `Words number ${++this.writes % 1000} of many more`;
       const batch = { batchId: randomUUID(), create: !cells.title };
       const reply = await ok(answered(() => sync(story, { [key]: [cells[key], now] }, batch)));
@@ -88,10 +97,18 @@ export class BusyFamily {
   private async share(story: Story) {
     const { family } = this.author;
     const request = { requestId: randomUUID() };
-    const sent = await ok(answered(() => this.author.post<Schemas['DraftReply']>(`${story.path}/submit`, request)));
-    const approval = { submissionId: sent.story.submissionId, decision: 'approve', visibility: 'everyone' };
+    const sent = await ok(
+      answered(() => this.author.post<Schemas['DraftReply']>(`${story.path}/submit`, request)),
+    );
+    const approval = {
+      submissionId: sent.story.submissionId,
+      decision: 'approve',
+      visibility: 'everyone',
+    };
     // A restart ends parent tokens. A repeated decision is stale, and the like shows that it stood.
-    await answered(async () => (await unlock(family.device, family.pin)).post(`${story.path}/decision`, approval));
+    await answered(async () =>
+      (await unlock(family.device, family.pin)).post(`${story.path}/decision`, approval),
+    );
     await ok(answered(() => this.reader.put(`${story.path}/like`)));
     Object.assign(this.stories.get(story)!, { status: 'approved', likeCount: 1 });
   }
@@ -104,7 +121,10 @@ export class BusyFamily {
 }
 
 /** Runs `meanwhile` beside busy families. Its `progress` waits until each has written some more. */
-export async function underLoad(stack: TestStack, meanwhile: (progress: (writes: number) => Promise<unknown>) => Promise<void>) {
+export async function underLoad(
+  stack: TestStack,
+  meanwhile: (progress: (writes: number) => Promise<unknown>) => Promise<void>,
+) {
   const families = await Promise.all([1, 2, 3].map(() => BusyFamily.join(stack)));
   const rest = new AbortController();
   const working = Promise.all(families.map((family) => family.workUntil(rest.signal)));
@@ -123,6 +143,12 @@ export function filesOfPicture(id: string) {
 
 export async function pictureFiles(folder: string) {
   // A story's folder can vanish while it is being listed.
-  const entries = await vi.waitFor(() => readdir(join(folder, 'illustrations'), { recursive: true, withFileTypes: true }), 30_000);
-  return entries.filter((entry) => entry.isFile()).map(({ name }) => name).sort();
+  const entries = await vi.waitFor(
+    () => readdir(join(folder, 'illustrations'), { recursive: true, withFileTypes: true }),
+    30_000,
+  );
+  return entries
+    .filter((entry) => entry.isFile())
+    .map(({ name }) => name)
+    .sort();
 }

@@ -11,42 +11,55 @@ import { execa } from 'execa';
 import { expect, onTestFinished, test } from 'vitest';
 import { answers } from '../support/answers';
 
-test('npm start finishes the demo after a kill and a failing painter, and stops on SIGTERM', { timeout: 400_000 }, async () => {
-  const ports = await freePorts('127.0.0.1');
-  const [url, standInsUrl] = [ports.server, ports.standIns].map((port) => `http://127.0.0.1:${port}`);
-  const dataDir = await mkdtemp(join(tmpdir(), 'storytelling-demo-'));
-  onTestFinished(() => rm(dataDir, { recursive: true }));
-  const env = { PORT: String(ports.server), DATA_DIR: dataDir, PAINTER: 'art' };
-  const npmStart = () => execa('npm', ['start'], { cwd: root, env, detached: true, reject: false });
-  const until = (holds) => expect.poll(holds, { timeout: 200_000 }).toBe(true);
-  const seeded = (step) => until(() => existsSync(join(dataDir, 'demo-steps', step)));
+test(
+  'npm start finishes the demo after a kill and a failing painter, and stops on SIGTERM',
+  { timeout: 400_000 },
+  async () => {
+    const ports = await freePorts('127.0.0.1');
+    const [url, standInsUrl] = [ports.server, ports.standIns].map(
+      (port) => `http://127.0.0.1:${port}`,
+    );
+    const dataDir = await mkdtemp(join(tmpdir(), 'storytelling-demo-'));
+    onTestFinished(() => rm(dataDir, { recursive: true }));
+    const env = { PORT: String(ports.server), DATA_DIR: dataDir, PAINTER: 'art' };
+    const npmStart = () =>
+      execa('npm', ['start'], { cwd: root, env, detached: true, reject: false });
+    const until = (holds) => expect.poll(holds, { timeout: 200_000 }).toBe(true);
+    const seeded = (step) => until(() => existsSync(join(dataDir, 'demo-steps', step)));
 
-  const first = npmStart();
-  onTestFinished(() => void first.kill());
-  await until(() => answers(`${url}/health`));
-  await ok(new Caller(standInsUrl).post('/control/painter', { mode: 'fail' }));
-  await seeded('comments');
-  expect((await npmStart()).stderr).toContain(`Port ${ports.server} is taken`);
-  first.kill();
-  await first;
+    const first = npmStart();
+    onTestFinished(() => void first.kill());
+    await until(() => answers(`${url}/health`));
+    await ok(new Caller(standInsUrl).post('/control/painter', { mode: 'fail' }));
+    await seeded('comments');
+    expect((await npmStart()).stderr).toContain(`Port ${ports.server} is taken`);
+    first.kill();
+    await first;
 
-  const killed = npmStart();
-  await seeded(demoStories[0].manuscript.id);
-  process.kill(-killed.pid, 'SIGKILL');
-  await until(async () => !(await answers(`${url}/health`)));
+    const killed = npmStart();
+    await seeded(demoStories[0].manuscript.id);
+    process.kill(-killed.pid, 'SIGKILL');
+    await until(async () => !(await answers(`${url}/health`)));
 
-  const last = npmStart();
-  onTestFinished(() => void last.kill());
-  await seeded('everything');
-  const named = await signInEveryone({ url, standInsUrl });
-  for (const { author, manuscript } of demoStories) {
-    const { pages } = await ok(named(author).get(`/stories/${manuscript.id}`));
-    expect(pages.map(({ text, image }) => image && text)).toEqual(manuscript.pages);
-  }
-  const { badges } = await ok(named('Mia').family.parent.get('/parent/dashboard'));
-  expect(badges).toEqual({ approvals: 1, friendRequests: 1, comments: 1, children: 2, subscription: 0 });
+    const last = npmStart();
+    onTestFinished(() => void last.kill());
+    await seeded('everything');
+    const named = await signInEveryone({ url, standInsUrl });
+    for (const { author, manuscript } of demoStories) {
+      const { pages } = await ok(named(author).get(`/stories/${manuscript.id}`));
+      expect(pages.map(({ text, image }) => image && text)).toEqual(manuscript.pages);
+    }
+    const { badges } = await ok(named('Mia').family.parent.get('/parent/dashboard'));
+    expect(badges).toEqual({
+      approvals: 1,
+      friendRequests: 1,
+      comments: 1,
+      children: 2,
+      subscription: 0,
+    });
 
-  last.kill();
-  await last;
-  expect(await Promise.all([url, standInsUrl].map(answers))).toEqual([false, false]);
-});
+    last.kill();
+    await last;
+    expect(await Promise.all([url, standInsUrl].map(answers))).toEqual([false, false]);
+  },
+);

@@ -18,7 +18,11 @@ describe('the prompt', () => {
   test('holds the page word for word, each character and the genre', async () => {
     const text = 'Pip  fownd a dragon 🐉\nand a million gold coins <b>|</b>!';
     const characters = [{ name: 'Pip', age: 7, emotion: 'brave', trait: 'loves maps' }];
-    const story = await writeStory(await childWith(), { pages: [text], characters, genre: 'fairy_tale' });
+    const story = await writeStory(await childWith(), {
+      pages: [text],
+      characters,
+      genre: 'fairy_tale',
+    });
     const { prompt } = await promptOf(story);
     for (const part of [text, 'Pip', 'brave', 'loves maps', 'fairy tale']) {
       expect(prompt).toContain(part);
@@ -61,9 +65,14 @@ describe('admission', () => {
   });
 
   test('repeating an id paints once, and another story cannot take the id', async () => {
-    const [story, other] = [await writeStory(await childWith()), await writeStory(await childWith())];
+    const [story, other] = [
+      await writeStory(await childWith()),
+      await writeStory(await childWith()),
+    ];
     const id = randomUUID();
-    expect(codes(await Promise.all([generate(story, { id }), generate(story, { id })]))).toEqual([202, 202]);
+    expect(codes(await Promise.all([generate(story, { id }), generate(story, { id })]))).toEqual([
+      202, 202,
+    ]);
     await ended(story.author, id);
 
     expect((await generate(story, { id })).body).toMatchObject({ id, status: 'ready' });
@@ -89,9 +98,16 @@ describe('admission', () => {
     const { family, id } = switchedOff.author;
     await ok(family.parent.patch(`/children/${id}`, { switches: { picturesOn: false } }));
 
-    const stopped = { premium_required: expired, story_waiting: waiting, pictures_off: switchedOff };
+    const stopped = {
+      premium_required: expired,
+      story_waiting: waiting,
+      pictures_off: switchedOff,
+    };
     for (const [code, story] of Object.entries(stopped)) {
-      expect([(await promptOf(story)).obstacle, (await generate(story)).body.code]).toEqual([code, code]);
+      expect([(await promptOf(story)).obstacle, (await generate(story)).body.code]).toEqual([
+        code,
+        code,
+      ]);
     }
   });
 

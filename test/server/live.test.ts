@@ -33,7 +33,9 @@ test("every socket of the account hears of a story's steps, by id alone, and no 
   const changed = 'story_changed';
   const steps = [changed, changed, 'approval_needed', changed, 'story_decided', changed];
   for (const { heard } of ours) {
-    await expect.poll(() => heard).toEqual([{ type: 'ready' }, ...steps.map((type) => ({ type, id: story.id }))]);
+    await expect
+      .poll(() => heard)
+      .toEqual([{ type: 'ready' }, ...steps.map((type) => ({ type, id: story.id }))]);
   }
   theirs.socket.send('{"type":"ping"}');
   await expect.poll(() => theirs.heard).toEqual([{ type: 'ready' }, { type: 'pong' }]);

@@ -21,9 +21,26 @@ test('the log has a line for each request, with its id and without words, names 
   const { headers } = await child.get(story.path);
   const log = () => readFile(server.logFile, 'utf8');
   await expect
-    .poll(async () => (await log()).trim().split('\n').map((line) => JSON.parse(line)))
-    .toContainEqual(expect.objectContaining({ request_id: headers.get('x-request-id'), route: 'GET /stories/{id}', status: 200 }));
-  for (const secret of ['Zephyrine', 'Marmalade', child.token, child.family.parent.token, child.family.email]) {
+    .poll(async () =>
+      (await log())
+        .trim()
+        .split('\n')
+        .map((line) => JSON.parse(line)),
+    )
+    .toContainEqual(
+      expect.objectContaining({
+        request_id: headers.get('x-request-id'),
+        route: 'GET /stories/{id}',
+        status: 200,
+      }),
+    );
+  for (const secret of [
+    'Zephyrine',
+    'Marmalade',
+    child.token,
+    child.family.parent.token,
+    child.family.email,
+  ]) {
     expect(await log()).not.toContain(secret);
   }
 });
@@ -54,10 +71,18 @@ test('doctor passes, and names a service that is down', async () => {
 test('serve names every setting that is missing or unsafe', async () => {
   expect((await run('serve', {})).stderr).toMatch(/PUBLIC_URL[^]*DATA_DIR/);
   const bare = await run('serve', { DATA_DIR: dataDir, PUBLIC_URL: 'http://stories.example' });
-  for (const fault of ['Nobody could sign in', 'PUBLIC_URL must', 'TRUSTED_PROXIES is', 'SUPPORT_EMAIL is']) {
+  for (const fault of [
+    'Nobody could sign in',
+    'PUBLIC_URL must',
+    'TRUSTED_PROXIES is',
+    'SUPPORT_EMAIL is',
+  ]) {
     expect(bare.stderr).toContain(fault);
   }
-  const withStandIns = await run('serve', { ...server.settings, PUBLIC_URL: 'https://stories.example' });
+  const withStandIns = await run('serve', {
+    ...server.settings,
+    PUBLIC_URL: 'https://stories.example',
+  });
   expect(withStandIns.stderr).toContain('GOOGLE_DISCOVERY_URL must');
 });
 
@@ -76,7 +101,10 @@ test('the web app is sent compressed, with lasting cache headers for hashed file
 
   for (const path of ['/', '/app/stories/1']) {
     const { body, headers } = await stack.nobody.get(path);
-    expect([String(body), headers.get('cache-control')]).toEqual(['<title>app</title>', 'no-cache']);
+    expect([String(body), headers.get('cache-control')]).toEqual([
+      '<title>app</title>',
+      'no-cache',
+    ]);
     expect(headers.get('content-security-policy')).toContain("default-src 'self'");
   }
   const script = await fetch(`${stack.url}/assets/a1.js`, { headers: { 'accept-encoding': 'br' } });

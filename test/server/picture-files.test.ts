@@ -35,7 +35,10 @@ describe('signed URLs', () => {
     const original = await sharp(join(folderOf(story), `${id}.png`)).metadata();
     expect(original).toMatchObject({ format: 'png', width: 1024, height: 768 });
 
-    for (const [address, budget] of [[url, 120_000], [thumbnailUrl, 30_000]]) {
+    for (const [address, budget] of [
+      [url, 120_000],
+      [thumbnailUrl, 30_000],
+    ]) {
       const { body, headers } = await stack.nobody.get(address);
       expect((await sharp(body).metadata()).format).toBe('webp');
       expect(body.length).toBeLessThanOrEqual(budget);
@@ -127,7 +130,8 @@ describe('a failure uses no slot and leaves no file', () => {
     await stack.setPainter('hang');
     const { id } = await ok(generate(story));
     await mkdir(folderOf(story), { recursive: true });
-    for (const name of ['png', 'page.webp#1']) await writeFile(join(folderOf(story), `${id}.${name}`), '');
+    for (const name of ['png', 'page.webp#1'])
+      await writeFile(join(folderOf(story), `${id}.${name}`), '');
     await restartWith({});
     await expectFailure(story, id);
   });

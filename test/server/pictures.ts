@@ -27,7 +27,9 @@ export const filesOf = (stack, story) =>
 
 /** Spends slots on pictures that are then discarded. */
 export async function useSlots(story, count) {
-  const pictures = await Promise.all(Array.from({ length: count }, () => story.paint(0, 'cartoon')));
+  const pictures = await Promise.all(
+    Array.from({ length: count }, () => story.paint(0, 'cartoon')),
+  );
   for (const { id, status } of pictures) {
     equal(status, 'ready');
     await ok(story.author.delete(`/illustrations/${id}`));

@@ -23,12 +23,37 @@ test.for([
   ['plain HTTP at the socket', 'GET /ws', undefined, refusal(400, 'websocket_required')],
   ['no body', `POST ${path}/sync`, undefined, refusal(400, 'malformed_body')],
   ['a body cut short', `POST ${path}/sync`, '{"batchId":', refusal(400, 'malformed_body')],
-  ['bytes that are no text', `POST ${path}/sync`, Buffer.from([0x22, 0xff, 0x22]), refusal(400, 'malformed_body')],
-  ['endless nesting', `POST ${path}/sync`, `{"changes":{"a":{"now":${'['.repeat(100_000)}`, refusal(400, 'malformed_body')],
-  ['an oversized body', `POST ${path}/sync`, batch('x'.repeat(12_000_000)), refusal(413, 'body_too_large')],
+  [
+    'bytes that are no text',
+    `POST ${path}/sync`,
+    Buffer.from([0x22, 0xff, 0x22]),
+    refusal(400, 'malformed_body'),
+  ],
+  [
+    'endless nesting',
+    `POST ${path}/sync`,
+    `{"changes":{"a":{"now":${'['.repeat(100_000)}`,
+    refusal(400, 'malformed_body'),
+  ],
+  [
+    'an oversized body',
+    `POST ${path}/sync`,
+    batch('x'.repeat(12_000_000)),
+    refusal(413, 'body_too_large'),
+  ],
   ['a missing field', `POST ${path}/submit`, '{}', refusal(422, 'invalid_field', 'requestId')],
-  ['a nested field of the wrong type', `POST ${path}/sync`, batch({ title: 7 }), refusal(422, 'invalid_field', 'changes.title')],
-  ['too many cells', `POST ${path}/sync`, batch({ ...Array(501).fill({}) }), refusal(422, 'batch_too_large')],
+  [
+    'a nested field of the wrong type',
+    `POST ${path}/sync`,
+    batch({ title: 7 }),
+    refusal(422, 'invalid_field', 'changes.title'),
+  ],
+  [
+    'too many cells',
+    `POST ${path}/sync`,
+    batch({ ...Array(501).fill({}) }),
+    refusal(422, 'batch_too_large'),
+  ],
 ] as const)('%s is refused with a code', async ([, line, body, expected]) => {
   const [method, route] = line.split(' ');
   const reply = await fetch(stack.url + route, { method, headers, body });
@@ -38,7 +63,8 @@ test.for([
 
 test('when saved words are full the whole batch is refused, until some are thrown away', async () => {
   const story = await writeStory(child);
-  const paste = (n: number) => sync(story, { title: [null, `${n}`.repeat(1_000_000)], language: [null, `en-x${n}`] });
+  const paste = (n: number) =>
+    sync(story, { title: [null, `${n}`.repeat(1_000_000)], language: [null, `en-x${n}`] });
   for (let n = 1; n <= 8; n++) await ok(paste(n));
   expect(await paste(9)).toMatchObject(refusal(409, 'saved_words_full'));
   expect((await story.draft()).cells.language).toBe('en-x8');
@@ -67,7 +93,10 @@ test('a tablet that hangs up in mid-request leaves all of its batch or none', as
 
 test('a shutdown finishes a request that it had accepted', async () => {
   const story = await writeStory(child);
-  const sending = request(`${stack.url}${story.path}/sync`, { method: 'POST', headers: { ...headers, expect: '100-continue' } });
+  const sending = request(`${stack.url}${story.path}/sync`, {
+    method: 'POST',
+    headers: { ...headers, expect: '100-continue' },
+  });
   await once(sending, 'continue');
   const stopped = stack.server.stop();
   await expect.poll(() => stack.nobody.get('/health').catch(() => 'closed')).toBe('closed');
@@ -80,8 +109,11 @@ test('a shutdown finishes a request that it had accepted', async () => {
 
 test('a busy account is told when to come back, and a forwarded address counts only from a named proxy', async () => {
   const fromEach = async (addresses: number) => {
-    const call = (n: number) => fetch(`${stack.url}/health`, { headers: { 'x-forwarded-for': `198.51.100.${n}` } });
-    return (await Promise.all(Array.from({ length: addresses }, (_, n) => call(n)))).map(({ status }) => status);
+    const call = (n: number) =>
+      fetch(`${stack.url}/health`, { headers: { 'x-forwarded-for': `198.51.100.${n}` } });
+    return (await Promise.all(Array.from({ length: addresses }, (_, n) => call(n)))).map(
+      ({ status }) => status,
+    );
   };
   await stack.server.stop();
   await stack.server.start({ RATE_LIMIT_SCALE: '0.001', TRUSTED_PROXIES: '127.0.0.1' });

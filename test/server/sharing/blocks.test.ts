@@ -2,7 +2,19 @@ import { ok } from '@storytelling/dev/families/caller';
 import { addChild, befriend } from '@storytelling/dev/families/family';
 import { expect, test } from 'vitest';
 import { stackForFile } from '../../support/server';
-import { ask, badgesOf, block, canRead, idsOf, itemsOf, outcome, sentRequest, shared, strangers, visibleComment } from './actions';
+import {
+  ask,
+  badgesOf,
+  block,
+  canRead,
+  idsOf,
+  itemsOf,
+  outcome,
+  sentRequest,
+  shared,
+  strangers,
+  visibleComment,
+} from './actions';
 
 const stack = await stackForFile();
 

@@ -26,8 +26,11 @@ describe('signing in', () => {
 
   test('is needed for every page, picture and form', async () => {
     const visitor = new ConsoleVisitor(stack.consoleUrl);
-    for (const path of ['/', '/decided', '/suspended', '/audit', first.path, first.picturePath]) expect(await destination(visitor.open(path))).toBe('/sign-in');
-    expect(await destination(visitor.open(first.path, { action: 'remove', seen: 'open-1' }))).toBe('/sign-in');
+    for (const path of ['/', '/decided', '/suspended', '/audit', first.path, first.picturePath])
+      expect(await destination(visitor.open(path))).toBe('/sign-in');
+    expect(await destination(visitor.open(first.path, { action: 'remove', seen: 'open-1' }))).toBe(
+      '/sign-in',
+    );
     expect(await canRead(reader, first.story)).toBe(true);
   });
 
@@ -62,14 +65,19 @@ describe('signing in', () => {
 
 test("a form from another origin, even this host's other port, does nothing", async () => {
   for (const origin of [stack.url, 'https://example.com', 'null', '']) {
-    const { status } = await moderator.open(first.path, { action: 'remove', seen: 'open-1' }, origin);
+    const { status } = await moderator.open(
+      first.path,
+      { action: 'remove', seen: 'open-1' },
+      origin,
+    );
     expect(status).toBe(403);
   }
   expect(await canRead(reader, first.story)).toBe(true);
 });
 
 test('the staff are mailed that something waits, without its words', async () => {
-  const waiting = async () => (await stack.mailTo(moderator.email)).find(({ subject }) => subject.includes('waiting'));
+  const waiting = async () =>
+    (await stack.mailTo(moderator.email)).find(({ subject }) => subject.includes('waiting'));
   await expect.poll(waiting).toMatchObject({ text: expect.stringContaining(stack.consoleUrl) });
   expect(JSON.stringify(await waiting())).not.toContain(first.story.title);
 });
@@ -80,7 +88,9 @@ test('a ruling on a page that is out of date is refused, and the audit log has t
   await colleague.rule('remove', story.title);
   expect((await press('restore')).status).toBe(409);
   expect(await canRead(reader, story)).toBe(false);
-  const entries = (await moderator.open('/audit')).html.split('<tr>').filter((row) => row.includes(path));
+  const entries = (await moderator.open('/audit')).html
+    .split('<tr>')
+    .filter((row) => row.includes(path));
   expect(entries[0]).toMatch(new RegExp(`${colleague.email}.*Removed`));
   expect(entries.join()).not.toContain('Restored');
 });
@@ -89,9 +99,14 @@ test('markup in any field stays text, and no mail repeats it', async () => {
   const markup = '"><script>x</script>';
   const child = await newChild(stack, { nickname: markup });
   const characters = [{ name: markup, age: 7, emotion: 'silly', trait: markup }];
-  const story = await shared(child, 'everyone', { title: `${markup}!`, pages: [markup], characters });
+  const story = await shared(child, 'everyone', {
+    title: `${markup}!`,
+    pages: [markup],
+    characters,
+  });
   const written = await visibleComment(child, story, `${markup}?`);
-  for (const [kind, target] of Object.entries({ comment: written, story, profile: child })) await ok(report(reporter, kind, target));
+  for (const [kind, target] of Object.entries({ comment: written, story, profile: child }))
+    await ok(report(reporter, kind, target));
 
   const escaped = '&quot;&gt;&lt;script&gt;x&lt;/script&gt;';
   expect((await moderator.open('/')).html).not.toContain('<script');
@@ -101,7 +116,8 @@ test('markup in any field stays text, and no mail repeats it', async () => {
     expect(html).not.toContain('<script');
     await press('remove');
   }
-  const outcomes = async () => (await stack.mailTo(child.family.email)).filter(({ text }) => text.includes('moderator'));
+  const outcomes = async () =>
+    (await stack.mailTo(child.family.email)).filter(({ text }) => text.includes('moderator'));
   await expect.poll(outcomes).toHaveLength(3);
   expect(JSON.stringify(await stack.mailTo(child.family.email))).not.toContain('script');
 });
