@@ -69,9 +69,7 @@ export async function startDevPainter(options: DevPainterOptions): Promise<DevPa
     settings: {
       PAINTER_URLS: painter.url,
       PAINTER_SECRET: secret,
-      ...(chosenEngine(env) === 'openai' && {
-        OUTSIDE_PAINTER_NAME: env.OUTSIDE_PAINTER_NAME ?? 'OpenAI',
-      }),
+      OUTSIDE_PAINTER_NAME: outsidePainterName(env),
     },
     control: (next) => void (control = next),
     stop() {
@@ -79,6 +77,14 @@ export async function startDevPainter(options: DevPainterOptions): Promise<DevPa
       return painter.stop();
     },
   };
+}
+
+/** Whom parents are told of. Many services speak OpenAI's protocol, so the address decides. */
+export function outsidePainterName(env: DevPainterOptions['env']): string {
+  if (env.OUTSIDE_PAINTER_NAME?.trim()) return env.OUTSIDE_PAINTER_NAME;
+  if (chosenEngine(env) !== 'openai') return 'none';
+  const host = URL.parse(env.IMAGE_API_URL ?? '')?.hostname;
+  return !host || host.endsWith('.openai.com') ? 'OpenAI' : host;
 }
 
 function controlled(engine: Engine, { mode, delayMs = 0 }: PainterControl): Engine {

@@ -23,6 +23,8 @@ CREATE TABLE accounts (
   noticed_at INTEGER NOT NULL DEFAULT 0,
   -- For life: deleting a picture, a story or a child gives none back.
   pictures_painted INTEGER NOT NULL DEFAULT 0,
+  -- The sum of its stories' cell_bytes and saved_bytes, kept by triggers.
+  story_bytes INTEGER NOT NULL DEFAULT 0,
   created_at INTEGER NOT NULL,
   UNIQUE (provider, auth_user_id)
 ) STRICT, WITHOUT ROWID;

@@ -39,15 +39,21 @@ CREATE TABLE parent_yeses (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX parent_yeses_other ON parent_yeses (other_id);
 
--- A block outlives the blocked profile, or deleting it and making another would undo the block.
+-- A block covers two families, so it outlives both of the profiles that it was made between.
 CREATE TABLE blocks (
   id BLOB PRIMARY KEY,
-  child_id BLOB NOT NULL REFERENCES children ON DELETE CASCADE,
+  account_id BLOB NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  child_id BLOB REFERENCES children ON DELETE SET NULL,
   blocked_id BLOB REFERENCES children ON DELETE SET NULL,
+  -- The blocked child as they were then. Null if their family had blocked this one first.
+  nickname TEXT,
+  avatar_color TEXT,
+  avatar_kind TEXT,
   by_parent INTEGER NOT NULL,
   created_at INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 CREATE UNIQUE INDEX blocks_child ON blocks (child_id, blocked_id);
+CREATE INDEX blocks_account ON blocks (account_id);
 CREATE INDEX blocks_blocked ON blocks (blocked_id);
 
 -- A block as each side meets it. The two children are named only when they are siblings.
@@ -61,6 +67,13 @@ CREATE TABLE block_sides (
 CREATE INDEX block_sides_block ON block_sides (block_id);
 CREATE INDEX block_sides_account ON block_sides (account_id, other_account_id);
 CREATE INDEX block_sides_other ON block_sides (other_account_id);
+
+-- A deleted child's name leaves others' lists, and a block between siblings has nobody left to cover.
+CREATE TRIGGER forget_child_in_blocks BEFORE DELETE ON children BEGIN
+  UPDATE blocks SET nickname = NULL, avatar_color = NULL, avatar_kind = NULL WHERE blocked_id = old.id;
+  DELETE FROM blocks WHERE id IN
+    (SELECT block_id FROM block_sides WHERE account_id = old.account_id AND child_id = old.id);
+END;
 
 -- Every two children whom a block keeps apart, in both directions.
 CREATE VIEW blocked_pairs AS

@@ -26,6 +26,8 @@ CREATE TABLE stories (
   like_count INTEGER NOT NULL DEFAULT 0,
   saved_count INTEGER NOT NULL DEFAULT 0,
   saved_bytes INTEGER NOT NULL DEFAULT 0,
+  -- The room that its cells take, in whole blocks, and its approved cells.
+  cell_bytes INTEGER NOT NULL DEFAULT 0,
   -- What lists show, copied from the cells by each sync that changes it.
   title TEXT NOT NULL DEFAULT '',
   genre TEXT NOT NULL DEFAULT 'fairy_tale',
@@ -47,6 +49,14 @@ CREATE INDEX stories_for_everyone ON stories (approved_at, id,
   WHERE status = 'approved' AND visibility = 'everyone';
 CREATE INDEX stories_for_everyone_by_genre ON stories (genre, approved_at, id)
   WHERE status = 'approved' AND visibility = 'everyone';
+CREATE TRIGGER count_story_bytes AFTER UPDATE OF cell_bytes, saved_bytes ON stories BEGIN
+  UPDATE accounts
+  SET story_bytes = story_bytes + new.cell_bytes + new.saved_bytes - old.cell_bytes - old.saved_bytes
+  WHERE id = new.account_id;
+END;
+CREATE TRIGGER uncount_story_bytes AFTER DELETE ON stories BEGIN
+  UPDATE accounts SET story_bytes = story_bytes - old.cell_bytes - old.saved_bytes WHERE id = old.account_id;
+END;
 
 -- Every cell but the drawings, as one JSON object: a story is read or saved in one step.
 CREATE TABLE story_cells (
@@ -67,6 +77,12 @@ CREATE TABLE approved_cells (
   story_seq INTEGER PRIMARY KEY REFERENCES stories (seq) ON DELETE CASCADE,
   cells TEXT NOT NULL
 ) STRICT;
+CREATE TRIGGER count_approved_cells AFTER INSERT ON approved_cells BEGIN
+  UPDATE stories SET cell_bytes = cell_bytes + octet_length(new.cells) WHERE seq = new.story_seq;
+END;
+CREATE TRIGGER uncount_approved_cells AFTER DELETE ON approved_cells BEGIN
+  UPDATE stories SET cell_bytes = cell_bytes - octet_length(old.cells) WHERE seq = old.story_seq;
+END;
 
 CREATE TABLE saved_words (
   id BLOB NOT NULL,

@@ -86,6 +86,20 @@ test('serve names every setting that is missing or unsafe', async () => {
   expect(withStandIns.stderr).toContain('GOOGLE_DISCOVERY_URL must');
 });
 
+test('a public server must say who paints, and `none` means its own servers', async () => {
+  const inPublic = { DATA_DIR: dataDir, PUBLIC_URL: 'https://stories.example' };
+  const objects = async (settings) =>
+    (await run('serve', { ...inPublic, ...settings })).stderr.includes(
+      'OUTSIDE_PAINTER_NAME is missing',
+    );
+  expect(await objects({})).toBe(true);
+  expect(await objects({ OUTSIDE_PAINTER_NAME: ' ' })).toBe(true);
+  expect(await objects({ OUTSIDE_PAINTER_NAME: 'none' })).toBe(false);
+
+  expect(server.settings.OUTSIDE_PAINTER_NAME).toBe('none');
+  expect((await stack.nobody.get('/account/notice')).body).toMatchObject({ outsidePainter: null });
+});
+
 test('a second server is kept out of a data folder that is in use', async () => {
   expect((await run('serve', server.settings)).stderr).toContain('in use by a running server');
 });

@@ -6,6 +6,7 @@ import { ok } from '@storytelling/dev/families/caller';
 import { newChild } from '@storytelling/dev/families/family';
 import { writeStory } from '@storytelling/dev/families/story';
 import { expect, test } from 'vitest';
+import { databaseIn, inDatabase } from '../support/database';
 import { stackForFile } from '../support/server';
 import { refusal, savedValues, savedWords, sync } from './story-calls';
 
@@ -70,6 +71,41 @@ test('when saved words are full the whole batch is refused, until some are throw
   expect((await story.draft()).cells.language).toBe('en-x8');
   await ok(child.delete(`${story.path}/saved/${(await savedWords(story))[0]?.id}`));
   await ok(paste(9));
+});
+
+test("when a family's room is full a batch that needs more is refused, until a story is deleted", async () => {
+  const author = await newChild(stack);
+  const account = `id = (SELECT account_id FROM children WHERE id = unhex('${author.id}', '-'))`;
+  const addBytes = (bytes: number) =>
+    inDatabase(databaseIn(stack.dataDir), (db) =>
+      db
+        .prepare(
+          `UPDATE accounts SET story_bytes = story_bytes + ${bytes} WHERE ${account} RETURNING story_bytes`,
+        )
+        .all(),
+    );
+  const [old, story] = [await writeStory(author), await writeStory(author)];
+  const elsewhere = 2 ** 30 - 2 * 4096;
+  expect(addBytes(elsewhere)).toEqual([{ story_bytes: 2 ** 30 }]);
+
+  const stroke = { type: 'stroke', color: '#FF0000', size: 8, points: Array(1200).fill(100) };
+  const draw = () =>
+    sync(story, { [`drawing/${story.pageIds[0]}`]: [null, { backdrop: null, items: [stroke] }] });
+  const full = refusal(409, 'family_storage_full');
+  await story.edit({ title: 'A change that fits' });
+  const before = await story.draft();
+  expect(await draw()).toMatchObject(full);
+  expect(await sync(story, {}, { rescue: { title: 'Lost words' } })).toMatchObject(full);
+  expect(await story.draft()).toEqual(before);
+  await ok(author.delete(old.path));
+  expect((await ok(draw())).setAside).toEqual([]);
+
+  addBytes(-elsewhere);
+  await (await story.submit()).approve();
+  await story.edit({ title: 'Reopened' });
+  await ok(sync(story, {}, { rescue: { title: 'Lost words' } }));
+  await ok(author.delete(story.path));
+  expect(addBytes(0)).toEqual([{ story_bytes: 0 }]);
 });
 
 test('a tablet that hangs up in mid-request leaves all of its batch or none', async () => {

@@ -46,6 +46,35 @@ test('half an emoji does not stop a page from syncing', async () => {
   expect(reply).toMatchObject({ story: { cells: { [page]: 'a fox \ufffd ran' } }, setAside: [] });
 });
 
+test.for([{ kind: 'fox' }, { extras: ['crown'] }, {}])(
+  'a character may have part of a look: %j',
+  async (look) => {
+    const story = await writeStory(child, { characters: [{ ...pip, look }] });
+    const { characters } = await ok(child.get<Schemas['Story']>(story.path));
+    expect(characters.map((character) => character.look)).toEqual([look]);
+  },
+);
+
+test("a character's null fields count as absent", async () => {
+  const { story } = await onePage();
+  const key = `char/${randomUUID()}`;
+  const fox = { ...pip, look: { kind: 'fox' } };
+  const nulls = { trait: null, look: null };
+  await ok(sync(story, { [key]: [null, pip] }));
+  await ok(sync(story, { [key]: [null, { ...pip, ...nulls }] }));
+  await ok(
+    sync(story, {
+      [key]: [
+        { ...pip, ...nulls },
+        { ...pip, look: { ...fox.look, extras: null } },
+      ],
+    }),
+  );
+  await ok(sync(story, { [key]: [fox, { ...fox, age: 8 }] }));
+  expect((await story.draft()).cells[key]).toEqual({ ...fox, age: 8 });
+  expect(await savedWords(story)).toEqual([]);
+});
+
 describe('two tablets', () => {
   test('the last write wins, and words that it never saw are saved once', async () => {
     const { story, page } = await onePage();

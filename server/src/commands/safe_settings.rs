@@ -9,11 +9,16 @@ use crate::base::error::Result;
 
 const SIGN_IN_METHODS: [&str; 3] = ["GOOGLE_CLIENT_IDS", "APPLE_SIGN_IN_KEY_FILE", "SMTP_URL"];
 
-const REQUIRED_IN_PUBLIC: [(&str, &str); 4] = [
+const REQUIRED_IN_PUBLIC: [(&str, &str); 5] = [
     ("TRUSTED_PROXIES", "every family would share the rate limits of the TLS proxy's address"),
     ("SMTP_URL", "a forgotten PIN could never be reset"),
     ("OPERATOR_NAME", "the privacy page must say who holds the data"),
     ("SUPPORT_EMAIL", "parents must be able to reach you"),
+    (
+        "OUTSIDE_PAINTER_NAME",
+        "parents must be told who gets their children's words. Name the company whose AI paints \
+         the pictures, or say `none` if your own servers paint them",
+    ),
 ];
 
 /// Whoever answers at one of these decides who is signed in and who has paid.

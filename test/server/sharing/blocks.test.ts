@@ -60,6 +60,45 @@ test('a new profile does not get round a block', async () => {
   expect(await itemsOf(ana, '/blocks')).toMatchObject([{ blocked: null }]);
 });
 
+test("deleting both children leaves their families' block, for the parent to lift", async () => {
+  const [ana, ben] = await strangers(stack, 2);
+  const bensBrother = await addChild(ben.family);
+  const story = await shared(bensBrother);
+  await block(ana, ben);
+  for (const child of [ana, ben]) await ok(child.family.parent.delete(`/children/${child.id}`));
+  const anasSister = await addChild(ana.family);
+  expect(await canRead(anasSister, story)).toBe(false);
+
+  const blocks = `/parent/children/${anasSister.id}/blocks`;
+  const [id] = await idsOf(ana.family.parent, blocks);
+  expect(await outcome(anasSister.delete(`/blocks/${id}`))).toBe('403 parents_block');
+  expect(await outcome(bensBrother.delete(`/blocks/${id}`))).toBe('404 not_found');
+  await ok(ana.family.parent.delete(`${blocks}/${id}`));
+  expect(await canRead(anasSister, story)).toBe(true);
+});
+
+test('a block between siblings goes with either of them', async () => {
+  const [ana] = await strangers(stack, 1);
+  const brother = await addChild(ana.family);
+  await block(brother, ana);
+  await block(ana, brother);
+  await ok(ana.family.parent.delete(`/children/${brother.id}`));
+  expect(await idsOf(ana, '/blocks')).toEqual([]);
+});
+
+test('neither side learns a new nickname from its list of blocks', async () => {
+  const [ana, ben] = await strangers(stack, 2);
+  const rename = (child, nickname) =>
+    ok(child.family.parent.patch(`/children/${child.id}`, { nickname }));
+  await rename(ben, 'Ben');
+  await block(ana, ben);
+  await rename(ana, 'Robin');
+  await rename(ben, 'Wren');
+  await block(ben, ana);
+  expect(await itemsOf(ben, '/blocks')).toMatchObject([{ blocked: null }]);
+  expect(await itemsOf(ana, '/blocks')).toMatchObject([{ blocked: { nickname: 'Ben' } }]);
+});
+
 test('only the parent lifts a block that the parent made', async () => {
   const [ana, ben] = await strangers(stack, 2);
   const blocks = `/parent/children/${ana.id}/blocks`;

@@ -8,6 +8,8 @@ export const refusals = {
   child_limit: 'Maximum of 5 child profiles.',
   comment_blocked: 'Please keep comments kind and private.',
   different_account: 'That is a different account. Sign in as the parent of this family.',
+  family_storage_full:
+    'Your family’s shelves are full. Your work is safe here. Delete an old story to make room.',
   fresh_sign_in_required: 'That took a while. Please sign in again.',
   comment_not_allowed: 'Comments are closed on this story.',
   friend_limit: 'One of you has 100 friends already, which is the most there can be.',

@@ -27,21 +27,20 @@ pub fn register(r: &mut Registry) {
 #[serde(rename_all = "camelCase")]
 struct Block {
     id: Uuid,
-    /// The child cannot lift it.
+    /// The child cannot lift it: the parent made it, or a sibling whose profile is deleted.
     by_parent: bool,
     created_at: Time,
-    /// Null once that profile is deleted. Its family stays blocked.
+    /// As they were when blocked. Null if that profile is deleted, or was already out of sight.
     blocked: Option<Person>,
 }
 
 fn blocks_of(db: &Sql, child: Child) -> Result<Vec<Block>> {
     db.all(
-        "SELECT block.id, by_parent, block.created_at, other.id, nickname, avatar_color, avatar_kind
-         FROM blocks block LEFT JOIN children other ON other.id = blocked_id
-         WHERE child_id = ? ORDER BY block.created_at DESC",
-        [child.id()],
+        "SELECT id, by_parent OR child_id IS NULL, created_at, blocked_id, nickname, avatar_color, avatar_kind
+         FROM blocks WHERE account_id = ?1 AND coalesce(child_id, ?2) = ?2 ORDER BY created_at DESC",
+        [child.account(), child.id()],
         |row| {
-            let blocked = row.get::<_, Option<Uuid>>(3)?.map(|_| Person::from_row(row, 3));
+            let blocked = row.get::<_, Option<String>>(4)?.map(|_| Person::from_row(row, 3));
             let (id, by_parent, created_at) = row.try_into()?;
             Ok(Block { id, by_parent, created_at, blocked: blocked.transpose()? })
         },
@@ -75,13 +74,25 @@ impl Lasting for Blocked {
     fn apply(&self, tx: &Tx) -> Result<()> {
         let [own @ (child, account), theirs @ (other, other_account)] = self.sides;
         let id = Uuid::new_v4();
+        // In a restored backup either child may be missing.
         tx.run(
-            "INSERT INTO blocks (id, child_id, blocked_id, by_parent, created_at)
-             SELECT ?, child.id, (SELECT id FROM children WHERE id = ?), ?, ?
-             FROM children child, accounts other WHERE child.id = ? AND other.id = ?
+            "INSERT INTO blocks (id, account_id, child_id, blocked_id, by_parent, created_at)
+             SELECT ?, own.id, child.id, other.id, ?, ?
+             FROM accounts own CROSS JOIN accounts theirs
+             LEFT JOIN children child ON child.id = ? LEFT JOIN children other ON other.id = ?
+             WHERE own.id = ? AND theirs.id = ?
+               AND (own.id <> theirs.id OR (child.id NOT NULL AND other.id NOT NULL))
              ON CONFLICT DO UPDATE SET by_parent = by_parent OR excluded.by_parent",
-            (id, other, self.by_parent, tx.now(), child, other_account),
+            (id, self.by_parent, tx.now(), child, other, account, other_account),
         )?;
+        if account == other_account || !has_blocked(tx, other_account, account)? {
+            tx.run(
+                "UPDATE blocks SET (nickname, avatar_color, avatar_kind) =
+                   (SELECT nickname, avatar_color, avatar_kind FROM children WHERE id = blocked_id)
+                 WHERE id = ?",
+                [id],
+            )?;
+        }
         let if_siblings = |child| (account == other_account).then_some(child);
         for (one, other) in [(own, theirs), (theirs, own)] {
             tx.run(
@@ -92,6 +103,14 @@ impl Lasting for Blocked {
         }
         Ok(())
     }
+}
+
+fn has_blocked(db: &Sql, account: Uuid, other_account: Uuid) -> Result<bool> {
+    db.exists(
+        "SELECT 1 FROM block_sides side CROSS JOIN blocks block ON block.id = block_id
+         WHERE side.account_id = ?1 AND other_account_id = ?2 AND block.account_id = ?1",
+        [account, other_account],
+    )
 }
 
 fn block(tx: &Tx, child: Child, other: Uuid, by_parent: bool) -> Result<NoContent> {
@@ -121,8 +140,9 @@ async fn block_as_parent(
 
 fn unblock(tx: &Tx, child: Child, id: Uuid, by_parent: bool) -> Result<NoContent> {
     let parents_own: bool = tx.value(
-        "DELETE FROM blocks WHERE id = ? AND child_id = ? RETURNING by_parent",
-        [id, child.id()],
+        "DELETE FROM blocks WHERE id = ?1 AND account_id = ?2 AND coalesce(child_id, ?3) = ?3
+         RETURNING by_parent OR child_id IS NULL",
+        [id, child.account(), child.id()],
     )?;
     if parents_own && !by_parent {
         return Err(PARENTS_BLOCK.into());

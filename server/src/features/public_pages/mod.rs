@@ -37,10 +37,17 @@ pub struct Settings {
     /// Where parents write for help.
     #[arg(long, env)]
     support_email: Option<lettre::Address>,
-    /// The company whose AI paints the pictures, as parents are told. Unset, they are told that
-    /// the pictures are painted on this service's own servers.
+    /// The company whose AI paints the pictures, as parents are told, or `none` if they are painted
+    /// on this service's own servers. A public server must say which.
     #[arg(long, env)]
     outside_painter_name: Option<String>,
+}
+
+impl Settings {
+    fn outside_painter(&self) -> Option<&str> {
+        let name = self.outside_painter_name.as_deref()?.trim();
+        (!name.is_empty() && !name.eq_ignore_ascii_case("none")).then_some(name)
+    }
 }
 
 pub fn register(r: &mut Registry) {
@@ -66,7 +73,7 @@ struct ConsentNotice {
 async fn notice(app: App) -> Json<ConsentNotice> {
     Json(ConsentNotice {
         version: NOTICE_VERSION,
-        outside_painter: app.operator.outside_painter_name.clone(),
+        outside_painter: app.operator.outside_painter().map(String::from),
     })
 }
 

@@ -51,7 +51,7 @@ pub async fn show(app: App) -> Response {
         h2 { "Who paints the pictures" }
         p {
             "When a child taps Generate, that page's words and the story's characters "
-            @match &app.operator.outside_painter_name {
+            @match app.operator.outside_painter() {
                 Some(painter) => { "are sent to " (painter) ", whose AI paints the picture. " }
                 None => { "become a picture on our own servers. They go to no other company. " }
             }

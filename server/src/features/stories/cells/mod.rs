@@ -59,11 +59,25 @@ impl Cell {
         }
     }
 
+    /// Whether the two mean the same in `key`'s cell. A character's null fields count as absent.
+    pub fn same_in(&self, key: Key, other: Option<&Self>) -> bool {
+        let meaning = |cell: &Self| cell.parse().map(without_null_fields);
+        other.is_some_and(|other| {
+            self == other || matches!(key, Key::Character(_)) && meaning(self) == meaning(other)
+        })
+    }
+
     /// A `T` and nothing more: an unknown field would be stored without any parent seeing it.
     fn is_only<T: Serialize + DeserializeOwned>(&self) -> bool {
         let known = self.parse::<T>().and_then(|known| serde_json::to_value(known).ok());
         known.zip(self.parse()).is_some_and(|(known, sent)| holds_all(&known, &sent))
     }
+}
+
+fn without_null_fields(value: Value) -> Value {
+    let Value::Object(fields) = value else { return value };
+    let given = fields.into_iter().filter(|(_, field)| !field.is_null());
+    given.map(|(name, field)| (name, without_null_fields(field))).collect()
 }
 
 fn holds_all(known: &Value, sent: &Value) -> bool {

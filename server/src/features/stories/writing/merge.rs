@@ -37,14 +37,15 @@ pub fn merge(cells: &mut Cells, mut edits: Vec<Edit>, open: bool) -> SetAside {
 
     let mut aside = SetAside::new();
     for Edit { key, was, now, valid } in edits {
-        if cells.0.get(&key) == now.as_ref() {
+        if now.as_ref().is_some_and(|now| now.same_in(key, cells.0.get(&key))) {
             continue;
         }
+        let unseen = |old: &Cell| !old.same_in(key, was.as_ref());
         let loser = match now {
             now if !open || !valid => now,
             Some(now) if !has_room(cells, key) => Some(now),
-            Some(now) => cells.0.insert(key, now).filter(|old| Some(old) != was.as_ref()),
-            None => cells.0.remove(&key).filter(|old| Some(old) != was.as_ref()),
+            Some(now) => cells.0.insert(key, now).filter(unseen),
+            None => cells.0.remove(&key).filter(unseen),
         };
         aside.extend(loser.map(|value| (key, value)));
     }

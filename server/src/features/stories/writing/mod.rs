@@ -1,6 +1,7 @@
 //! The server's side of the Story Editor: drafts, sync and saved words.
 
 pub(super) mod draft;
+mod family_room;
 mod merge;
 mod reopening;
 mod saved_words;

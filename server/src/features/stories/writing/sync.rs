@@ -6,6 +6,7 @@ use serde_json::Value;
 
 use super::{
     draft::{DraftReply, UnsignedDraft},
+    family_room,
     merge::{Edit, merge},
     reopening::return_to_draft,
     saved_words,
@@ -181,10 +182,15 @@ fn apply(
     }
 
     let mut aside = batch.strays;
-    aside
-        .retain(|(name, value)| name.parse().ok().and_then(|key| cells.0.get(&key)) != Some(value));
+    aside.retain(|(name, value)| {
+        !name.parse().is_ok_and(|key| value.same_in(key, cells.0.get(&key)))
+    });
     aside.extend(losers.into_iter().map(|(key, value)| (key.into(), value)));
-    if saved_words::save(app, tx, story, &aside)? || !changed.is_empty() {
+    let saved = saved_words::save(app, tx, story, &aside)?;
+    if family_room::count(tx, story, &before, cells)? || saved || reopened {
+        family_room::refuse_if_overfull(app, tx, story)?;
+    }
+    if saved || !changed.is_empty() {
         touch(tx, story.readable.author_account(), story.readable.story())?;
     }
     Ok(aside.into_iter().map(|(name, _)| name).collect())
