@@ -5,6 +5,7 @@ import { seededRandom } from '@storytelling/art/draw/random';
 import { THINGS } from '@storytelling/art/reader/lexicon';
 import { ACTION_WORDS } from '@storytelling/art/reader/vocabulary/doings';
 import { PLACE_WORDS } from '@storytelling/art/reader/vocabulary/settings';
+import { drawBackdrop } from '@storytelling/art/scenery/backdrops';
 import { paintBundledArt } from '@storytelling/dev/bundled-art/engine';
 import { drawPicture } from '@storytelling/dev/bundled-art/picture';
 import { propPainter } from '@storytelling/dev/bundled-art/props';
@@ -84,6 +85,41 @@ test.each([
     drawProp: await propPainter(0),
   });
   expect([...leads, ...dressing]).toHaveLength(1);
+});
+
+const castless = (text: string) => sceneOf({ ...request, text, cast: [] }, seededRandom(1));
+
+test.each(['drought', 'flood', 'fire'] as const)(
+  'a %s changes the land, but no room',
+  (hardship) => {
+    const fine = () => ({ time: 'day', weather: 'clear', random: seededRandom(1) }) as const;
+    expect(drawBackdrop('farm', { ...fine(), hardship })).not.toEqual(drawBackdrop('farm', fine()));
+    expect(drawBackdrop('home', { ...fine(), hardship })).toEqual(drawBackdrop('home', fine()));
+  },
+);
+
+test('a page with nobody on it gets an onlooker, unless the sun is its hero', () => {
+  expect(castless('What a lovely rainbow!').players).toMatchObject([{ label: 'child' }]);
+  expect(castless('The sun smiled.')).toMatchObject({
+    players: [],
+    things: [{ name: 'sun' }],
+    isSkyInStory: true,
+  });
+});
+
+test('a busy page keeps what it names most, and drops asides', () => {
+  const { things } = castless(
+    'There was a bell, a key, a sock, a hat, a candle, a coin and a drum. What a drum! "A piano is louder," said Zola.',
+  );
+  expect(things[0]?.name).toBe('drum');
+  expect(things.map(({ name }) => name)).not.toContain('piano');
+});
+
+test('nobody grins at another’s trouble', () => {
+  expect(castless('Zola cried. Kito came.').players).toMatchObject([
+    { feeling: 'sad' },
+    { feeling: 'curious' },
+  ]);
 });
 
 test('anyone can do anything anywhere, and the leads stay in the frame', async () => {

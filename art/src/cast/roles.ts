@@ -20,22 +20,26 @@ const ROLES: Record<string, Traits> = {
   'boy son grandson nephew': { kind: 'child', gender: 'he', outfit: 'stripes' },
   'sister sis didi akka': { kind: 'child', gender: 'she' },
   'brother bro bhaiya': { kind: 'child', gender: 'he' },
-  'child kid pupil student classmate learner teenager youth grandchild': { kind: 'child' },
-  'friend cousin twin sibling': { kind: 'child' },
-  'player footballer goalkeeper goalie striker defender': { kind: 'child', outfit: 'football' },
-  'baby toddler': { kind: 'baby' },
-  'mother mum mom mummy mommy mama mamma mam amma ma maa stepmother': woman,
-  'father dad daddy papa appa baba stepfather': man,
-  'aunt auntie aunty': woman,
+  'child kid pupil student classmate learner teenager youth grandchild orphan schoolchild youngster':
+    { kind: 'child' },
+  'friend cousin twin sibling playmate pal': { kind: 'child' },
+  'player footballer goalkeeper goalie striker defender batsman bowler athlete': {
+    kind: 'child',
+    outfit: 'football',
+  },
+  'baby toddler infant newborn': { kind: 'baby' },
+  'mother mum mom mummy mommy mama mamma mam amma ma maa stepmother ammi mumma': woman,
+  'father dad daddy papa appa baba stepfather abbu': man,
+  'aunt auntie aunty chachi mausi': woman,
   uncle: man,
   wife: woman,
   husband: man,
-  'woman lady mrs madam midwife': { ...woman, outfit: 'tunic' },
-  'man mr sir guy gentleman': man,
+  'woman lady mrs madam midwife widow bride housewife': { ...woman, outfit: 'tunic' },
+  'man mr sir guy gentleman bridegroom': man,
   parent: grownUp,
-  'human traveller traveler tourist owner leader president mayor priest customer passenger':
+  'human traveller traveler tourist owner leader president mayor priest customer passenger minister lawyer manager landlord moneylender banker clerk imam reporter author poet':
     grownUp,
-  'artist painter singer musician dancer actor drummer storyteller': {
+  'artist painter singer musician dancer actor drummer storyteller acrobat wrestler photographer': {
     ...grownUp,
     extras: ['scarf'],
   },
@@ -43,50 +47,63 @@ const ROLES: Record<string, Traits> = {
   'ninja spy': { outfit: 'bolt', extras: ['scarf'] },
   ballerina: { gender: 'she', hair: 'bun', outfit: 'heart' },
   'person adult neighbour neighbor villager visitor guest stranger driver': grownUp,
-  'grandma granny grandmother gran nan nana nani dadi ajji gogo paati nanny': {
+  'grandma granny grandmother gran nan nana nani dadi ajji gogo paati nanny ammamma ammachi': {
     kind: 'grandparent',
     gender: 'she',
     hair: 'bun',
     outfit: 'heart',
     extras: ['glasses'],
   },
-  'grandpa grandad granddad grandfather grampa thatha thaatha ajja dada grandparent elder': {
-    kind: 'grandparent',
-    gender: 'he',
-    extras: ['beard'],
+  'grandpa grandad granddad grandfather grampa thatha thaatha ajja dada grandparent elder ancestor':
+    {
+      kind: 'grandparent',
+      gender: 'he',
+      extras: ['beard'],
+    },
+  'teacher principal headteacher headmaster librarian headmistress tutor': {
+    ...grownUp,
+    extras: ['glasses'],
   },
-  'teacher principal headteacher headmaster librarian': { ...grownUp, extras: ['glasses'] },
-  'doctor dr vet dentist scientist professor': { ...grownUp, outfit: 'doctor' },
+  'doctor dr vet dentist scientist professor surgeon pharmacist healer herbalist inventor': {
+    ...grownUp,
+    outfit: 'doctor',
+  },
   nurse: { ...grownUp, outfit: 'doctor' },
-  'farmer gardener shepherd herder zookeeper': {
+  'farmer gardener shepherd herder zookeeper herdsman cowherd goatherd peasant': {
     ...grownUp,
     outfit: 'dungarees',
     extras: ['sun_hat'],
   },
   'explorer hunter fisherman cowboy ranger': { ...man, outfit: 'tunic', extras: ['sun_hat'] },
-  'builder carpenter mechanic worker woodcutter': {
+  'builder carpenter mechanic worker woodcutter plumber electrician engineer miner labourer': {
     ...grownUp,
     outfit: 'dungarees',
     extras: ['cap'],
   },
-  'chef baker shopkeeper seller waiter barber tailor potter servant maid merchant trader butcher': {
-    ...grownUp,
-    outfit: 'apron',
-  },
-  'police policeman policewoman officer guard pilot postman detective soldier': {
-    ...grownUp,
-    outfit: 'shirt',
-    extras: ['cap'],
-  },
+  'chef baker shopkeeper seller waiter barber tailor potter servant maid merchant trader butcher vendor hawker grocer cobbler weaver sweeper waitress hairdresser':
+    {
+      ...grownUp,
+      outfit: 'apron',
+    },
+  'police policeman policewoman officer guard pilot postman detective soldier constable inspector watchman conductor':
+    {
+      ...grownUp,
+      outfit: 'shirt',
+      extras: ['cap'],
+    },
   'firefighter fireman': { ...grownUp, outfit: 'raincoat', extras: ['cap'] },
-  'thief robber burglar villain baddy baddie': {
+  'thief robber burglar bandit poacher villain baddy baddie': {
     ...man,
     skin: 'peach',
     outfit: 'stripes',
     extras: ['cap'],
   },
   'chief headman': { ...man, outfit: 'tunic', extras: ['beard', 'cape'] },
-  'king emperor raja': { ...man, outfit: 'robe', extras: ['crown', 'beard', 'cape'] },
+  'king emperor raja sultan maharaja pharaoh': {
+    ...man,
+    outfit: 'robe',
+    extras: ['crown', 'beard', 'cape'],
+  },
   'queen empress': { ...woman, outfit: 'gown', extras: ['crown', 'cape'] },
   prince: { gender: 'he', outfit: 'star', extras: ['crown', 'cape'] },
   princess: { gender: 'she', outfit: 'gown', extras: ['crown'] },
@@ -107,7 +124,7 @@ const ROLES: Record<string, Traits> = {
   'fox vixen jackal': { kind: 'fox' },
   dragon: { kind: 'dragon' },
   'rabbit bunny': { kind: 'rabbit' },
-  hare: { kind: 'rabbit', skin: 'brown' },
+  'hare kalulu sungura': { kind: 'rabbit', skin: 'brown' },
   animals: { kind: 'bear' },
   bear: { kind: 'bear' },
   'cat kitten kitty': { kind: 'cat' },
@@ -118,7 +135,7 @@ const ROLES: Record<string, Traits> = {
   unicorn: { kind: 'unicorn' },
   'robot android': { kind: 'robot' },
   'lion lioness': { kind: 'lion' },
-  'monkey ape chimp chimpanzee baboon': { kind: 'monkey' },
+  'monkey ape chimp chimpanzee baboon langur vervet': { kind: 'monkey' },
   'dinosaur dino': { kind: 'dinosaur' },
   'mouse rat': { kind: 'mouse' },
   'hamster gerbil': { kind: 'mouse', skin: 'golden' },
@@ -138,7 +155,7 @@ const ROLES: Record<string, Traits> = {
   'monster beast creature pokemon': { kind: 'monster' },
   giant: { ...man, outfit: 'tunic', extras: ['beard'] },
   vampire: { outfit: 'shirt', extras: ['cape'] },
-  'troll ogre goblin zombie hulk': { kind: 'monster', skin: 'green' },
+  'troll ogre goblin demon rakshasa ogress zombie hulk': { kind: 'monster', skin: 'green' },
   yeti: { kind: 'monster', skin: 'white' },
 };
 

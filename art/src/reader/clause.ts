@@ -1,6 +1,6 @@
 // What one verb or noun adds to the doings of its clause's subjects.
 import { isPerson } from '../cast/look';
-import { isDenied, linkIn } from './context';
+import { isDenied, linkIn, phraseOf } from './context';
 import type { Actor, Doings, Relation, SeenThing } from './reading';
 import { ACTIONS, type Action } from './vocabulary/doings';
 import { wordSet } from './vocabulary/qualities';
@@ -19,6 +19,7 @@ const RELATIONS = new Map<string, Relation>([
   ['on', 'on'], ['onto', 'on'], ['over', 'on'], ['up', 'on'], ['across', 'on'],
   ['in', 'in'], ['into', 'in'], ['inside', 'in'], ['behind', 'in'], ['under', 'under'], ['beneath', 'under'],
 ]);
+const NOT_YET = /\b(?:place|somewhere|nowhere|hop\w+|refus\w+|forgot|unable|afraid|scared) to$/;
 const RIDEABLE_SIZE = 180;
 
 export interface Clause {
@@ -126,6 +127,12 @@ export function noteThing(
   if (thing.name === 'kite') for (const flier of clause.subjects) flier.action = 'play';
 }
 
+/** "A place to sleep" is no sleeping, and whoever "was painted" holds no brush. */
+const isUndone = ({ text }: Word, lead: readonly Word[]): boolean =>
+  isDenied(lead) ||
+  NOT_YET.test(phraseOf(lead)) ||
+  (/(ed|eaten)$/.test(text) && /^(was|were|been|be)$/.test(lead[0]?.text ?? ''));
+
 export function noteVerb(clause: Clause, word: Word, lead: readonly Word[]): void {
   const { action } = word.means;
   if (MEALS.has(word.means.lemma ?? '') && linkIn(lead, HAVING)) act(clause.subjects, 'eat');
@@ -134,6 +141,6 @@ export function noteVerb(clause: Clause, word: Word, lead: readonly Word[]): voi
     clause.next = clause.subjects.length > 0 && lead[0]?.text !== 'there' ? 'object' : 'new';
   }
   // Holding shows only once there is something to hold.
-  if (action && action !== 'hold' && !word.isSpoken && !isDenied(lead))
+  if (action && action !== 'hold' && !word.isSpoken && !isUndone(word, lead))
     act(clause.subjects, action);
 }

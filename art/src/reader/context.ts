@@ -22,7 +22,7 @@ const NEW_THOUGHT = /^(and|but|so|then|because|when|until|only|just)$/;
 
 /** What may stand between two words for one person: "Ember the dragon", "a girl called Pip". */
 const SAME_PERSON =
-  /^(|((is|was) )?(called|named)|(whose )?name (is|was)|(the|(is|was) an?( very)?)( \w+){0,2})$/;
+  /^(|((is|was) )?(called|named)|(whose )?name (is|was)|(the|(is|was) (an?|my|our)( very)?)( \w+){0,2})$/;
 
 /** The same across a comma or a full stop: "Ajao, a bat," and "I have a cat. Her name is Tilly". */
 const APPOSITION = /^(an?|the)( \w+){0,2}$/;
@@ -53,8 +53,8 @@ export function otherHalf(
     if (other === at || !fits(word)) return false;
     const last = Math.max(at, other);
     const [first, ...between] = words.slice(Math.min(at, other), last);
-    if (!first || first.isPossessive) return false;
     const gap = between.map(({ text }) => text || '-').join(' ');
+    if (!first || (first.isPossessive && !/^name (is|was)$/.test(gap))) return false;
     const isSomeonesOwn = /^(his|her)$/.test(words[Math.min(at, other) - 1]?.text ?? '');
     if (!isNamed(first) && !isSomeonesOwn && INTRODUCTION.test(gap))
       return between.every(({ means }) => !means.role);
@@ -91,7 +91,8 @@ export const isDenied = (lead: readonly Word[]): boolean =>
 
 /** "Didn't like the soup" denies the liking: there is soup all the same. */
 const DENIED_ALONE = wordSet('like love eat drink open catch reach find touch finish share lift');
-const COMPARES = /\bas (?!soon|well|far)\w+ as\b|(?<!\b(?:i|we|you|they|would) )\blike an?\b/;
+const COMPARES =
+  /\bas (?!soon|well|far)\w+ as\b|(?<!\b(?:i|we|you|they|would) )\blike an?\b|\b(?:look|sound|feel|felt|smell)\w* like\b|\bthan(?: an?)?$|\binstead of\b/;
 
 /** Denied ("no cake"), or only a comparison ("as big as a house", "roared like a lion"). */
 export function isAbsent(lead: readonly Word[]): boolean {
@@ -101,9 +102,19 @@ export function isAbsent(lead: readonly Word[]): boolean {
 
 const WANTING = /\b(?:want|wish|need)\w*\b(?!.*\b(?:the|that|this|his|her|my|their|to)\b)/;
 const THINKING =
-  /\b(?:drea?m\w* (?:of|about)|(?:thought|think\w*|picture) of|about(?! to)|remember\w*|missed|i miss|(?:look|search|hop)\w* for|thought there was)\b|(?:not|nt) find\b/;
+  /\b(?:drea?m\w* (?:of|about)|(?:thought|think\w*|picture) of|about(?! to)|remember\w*|missed|i miss|(?:look|search|hop|pray|long)\w* for|thought there was|(?:lost|forgot|forgotten) (?:my|his|her|our|their))\b|(?:not|nt) find\b/;
 
-/** Wanted, dreamt of, looked for or talked about, rather than there. */
+const GONE =
+  /^(?:(?:is|was|are|were|had|has|have) )?(?:all )?(?:gone(?! \w)|missing(?! \w)|stolen|vanished|nowhere|(?:not|\w+nt) t?here|(?:did not|didnt|never) (?:come|came)(?! (?:out|down|in|near)))/;
+const CLEARED = /^(?:had |finally )?(?:stopped|ended|failed|did not|didnt)\b/;
+
+function isGone(words: readonly Word[], at: number): boolean {
+  const rest = words.slice(at + 1, at + 5).filter(({ clause }) => clause === words[at]?.clause);
+  const phrase = rest.map(({ text }) => text).join(' ');
+  return GONE.test(phrase) || (Boolean(words[at]?.means.weather) && CLEARED.test(phrase));
+}
+
+/** Wanted, dreamt of, lost, looked for or talked about, rather than there. */
 export function isImagined(words: readonly Word[], at: number): boolean {
   const lead = leadUpTo(words, at);
   // One word more, as a lead stops short of the noun in "a picture of".
@@ -114,6 +125,7 @@ export function isImagined(words: readonly Word[], at: number): boolean {
       .flatMap((word) => word ?? []),
   ]);
   const [word, after] = [words[at], neighboursOf(words, at)[1]];
+  if (isGone(words, at)) return true;
   if (!word || word.isPossessive || (after?.means.action && !after.text.endsWith('ing')))
     return false;
   // What is remembered or only promised stays so to the end of its sentence.

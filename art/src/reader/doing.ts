@@ -12,7 +12,7 @@ import {
   noteVerb,
   type Clause,
 } from './clause';
-import { isDenied, leadUpTo, linkIn, neighboursOf } from './context';
+import { isDenied, leadUpTo, linkIn, neighboursOf, phraseOf } from './context';
 import { lookUp } from './lexicon';
 import type { Actor, Doings, SeenThing } from './reading';
 import { DETERMINERS, wordSet } from './vocabulary/qualities';
@@ -22,6 +22,9 @@ const JOINS = wordSet('and but so then when while because until as that who');
 const ABOARD = wordSet('ride sit sleep');
 const RELATIVE = wordSet('that who which');
 const ITSELF = wordSet('it he she');
+
+const isVerb = ({ text, means }: Word): boolean =>
+  Boolean(means.action ?? (means.feeling && /(ed|[^su]s)$/.test(text))) || BEING.has(text);
 
 /** Fills in the doings of each actor and thing, and gives back those that are nobody's. */
 export function followActions(
@@ -43,12 +46,16 @@ export function followActions(
     const [actors, thing] = [actorsAt.get(word), thingAt.get(word)];
     const animal = thing?.sort === 'animal' ? [thing] : actors?.filter(({ isWild }) => isWild);
     const beings = actors ?? animal;
-    const hasVerb = Boolean(after?.means.action) || BEING.has(after?.text ?? '');
+    const hasVerb = after !== undefined && isVerb(after);
     // In "Pip saw a bear eating" it is the bear that eats, and a run-on sentence changes subject alike.
     const isJoined =
       clause.next === 'joining' && (!before || words[at - lead.length - 1]?.text === 'and');
     if (beings && hasVerb && !isJoined && !linkIn(lead, PAST)) clause.next = 'new';
     if (!actors && ITSELF.has(word.text) && after?.means.action) clause.subjects = lastAnimal;
+    // In "the wind swept the yard", nobody sweeps.
+    const isForce =
+      !beings && !thing && /^((and|but|then|so) )?(the|an?)( \w+)?$/.test(phraseOf(lead));
+    if (isForce && clause.next === 'new' && after?.means.action) clause.subjects = [{}];
     // In "butterflies that flew", nobody else flies.
     const antecedent =
       before && RELATIVE.has(word.text) && (thingAt.get(before) ?? actorsAt.get(before));

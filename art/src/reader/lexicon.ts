@@ -1,13 +1,13 @@
 // Every word and phrase that the reader knows, with all that it can mean.
 import type { Emotion } from '../cast/look';
 import { ROLE_BY_WORD, type Role } from '../cast/roles';
-import type { Place, TimeOfDay, Weather } from '../scenery/places';
+import type { Hardship, Place, TimeOfDay, Weather } from '../scenery/places';
 import { ACTION_WORDS, FEELING_WORDS, type Action } from './vocabulary/doings';
 import { FOOD } from './vocabulary/food';
 import { LIVING_THINGS } from './vocabulary/living-things';
 import { MADE_THINGS } from './vocabulary/made-things';
 import { COLORS, COUNT_WORDS, SIZE_WORDS, type ColorName, type Size } from './vocabulary/qualities';
-import { PLACE_WORDS, TIME_WORDS, WEATHER_WORDS } from './vocabulary/settings';
+import { HARDSHIP_WORDS, PLACE_WORDS, TIME_WORDS, WEATHER_WORDS } from './vocabulary/settings';
 import type { Thing } from './vocabulary/thing';
 
 export interface Meaning {
@@ -19,6 +19,7 @@ export interface Meaning {
   suggests?: Place;
   time?: TimeOfDay;
   weather?: Weather;
+  hardship?: Hardship;
   action?: Action;
   feeling?: Emotion;
   color?: ColorName;
@@ -57,6 +58,7 @@ function buildLexicon(): Map<string, Meaning> {
   }
   for (const [time, words] of entriesOf(TIME_WORDS)) add(words, { time });
   for (const [weather, words] of entriesOf(WEATHER_WORDS)) add(words, { weather });
+  for (const [hardship, words] of entriesOf(HARDSHIP_WORDS)) add(words, { hardship });
   for (const [action, words] of entriesOf(ACTION_WORDS)) add(words, { action });
   for (const [feeling, words] of entriesOf(FEELING_WORDS)) add(words, { feeling });
   for (const [color, { words }] of entriesOf(COLORS)) add(words, { color });
@@ -71,7 +73,8 @@ export const LEXICON: ReadonlyMap<string, Meaning> = buildLexicon();
 const IRREGULAR_PLURALS = new Map(Object.entries({
   children: 'child', people: 'person', men: 'man', women: 'woman', mice: 'mouse', geese: 'goose',
   fishermen: 'fisherman', policemen: 'policeman', firemen: 'fireman', family: 'parent',
-  animals: 'animals', teeth: 'tooth', crowd: 'person', team: 'player',
+  animals: 'animals', teeth: 'tooth', crowd: 'person', team: 'player', grandchildren: 'child',
+  army: 'soldier', townspeople: 'person',
 }));
 
 type Ending = readonly [ending: RegExp, replacement: string];
@@ -104,10 +107,24 @@ function inflected(word: string): Meaning | undefined {
   return action || feeling || weather ? { lemma, action, feeling, weather } : undefined;
 }
 
+// prettier-ignore
+const TRADE_ENDINGS: Ending[] = [
+  [/^\w{4,}wom([ae])n$/, 'wom$1n'], [/^(?!abdo|speci|regi)\w{4,}m([ae])n$/, 'm$1n'], [/^\w{3,}(boy|girl)(s?)$/, '$1$2'],
+  [/^\w{3,}(?:keeper|seller|maker|monger|wall?ah?)(s?)$/, 'seller$1'], [/^\w{3,}(?:smith|worker)(s?)$/, 'worker$1'],
+  [/^\w{2,}ologist(s?)$/, 'scientist$1'],
+];
+
+/** A trade that no table lists, told by its ending: "milkman", "beekeeper", "goldsmith". */
+function tradeOf(word: string): Meaning | undefined {
+  const [trade = ''] = without(TRADE_ENDINGS, word);
+  const { role, isPlural } = LEXICON.get(trade) ?? inflected(trade) ?? {};
+  return role && { lemma: word, role: { ...role, name: word }, isPlural };
+}
+
 /** An entry of its own adds to what a word's stem means: "snowing" is weather, and suggests a place. */
 export function lookUp(word: string): Meaning | undefined {
   const [own, inherited] = [LEXICON.get(word), inflected(word)];
   return own && inherited && (own.thing ? own.thing === inherited.thing : !own.place)
     ? { ...inherited, ...own }
-    : (own ?? inherited);
+    : (own ?? inherited ?? tradeOf(word));
 }

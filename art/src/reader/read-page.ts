@@ -49,6 +49,7 @@ function findThings(words: readonly Word[], actors: readonly Actor[]): Map<Word,
       word,
       Object.assign(
         seen,
+        { prominence: (earlier?.prominence ?? 0) + (word.isSpoken ? 0.5 : 1) },
         isCounted && { count, isCounted },
         !isImagined(words, at) && { isImagined: false },
       ),
@@ -112,8 +113,13 @@ export function readPage(text: string, cast: readonly Character[]): PageReading 
   const affirmed = words.filter((word, at) => {
     const lead = leadUpTo(words, at);
     const isToCome =
-      word.means.weather && (isImagined(words, at) || lead.some(({ text }) => text === 'will'));
-    return meant.has(word) || !(isDenied(lead) || isToCome);
+      (word.means.weather ?? word.means.hardship) &&
+      (isImagined(words, at) || lead.some(({ text }) => text === 'will'));
+    const isRecalled =
+      word.means.time &&
+      word.isSpoken &&
+      /^(last|yesterday|tomorrow|every)$/.test(lead[0]?.text ?? '');
+    return meant.has(word) || !(isDenied(lead) || isToCome || isRecalled);
   });
   const mentions = affirmed.flatMap((word) =>
     mentionOf(word, meant.get(word)?.[0], naming.includes(word) ? place : null, thingAt.get(word)),
@@ -135,6 +141,7 @@ export function readPage(text: string, cast: readonly Character[]): PageReading 
     unclaimed,
     time: latest.find(({ time }) => time)?.time ?? null,
     weather: WEATHERS.find((sort) => latest.some(({ weather }) => weather === sort)) ?? null,
+    hardship: latest.find(({ hardship }) => hardship)?.hardship,
     mentions,
     missing: isUnderstood
       ? (['who', 'where', 'what'] as const).filter((question) => !isAnswered[question])

@@ -1,7 +1,7 @@
 // What the reader finds on a page.
 import type { Emotion, Look } from '../cast/look';
 import type { Gender } from '../cast/roles';
-import type { Place, TimeOfDay, Weather } from '../scenery/places';
+import type { Hardship, Place, TimeOfDay, Weather } from '../scenery/places';
 import type { Qualities } from './context';
 import type { Action } from './vocabulary/doings';
 import type { Thing } from './vocabulary/thing';
@@ -25,6 +25,8 @@ export type Relation = 'on' | 'in' | 'under';
 export interface SeenThing extends Thing, Omit<Qualities, 'size'>, Doings {
   /** Only wanted, dreamt of, looked for or talked about. */
   isImagined?: boolean;
+  /** How often the page names it, where a mention in speech counts half. */
+  prominence?: number;
 }
 
 /** One of the cast, or anyone else whom the page mentions. */
@@ -36,6 +38,8 @@ export interface Actor extends Qualities, Doings {
   gender?: Gender;
   /** The page treats them as an animal, not as someone who talks. */
   isWild?: boolean;
+  /** How many of the page's words stand for them alone. */
+  prominence?: number;
 }
 
 export type Question = 'who' | 'where' | 'what';
@@ -63,6 +67,7 @@ export interface PageReading {
   unclaimed: Doings;
   time: TimeOfDay | null;
   weather: Weather | null;
+  hardship?: Hardship;
   /** In page order, never overlapping. */
   mentions: Mention[];
   /** What the page leaves unsaid. Empty for a page that is not in English, as nothing is known. */

@@ -2,7 +2,8 @@
 import { isPerson, type Character } from '../cast/look';
 import { lookOf, roleOf } from '../cast/look-of';
 import type { Role } from '../cast/roles';
-import { castMember, isAddressed, newcomer, wholeCast, type Company } from './company';
+import { isAnimal, isFableFigure } from './animal-tales';
+import { RELATIVES, castMember, isAddressed, newcomer, wholeCast, type Company } from './company';
 import {
   isAbsent,
   isNamed,
@@ -13,12 +14,13 @@ import {
   qualitiesOf,
 } from './context';
 import { dressUpAs } from './costumes';
+import { genderAt } from './gender';
 import type { Actor } from './reading';
 import { COLORS, SUBJECT_PRONOUNS, wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
 const DESCRIBES =
-  /(?<!\b(?:there|it|this|here) )\b(?:be|became|become|am|are|were|is|was)(?: (?:an?|the|my|his|her|best|good|great|close|very)(?: \w+){0,2})?$/;
+  /(?<!\b(?:there|it|this|here) )\b(?:as(?= their| our)|be|became|become|am|are|were|is|was)(?: (?:now|also|really|still|once|just|already))?(?: (?:an?|our|their|the|my|his|her|best|good|great|close|very)(?: \w+){0,2})?$/;
 const HUMAN_ACTIONS = wordSet(
   'talk read write cook dance sing paint ride sleep wear juggle hug build',
 );
@@ -57,17 +59,24 @@ const actsHuman = (words: readonly Word[], role: Role): boolean =>
         predicateOf(words, at).some(({ means }) => means.feeling)),
   );
 
-/** A goat's mother and a snail's friends are not people. */
+/** A goat's mother and a snail's friends are not people, nor is "the baby" after "a baby monkey". */
 function isAnimalsKin({ words, actors }: Company, at: number, role: Role): boolean {
+  const isYoungAnimal = (word: Word, place: number): boolean =>
+    isAnimal(word) && neighboursOf(words, place)[0]?.text === 'baby';
+  if (role.name === 'baby' && words.some(isYoungAnimal)) return true;
+  const isSpoken = words[at]?.isSpoken;
   const isOwned =
-    leadUpTo(words, at).some(({ text }) => /^(his|her|its|their)$/.test(text)) ||
+    leadUpTo(words, at).some(({ text }) => /^(his|her|its|their|had|has)$/.test(text)) ||
     words[at - 1]?.isPossessive ||
-    words[at]?.isSpoken;
-  return (
-    (SPOUSES.has(role.name) || (FAMILY.has(role.name) && Boolean(isOwned))) &&
-    actors.length === 0 &&
-    words.slice(0, at).some(({ means }) => means.thing?.sort === 'animal')
+    isSpoken;
+  if (!SPOUSES.has(role.name) && !(FAMILY.has(role.name) && isOwned)) return false;
+  const told = isSpoken ? words.filter((word) => !word.isSpoken) : words.slice(0, at);
+  // A puppet's relatives are drawn in its likeness.
+  const hasOtherOwner = actors.some(
+    ({ look, castIndex }) =>
+      RELATIVES.has(role.name) || isPerson(look.kind) || castIndex !== undefined,
   );
+  return !hasOtherOwner && told.some(isAnimal);
 }
 
 /** "Mr" in "Mr Fox", "dragon" in "Ember the dragon", "Mum" in "Mum's hat", "hero" in "she was a hero". */
@@ -78,13 +87,12 @@ function addsNobody(company: Company, word: Word, at: number, role: Role): boole
   if (!word.means.isPlural && (isTitle || otherHalf(words, at, isNamed))) return true;
   // In "her friend the ant" and "the hunter's wife", only the second is there.
   const [article, second] = words.slice(at + 1, at + 3);
-  const isAnimal =
-    second?.means.thing?.sort === 'animal' || !isPerson(second?.means.role?.kind ?? 'child');
   if (
     word.text === 'friend' &&
     article?.text === 'the' &&
     article.sentence === word.sentence &&
-    isAnimal
+    second &&
+    isAnimal(second)
   )
     return true;
   if (word.isPossessive && after?.role && isPerson(role.kind ?? 'child')) return true;
@@ -92,9 +100,14 @@ function addsNobody(company: Company, word: Word, at: number, role: Role): boole
     isPerson(role.kind ?? 'child') && actors.every(({ label }) => label !== role.name);
   if (word.isPossessive || (word.isSpoken && !isAddressed(company, at)))
     return (
-      isNewPerson && (actors.length > 0 || words.some((other) => isNamed(other) && !other.isSpoken))
+      isNewPerson &&
+      (actors.length > 0 ||
+        words.some(
+          (other) => (isNamed(other) || (word.isSpoken && isAnimal(other))) && !other.isSpoken,
+        ))
     );
-  return isNewPerson && actors.length > 0 && DESCRIBES.test(phraseOf(leadUpTo(words, at)));
+  const hasSubject = actors.length > 0 || words.slice(0, at).some(isFableFigure);
+  return isNewPerson && hasSubject && DESCRIBES.test(phraseOf(leadUpTo(words, at)));
 }
 
 /** "The boy" or "the child" is one who is here already, as "a boy" is not. */
@@ -134,6 +147,8 @@ function parents(company: Company, role: Role): Actor[] {
 /** The role as the word before it changes it: "old man", "baby brother", "King Lion", "lion king". */
 function titled(role: Role, before: Word | undefined): Role {
   if (before?.text === 'old' && role.kind === 'grown_up') return { ...role, kind: 'grandparent' };
+  if (before?.text === 'female')
+    return { ...role, gender: 'she', extras: role.extras?.filter((extra) => extra !== 'beard') };
   // "The hunter's wife" is no relative of the hero's.
   if (SPOUSES.has(role.name) && before?.means.role?.kind === 'grown_up')
     return { ...role, name: 'person' };
@@ -167,5 +182,10 @@ export function byRole(company: Company, word: Word, at: number, role: Role): Ac
   const isLively =
     does(words, role, LIVELY_ACTIONS) || lead.some(({ means }) => means.lemma === 'chase');
   if (isWild && thing && (role.kind === 'bird' || role.name === 'animals' || !isLively)) return [];
-  return [Object.assign(newcomer(company, role.name, played, qualitiesOf(words, at)), { isWild })];
+  const gender = played.gender ?? (isPlural || isAnimal(word) ? undefined : genderAt(words, at));
+  return [
+    Object.assign(newcomer(company, role.name, { ...played, gender }, qualitiesOf(words, at)), {
+      isWild,
+    }),
+  ];
 }

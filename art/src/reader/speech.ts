@@ -4,8 +4,9 @@ import { SUBJECT_PRONOUNS, wordSet } from './vocabulary/qualities';
 import type { Word } from './words';
 
 /** Double marks run to the next one; single marks close only where they cannot be an apostrophe. */
-const QUOTED = /["“](?:[^"“”]*["”]|(?=\p{L})[^"“”]*)|(?:‘|(?<!\S)')\p{L}.*?['’](?!\p{L})/gsu;
-const SAYING = wordSet('said shouted asked says yelled replied');
+const QUOTED =
+  /(?:["“]|(?<=\s)”)(?:[^"“”]*["”]|(?=\p{L})[^"“”]*)|(?:‘|(?<!\S)')\p{L}.*?['’](?!\p{L})/gsu;
+const SAYING = wordSet('said shouted asked says yelled replied answered whispered');
 const BEFORE_VERBS = /^(and|but|then|also|who|had|all|always|\w+ly)$/;
 const OPENS_SPEECH = /^(i|im|we|you|can|lets?|what|where|why|please|hello|hi|help|look|oh|yes|no)$/;
 

@@ -2,11 +2,12 @@
 import { findCastNames } from './cast-names';
 import { isNamed } from './context';
 import { LEXICON, lookUp, type Meaning } from './lexicon';
+import { isKnownName, isNickname, isUsedAsName } from './proper-names';
 import { isCommonWord, isRealWord, respell } from './respell';
 import { withSenses } from './senses';
 import { quotedIn, withSpeech } from './speech';
-import { NOT_PEOPLE, isFirstName } from './vocabulary/names';
-import { DETERMINERS, MANY, NEGATIONS } from './vocabulary/qualities';
+import { NOT_PEOPLE } from './vocabulary/names';
+import { MANY } from './vocabulary/qualities';
 
 export interface Word {
   /** In lower case, without apostrophes or a possessive ending, and respelt if it had to be. */
@@ -31,6 +32,8 @@ const PIECES =
 /** After one of these, a full stop or a new line ends no sentence. */
 const RUNS_ON =
   /^(mrs?|ms|dr)\.|^(an?|the|and|with|to|of|for|is|was|called|named|said|mother|mrs?)\n/;
+/** "Hurrray" and "Wheee" are cries, not names. */
+const DRAWN_OUT = /(.)\1\1/;
 const LONGEST_PHRASE = 3;
 
 function split(page: string): Word[] {
@@ -72,33 +75,12 @@ function withCast(words: readonly Word[], page: string, names: readonly string[]
   });
 }
 
-/** "Jack" and "Tom" are in the dictionary, so only their place in the sentence shows that they are names. */
-function isUsedAsName(word: Word, before?: Word, after?: Word): boolean {
-  if (isCommonWord(word.text) || /(ly|day|[^s]s)$/.test(word.text) || NEGATIONS.has(word.text))
-    return false;
-  const acts =
-    after?.clause === word.clause &&
-    (/^(is|was|and|likes?|lives|\w+ed)$/.test(after.text) ||
-      lookUp(after.text)?.action !== undefined);
-  return (
-    !DETERMINERS.has(before?.text ?? '') &&
-    (acts || word.isPossessive || /^(called|named|said)$/.test(before?.text ?? ''))
-  );
-}
-
-/** "Me and lily" has no capital to show a name, and "a pink daisy" is none. */
-function isKnownName({ text }: Word, before?: Word): boolean {
-  const { color, size } = lookUp(before?.text ?? '') ?? {};
-  return (
-    isFirstName(text) && !(lookUp(text) && (DETERMINERS.has(before?.text ?? '') || color || size))
-  );
-}
-
 function understand(word: Word, at: number, words: readonly Word[]): Word {
   if (word.castIndex !== undefined) return word;
   if (/^\d+$/.test(word.text))
     return { ...word, means: { count: Number(word.text) > 10 ? MANY : Number(word.text) } };
-  if (isKnownName(word, words[at - 1])) return { ...word, isName: true };
+  if (isKnownName(word, words[at - 1]) || isNickname(word, words[at - 1], words[at + 1]))
+    return { ...word, isName: true };
   const means = lookUp(word.text);
   if (means ?? NOT_PEOPLE.has(word.text)) return { ...word, means: means ?? {} };
   const text = respell(word.text) ?? word.text;
@@ -106,20 +88,21 @@ function understand(word: Word, at: number, words: readonly Word[]): Word {
   // "Bella" is a name, not a bell, though "Wuns" is still "once".
   if (
     word.isCapital &&
+    !DRAWN_OUT.test(word.text) &&
     (meant || !isRealWord(text) || isUsedAsName(word, words[at - 1], words[at + 1]))
   )
     return { ...word, isName: true };
   return { ...word, text, means: meant ?? {} };
 }
 
-/** A name is a name wherever it stands, and however it is capitalised. */
+/** A name is a name wherever it stands. Only one that is also a word needs its capital. */
 function understandAll(written: readonly Word[]): Word[] {
   const words = written.map(understand);
-  const names = new Set(
-    words.filter(({ isName, text }) => isName && !lookUp(text)).map(({ text }) => text),
-  );
+  const names = new Set(words.filter(({ isName }) => isName).map(({ text }) => text));
   return written.map((word, at) =>
-    names.has(word.text) ? { ...word, isName: true } : (words[at] ?? word),
+    names.has(word.text) && (word.isCapital || !(lookUp(word.text) ?? isCommonWord(word.text)))
+      ? { ...word, isName: true }
+      : (words[at] ?? word),
   );
 }
 

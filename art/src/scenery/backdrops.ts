@@ -5,6 +5,7 @@ import { oval } from '../draw/geometry';
 import { glow, recolor } from '../draw/light';
 import { seededRandom } from '../draw/random';
 import { patch, place as put, svgDocument } from '../draw/svg';
+import { HARDSHIPS } from './hardships';
 import { relight } from './lighting';
 import { bathtub, bed } from './parts/furniture';
 import { HEIGHT, OUTDOORS, PLACES, WIDTH, type Place } from './places';
@@ -42,10 +43,12 @@ const snowedOn = (drawing: string): string =>
 const FIREFLY_HAUNTS: readonly Place[] = ['forest', 'meadow', 'garden', 'jungle', 'river'];
 
 export function drawBackdrop(place: Place, conditions: Conditions): Layers {
-  const { time, weather, random } = conditions;
+  const { time, weather, hardship, random } = conditions;
   const cover = (layer: string): string =>
     weather === 'snow' && place !== 'snow' && isOneOf(OUTDOORS, place) ? snowedOn(layer) : layer;
-  const layers = SETTINGS[place](conditions);
+  const usual = SETTINGS[place](conditions);
+  const isLand = isOneOf(OUTDOORS, place) && place !== 'sea' && place !== 'sky';
+  const layers = hardship && isLand ? HARDSHIPS[hardship](usual, random) : usual;
   const back = relight(cover(layers.back), place, time);
   const front = relight(cover(layers.front), place, time);
   if (!isOneOf(OUTDOORS, place)) return { back, front };

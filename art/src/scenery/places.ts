@@ -18,6 +18,7 @@ export const PLACES = [...OUTDOORS, ...ELSEWHERE, ...INDOORS] as const;
 export type Place = (typeof PLACES)[number];
 export type TimeOfDay = 'day' | 'dawn' | 'dusk' | 'night';
 export type Weather = 'clear' | 'cloudy' | 'rain' | 'storm' | 'snow' | 'wind' | 'fog' | 'rainbow';
+export type Hardship = 'drought' | 'flood' | 'fire';
 
 export const WIDTH = 1024;
 export const HEIGHT = 768;

@@ -1,11 +1,14 @@
 // What every place's drawing is given, and what it gives back.
 import { box } from '../draw/geometry';
 import type { Random } from '../draw/random';
-import { HEIGHT, WIDTH, type TimeOfDay, type Weather } from './places';
+import { HEIGHT, WIDTH, type Hardship, type TimeOfDay, type Weather } from './places';
 
 export interface Conditions {
   time: TimeOfDay;
   weather: Weather;
+  hardship?: Hardship;
+  /** The sun or the moon is in the story, and is drawn as one of its figures. */
+  isSkyInStory?: boolean;
   random: Random;
 }
 

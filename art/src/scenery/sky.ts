@@ -124,7 +124,7 @@ export function drawSky(conditions: Conditions): string {
     shaded(strip(-20, 520), high, low) +
     patch(strip(516), low) +
     (time === 'night' && !gloom ? stars(random, 460) : '') +
-    (gloom > 0.3 ? '' : sunOrMoon(conditions)) +
+    (gloom > 0.3 || conditions.isSkyInStory ? '' : sunOrMoon(conditions)) +
     (time === 'night' || gloom ? '' : farBirds(random)) +
     (weather === 'rainbow' ? rainbow(random.between(440, 600), 540, 470) : '') +
     (weather === 'storm' ? lightning(random) : '') +

@@ -8,7 +8,7 @@ import {
 } from '@storytelling/art/cast/look';
 import { dress, lookOf } from '@storytelling/art/cast/look-of';
 import { seededRandom } from '@storytelling/art/draw/random';
-import type { Actor, PageReading } from '@storytelling/art/reader/reading';
+import type { Actor, PageReading, SeenThing } from '@storytelling/art/reader/reading';
 
 /** One figure in the picture. */
 export interface Player extends Actor {
@@ -39,20 +39,38 @@ const companionsOf = (actor: Actor): Player[] =>
     object: undefined,
   }));
 
-/** Stands in on a page that names nobody: the cast, or failing that any child, if something is done. */
-function understudies({ things, unclaimed }: PageReading, cast: readonly Character[]): Player[] {
+/** The sun that speaks and the tree that weeps are figures in the story. */
+export const isAlive = ({ action, feeling }: SeenThing): boolean =>
+  feeling !== undefined || /talk|look|sing|wear|wave|play/.test(action ?? '');
+
+const isBackground = (thing: SeenThing): boolean =>
+  thing.isImagined || (/air|distance/.test(thing.habitat) && !isAlive(thing));
+
+/** Stands in on a page that names nobody: the cast, or failing that any child, unless things fill it. */
+function understudies(
+  { things, unclaimed, place }: PageReading,
+  cast: readonly Character[],
+): Player[] {
   const isDone = unclaimed.action ?? unclaimed.feeling;
+  const isBare = place !== 'sky' && things.every(isBackground);
   if (
     things.some(({ sort }) => sort === 'animal') &&
-    /^(|walk|look|talk)$/.test(unclaimed.action ?? '')
+    /^(|walk|look|talk|hold)$/.test(unclaimed.action ?? '')
   )
     return [];
   const part = { ...unclaimed, count: 1 };
-  if (cast.length === 0 && isDone)
+  if (cast.length === 0 && (isDone || isBare))
     return [{ ...part, label: 'child', look: dress({}, seededRandom('child')) }];
   return cast
     .slice(0, 3)
     .map((member, castIndex) => ({ ...part, label: member.name, castIndex, look: lookOf(member) }));
+}
+
+function isTroubled({ who, things, unclaimed, hardship }: PageReading): boolean {
+  const feelings = [...who, ...things, unclaimed].map(({ feeling }) => feeling).join(' ');
+  return (
+    !/happy|silly/.test(feelings) && (hardship !== undefined || /sad|scared|angry/.test(feelings))
+  );
 }
 
 export function playersOf(reading: PageReading, cast: readonly Character[]): Player[] {
@@ -62,9 +80,17 @@ export function playersOf(reading: PageReading, cast: readonly Character[]): Pla
     const character = cast[actor.castIndex ?? -1];
     if (character) actor.temper = emotionOf(character);
   }
+  const newcomers = actors.filter(({ temper }) => !temper);
+  const foremost = newcomers
+    .slice(1)
+    .sort((a, b) => (b.prominence ?? 0) - (a.prominence ?? 0))
+    .slice(0, MOST_NEWCOMERS - 1);
+  // Nobody stands by grinning at another's trouble.
+  if (isTroubled(reading))
+    for (const actor of newcomers) actor.feeling ??= reading.hardship ? 'sad' : 'curious';
   const billed = [
     ...actors.filter(({ temper }) => temper),
-    ...actors.filter(({ temper }) => !temper).slice(0, MOST_NEWCOMERS),
+    ...newcomers.filter((actor, at) => at === 0 || foremost.includes(actor)),
   ];
   const room = billed.some(({ isCounted }) => isCounted) ? CROWDED.counted : CROWDED.uncounted;
   const crowd = billed.flatMap(companionsOf).slice(0, Math.max(0, room - billed.length));

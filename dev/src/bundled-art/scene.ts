@@ -1,5 +1,5 @@
 // Turns the reading of a page into a whole scene, filling what the page leaves out from genre and cast.
-import { isOneOf, type Character } from '@storytelling/art/cast/look';
+import type { Character } from '@storytelling/art/cast/look';
 import type { Random } from '@storytelling/art/draw/random';
 import { THINGS } from '@storytelling/art/reader/lexicon';
 import { readPage } from '@storytelling/art/reader/read-page';
@@ -7,12 +7,12 @@ import type { Actor, PageReading, SeenThing } from '@storytelling/art/reader/rea
 import type { Action } from '@storytelling/art/reader/vocabulary/doings';
 import type { Thing } from '@storytelling/art/reader/vocabulary/thing';
 import {
-  OUTDOORS,
+  type Hardship,
   type Place,
   type TimeOfDay,
   type Weather,
 } from '@storytelling/art/scenery/places';
-import { playersOf, type Player } from './players';
+import { isAlive, playersOf, type Player } from './players';
 import { settingOf } from './setting';
 
 export interface PictureRequest {
@@ -27,12 +27,16 @@ export interface Scene {
   place: Place;
   time: TimeOfDay;
   weather: Weather;
+  hardship?: Hardship;
   players: Player[];
   thoughtOf: Actor[];
   things: SeenThing[];
   isParty: boolean;
+  isSkyInStory: boolean;
 }
 
+/** In mentions. */
+const BUSY_PAGE = 7;
 const MOST_THINGS = 6;
 const MOST_THINGS_IN_A_CROWD = 4;
 
@@ -86,6 +90,9 @@ const has = ({ things }: PageReading, ...names: string[]): boolean =>
 const someone = ({ who }: PageReading, does: Action): boolean =>
   who.some(({ action }) => action === does);
 
+const isLivingLight = (thing: SeenThing): boolean =>
+  /^(sun|moon)$/.test(thing.name) && isAlive(thing);
+
 /** The things that matter most, without those that the backdrop or an action shows anyway. */
 function thingsToPaint(
   reading: PageReading,
@@ -103,10 +110,16 @@ function thingsToPaint(
   const isUsed = (thing: SeenThing): boolean =>
     reading.who.some(({ object, mount }) => object === thing || mount === thing);
   const rank = (thing: SeenThing): number =>
-    Number(isUsed(thing)) * 2 + Number(thing.sort === 'animal');
+    Number(isUsed(thing)) * 4 +
+    Number(thing.sort === 'animal') * 2 +
+    Math.min(thing.prominence ?? 0, 3);
+  // On a busy page, what someone mentions once in speech is an aside.
+  const isBusy = reading.mentions.length > BUSY_PAGE;
+  const isAside = ({ prominence = 1 }: SeenThing): boolean => isBusy && prominence < 1;
   return reading.things
+    .filter((thing) => !isAside(thing))
     .flatMap((thing) => (thing.name === 'animals' ? animalsOf(place, random) : thing))
-    .filter(({ name, isImagined }) => isImagined || !shown.includes(name))
+    .filter((thing) => thing.isImagined || isLivingLight(thing) || !shown.includes(thing.name))
     .sort((a, b) => rank(b) - rank(a))
     .slice(0, reading.who.length > 2 ? MOST_THINGS_IN_A_CROWD : MOST_THINGS);
 }
@@ -115,19 +128,22 @@ export function sceneOf({ text, genre, cast }: PictureRequest, random: Random): 
   const reading = readPage(text, cast);
   const players = playersOf(reading, cast);
   const { place, time } = settingOf(reading, players, genre, random);
-  const things = thingsToPaint(reading, place, time, random);
+  // A thought needs a thinker.
+  const things = thingsToPaint(reading, place, time, random).filter(
+    ({ isImagined, sort }) => !isImagined || players.length > 0 || sort === 'animal',
+  );
   const unheld = new Set(things);
   for (const player of players)
     if (player.object && !unheld.delete(player.object)) delete player.object;
-  const isDeserted =
-    players.length + things.length === 0 && !reading.place && isOneOf(OUTDOORS, place);
   return {
     place,
     time,
     players,
     thoughtOf: reading.thoughtOf,
     weather: reading.weather ?? 'clear',
-    things: isDeserted ? animalsOf(place, random) : things,
+    hardship: reading.hardship,
+    things,
+    isSkyInStory: things.some(isLivingLight),
     isParty:
       has(reading, 'party') || reading.mentions.some(({ label }) => label.startsWith('birthday')),
   };

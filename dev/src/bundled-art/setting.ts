@@ -77,6 +77,6 @@ export function settingOf(
     reading.place ??
     players.map(({ action }) => action && PLACE_FOR_ACTION[action]).find(Boolean) ??
     familyPlace(reading, players) ??
-    random.pick(places);
+    (players.some(({ object }) => object?.name === 'ball') ? 'pitch' : random.pick(places));
   return { place, time: reading.time ?? impliedTime(reading, place) ?? random.pick(times) };
 }

@@ -6,7 +6,7 @@ const sort = 'animal';
 export const LIVING_THINGS: ThingEntry[] = [
   ...things(
     { habitat: 'ground', size: 250, sort, home: 'farm' },
-    `🐄 cow cattle calf calves, 🐂 bull ox oxen bullock, 🐎 horse pony foal, 🫏 donkey mule, 🦙 llama alpaca`,
+    `🐄 cow cattle calf calves, 🐂 bull ox oxen bullock, 🐎 horse pony foal mare stallion, 🫏 donkey mule, 🦙 llama alpaca`,
   ),
   ...things(
     { habitat: 'ground', size: 165, sort, home: 'farm' },
@@ -14,7 +14,7 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 125, sort, home: 'farm' },
-    `🐓 chicken hen rooster cockerel cock fowl guinea_fowl`,
+    `🐓 chicken hen rooster cockerel cock fowl guinea_fowl guineafowl quail partridge pheasant`,
   ),
   ...things({ habitat: 'ground', size: 350, sort, home: 'savanna' }, `🦒 giraffe, 🐘 elephant`),
   ...things(
@@ -23,7 +23,7 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 230, sort, home: 'river' },
-    `🦛 hippo hippopotamus, 🐊 crocodile alligator croc, 🦩 flamingo stork heron`,
+    `🦛 hippo hippopotamus, 🐊 crocodile alligator croc, 🦩 flamingo stork heron egret pelican ibis`,
   ),
   ...things({ habitat: 'ground', size: 110, sort, home: 'river' }, `🦆 duck, 🦫 beaver`),
   ...things(
@@ -32,11 +32,11 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 230, sort, home: 'forest' },
-    `🦌 deer reindeer stag fawn antelope gazelle impala springbok kudu duiker buck moose elk`,
+    `🦌 deer reindeer stag fawn antelope gazelle impala springbok kudu duiker eland bushbuck oryx buck moose elk`,
   ),
   ...things(
     { habitat: 'ground', size: 105, sort, home: 'forest' },
-    `🐿 squirrel chipmunk, 🦔 hedgehog porcupine, 🦡 badger mongoose mole meerkat weasel, 🦨 skunk, 🦝 raccoon`,
+    `🐿 squirrel chipmunk, 🦔 hedgehog porcupine, 🦡 badger mongoose mole meerkat weasel aardvark anteater pangolin armadillo, 🦨 skunk, 🦝 raccoon`,
   ),
   ...things({ habitat: 'ground', size: 170, sort }, `🐾 animals wildlife every_animal each_animal`),
   ...things({ habitat: 'ground', size: 290, sort, home: 'desert' }, `🐪 camel`),
@@ -46,7 +46,7 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 135, sort },
-    `🐕 dog puppy pup doggy, 🐈 cat kitten kitty, 🐩 poodle, 🐢 tortoise turtle, 🐍 snake python cobra serpent, 🦤 dodo`,
+    `🐕 dog puppy pup doggy, 🐈 cat kitten kitty, 🐩 poodle, 🐢 tortoise turtle, 🐍 snake python cobra serpent viper mamba adder, 🦤 dodo`,
   ),
   ...things(
     { habitat: 'ground', size: 80, sort, home: 'beach' },
@@ -55,20 +55,20 @@ export const LIVING_THINGS: ThingEntry[] = [
   ...things(
     { habitat: 'ground', size: 75, sort },
     `🐁 mouse mice, 🐀 rat, 🐥 chick duckling, 🦎 lizard chameleon gecko, 🐌 snail slug, 🐛 caterpillar millipede centipede, 🐜 ant termite,
-    🐞 ladybird ladybug, 🪲 beetle bug insect louse flea, 🦗 grasshopper locust mantis, 🪳 cockroach, 🕷 spider, 🦂 scorpion, 🪱 worm earthworm`,
+    🐞 ladybird ladybug, 🪲 beetle bug insect louse flea lice weevil, 🦗 grasshopper locust mantis cicada, 🪳 cockroach, 🕷 spider anansi ananse, 🦂 scorpion, 🪱 worm earthworm`,
   ),
   ...things(
     { habitat: 'air', size: 135, sort },
-    `🦅 eagle hawk vulture falcon, 🦜 parrot, 🦉 owl, 🦠 germ virus`,
+    `🦅 eagle hawk vulture falcon buzzard, 🦜 parrot parakeet macaw cockatoo, 🦉 owl, 🦠 germ virus`,
   ),
   ...things({ habitat: 'air', size: 190, sort }, `👻 ghost spirit, 🧞 genie, phoenix phoenix`),
   ...things(
     { habitat: 'air', size: 90, sort },
-    `🐦 bird sparrow robin bluebird birdie cuckoo mynah woodpecker kingfisher hornbill sunbird hummingbird, 🕊 dove pigeon seagull gull, black-bird crow raven blackbird magpie koel, 🦇 bat?, 🦋 butterfly moth`,
+    `🐦 bird sparrow robin bluebird birdie cuckoo mynah woodpecker kingfisher hornbill sunbird hummingbird myna nightingale finch weaverbird weaver_bird honeyguide hoopoe lark, 🕊 dove pigeon seagull gull, black-bird crow raven blackbird magpie koel koyal, 🦇 bat?, 🦋 butterfly moth`,
   ),
   ...things(
     { habitat: 'air', size: 60, sort },
-    `🐝 bee wasp bumblebee honeybee, 🪰 fly? dragonfly firefly, 🦟 mosquito`,
+    `🐝 bee wasp bumblebee honeybee hornet, 🪰 fly? dragonfly firefly, 🦟 mosquito`,
   ),
   ...things(
     { habitat: 'water', size: 300, sort, home: 'underwater' },
@@ -85,7 +85,7 @@ export const LIVING_THINGS: ThingEntry[] = [
   ...things({ habitat: 'afloat', size: 140, sort, home: 'river' }, `🦢 swan, 🦦 otter`),
   ...things(
     { habitat: 'distance', size: 400 },
-    `🌳 tree oak branch baobab banyan neem acacia, 🌲 pine fir, 🌴 palm_tree coconut_tree, 🎋 bamboo sugarcane,
+    `🌳 tree oak branch baobab banyan neem acacia peepal tamarind willow eucalyptus marula jacaranda, 🌲 pine fir, 🌴 palm_tree coconut_tree, 🎋 bamboo sugarcane,
     🍎 apple_tree fruit_tree, 🥭 mango_tree, 🍊 orange_tree, 🍋 lemon_tree, 🍒 cherry_tree, 🍐 pear_tree`,
   ),
   ...things(
@@ -94,11 +94,11 @@ export const LIVING_THINGS: ThingEntry[] = [
   ),
   ...things(
     { habitat: 'ground', size: 85 },
-    `🍄 mushroom toadstool, 🌱 seed seedling sprout sapling, 🪺 nest, 🐾 footprint pawprint tracks, 🕸 web cobweb, 🦪 oyster pearl clam`,
+    `🍄 mushroom toadstool, 🌱 seed seedling sprout sapling, 🪺 nest hive beehive, 🐾 footprint pawprint tracks, 🕸 web cobweb, 🦪 oyster pearl clam`,
   ),
   ...things(
     { habitat: 'hand', size: 85 },
-    `🌷 flower tulip, 🌹 rose?, 🌼 daisy dandelion, 🌸 blossom petal, 🌺 hibiscus, 🪷 lotus lily, 🪻 bluebell lavender, 💐 bouquet, 🍃 leaf, 🍂 leaves?,
+    `🌷 flower tulip, 🌹 rose?, 🌼 daisy dandelion marigold jasmine, 🌸 blossom petal, 🌺 hibiscus, 🪷 lotus lily, 🪻 bluebell lavender, 💐 bouquet, 🍃 leaf, 🍂 leaves?,
     🍀 clover, 🪶 feather, 🐚 shell seashell, 🦴 bone skeleton fossil, 🦷 tooth`,
   ),
 ];

@@ -45,12 +45,13 @@ export const SIZE_WORDS = {
 export type Size = keyof typeof SIZE_WORDS;
 
 export const NEGATIONS = wordSet(
-  'no not never without nor cannot cant dont didnt doesnt isnt wasnt werent wont couldnt wouldnt hadnt hasnt havent arent',
+  'no not never without nor cannot cant dont didnt doesnt isnt wasnt werent wont couldnt wouldnt hadnt hasnt havent arent neither',
 );
 export const DETERMINERS = wordSet(
   'a an the my your his her its our their some this another every each any no',
 );
 export const SUBJECT_PRONOUNS = wordSet('i we she he they');
+export const OF_GROWN_UPS = wordSet('wife wives husband married pregnant job salary widow');
 export const COSTUME_PARTS = wordSet('hat costume outfit suit dress');
 export const INTO = wordSet('in inside into entered');
 

@@ -72,11 +72,11 @@ function isBackdropMirrored({ place: where, random }: Stage, leads: readonly Pla
 
 /** `decor` draws the backdrop: give every page of a book the same one, and its rooms stay the same. */
 export function compose(stage: Stage, decor: Random, brush: Brush): string {
-  const { place: where, time, weather, random } = stage;
+  const { place: where, time, random } = stage;
   const { leads, dressing, usesCentrepiece } = piecesOf(stage);
   const { placed, zoom } = blockLeads(leads, dressing, stage);
 
-  const { back, front } = drawBackdrop(where, { time, weather, random: decor });
+  const { back, front } = drawBackdrop(where, { ...stage, random: decor });
   const camera = {
     x: WIDTH / 2 + random.between(-0.5, 0.5) * WIDTH * (zoom - 1),
     y: HEIGHT - 90,

@@ -1,12 +1,11 @@
 // The signs by which comics show sleep, speed and feelings, for animals whose pictures cannot act.
 import type { Emotion } from '@storytelling/art/cast/look';
 import { GOLD, WHITE } from '@storytelling/art/draw/color';
-import { drop, heart, oval, path, repeat, sparkle } from '@storytelling/art/draw/geometry';
+import { heart, oval, path, repeat, sparkle } from '@storytelling/art/draw/geometry';
 import { glowing } from '@storytelling/art/draw/light';
 import { line, place, shape } from '@storytelling/art/draw/svg';
 import type { Doings } from '@storytelling/art/reader/reading';
 import type { Action } from '@storytelling/art/reader/vocabulary/doings';
-import { cloud } from '@storytelling/art/scenery/sky';
 import type { Piece } from './stage';
 
 export const SNORES = line(
@@ -25,9 +24,7 @@ export const NOTES =
 
 const SIGNS: Record<Emotion, string> & Partial<Record<Action, string>> = {
   happy: shape(heart(0, -16, 17) + heart(36, -44, 11), '#ff6f91'),
-  sad:
-    cloud(0, -34, 0.42, '#9aa3c2') +
-    shape(drop(-22, -6, 5) + drop(0, 4, 5) + drop(22, -6, 5), '#6cc6e8'),
+  sad: shape(heart(0, -28, 22), '#7d8cc4') + line('M0-42l-6 12 9 7-4 12', WHITE, 3.5),
   angry: line(
     'M-20-42q14 0 14-14M8-56q0 14 14 14M22-28q-14 0-14 14M-6-14q0-14-14-14',
     '#e5484d',
