@@ -70,8 +70,10 @@ impl Checkpointer {
         // This does nearly all of the copying beside the writer, so the pauses below are short.
         let pages = self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)")?;
         if last.elapsed() > QUIET_AFTER || first.elapsed() > EMPTY_AT_LEAST_EVERY {
+            self.catch_up()?;
             self.clear_traces(compaction)?;
         } else if pages > Some(LONG_LOG_PAGES) {
+            self.catch_up()?;
             // A writer that never rests never finds the log fully copied, and so never rewinds it.
             let _writer_paused = self.log.lock();
             self.checkpoint("PRAGMA wal_checkpoint(RESTART)")?;
@@ -90,6 +92,11 @@ impl Checkpointer {
             }
         }
         Ok(())
+    }
+
+    /// Each pass copies what was written during the last, so less is left for the writer's pause.
+    fn catch_up(&self) -> Result<()> {
+        (0..2).try_for_each(|_| self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)").map(drop))
     }
 
     /// The log's length in pages, or nothing if another connection was in the way.
