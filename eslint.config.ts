@@ -50,11 +50,13 @@ export default defineConfig(
     rules: {
       'no-restricted-properties': [
         'error',
-        ...['Segmenter', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames'].map((property) => ({
-          object: 'Intl',
-          property,
-          message: notInHermes,
-        })),
+        ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames'].map(
+          (property) => ({
+            object: 'Intl',
+            property,
+            message: notInHermes,
+          }),
+        ),
         { property: 'toSorted', message: notInHermes },
         { object: 'Alert', property: 'alert', message: 'This does nothing on the web.' },
       ],

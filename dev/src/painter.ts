@@ -6,11 +6,7 @@ import { type Engine, UnsafePicture } from '@storytelling/painter/engine';
 import { loadEngine } from '@storytelling/painter/load-engine';
 import { PAINT_DEADLINE_MS, startPainter } from '@storytelling/painter/service';
 import { chosenEngine, engineSettings } from '@storytelling/painter/settings';
-
-export interface PainterControl {
-  mode: 'ok' | 'fail' | 'unsafe' | 'hang';
-  delayMs?: number;
-}
+import type { PainterControl } from './stand-ins/controls';
 
 interface DevPainterOptions {
   host: string;

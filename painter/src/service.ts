@@ -32,7 +32,7 @@ export interface Painter {
   stop(): Promise<void>;
 }
 
-export type PaintReply = { sent: string } & (
+type PaintReply = { sent: string } & (
   { outcome: 'painted'; source: Engine['source']; png: string } | { outcome: 'unsafe' | 'failed' }
 );
 

@@ -1,12 +1,12 @@
 // What ships holds no stand-in, no advertising and no analytics. This also proves that the app
 // bundles for iOS and Android, which accept less than the web does.
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expo } from '@storytelling/dev/build/expo';
 import { built, root } from '@storytelling/dev/checkout';
 import { glob } from 'tinyglobby';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { scratchFolder } from '../support/scratch-folder';
 
 const STAND_IN_MARKS = [
   '/control/id-token',
@@ -51,8 +51,7 @@ const mustNotShip = (source: string) =>
   TRACKER.test(packageOf(source)) || /^\/(dev|test|app\/jest)\/|\.test\./.test(source);
 
 test('the iOS and Android bundles hold only the app', { timeout: 900_000 }, async () => {
-  const output = await mkdtemp(join(tmpdir(), 'storytelling-bundles-'));
-  onTestFinished(() => rm(output, { recursive: true }));
+  const output = await scratchFolder();
   const command =
     'export --platform ios --platform android --no-bytecode --no-minify --source-maps';
   await expo([...command.split(' '), '--output-dir', output]);

@@ -1,10 +1,9 @@
 // From a fresh install to a family with children.
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { addChild, newChild, newFamily, type Family } from '@storytelling/dev/families/family';
 import { test } from '../support/browser';
-import { button, openAsParent } from '../support/tablet';
+import { button, field, openAsParent } from '../support/tablet';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const childrenOf = async ({ device }: Family) =>
   (await device.get<{ items: object[] }>('/children')).body.items;
 

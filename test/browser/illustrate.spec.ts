@@ -3,6 +3,7 @@ import { newChild } from '@storytelling/dev/families/family';
 import { writeStory } from '@storytelling/dev/families/story';
 import { useSlots } from '../server/pictures';
 import { test } from '../support/browser';
+import { pageText } from '../support/editor';
 import { button, openAsChild, openAsParent } from '../support/tablet';
 
 const FAILED = "Couldn't paint that picture, try again.";
@@ -59,9 +60,7 @@ test('the sheet reads the words just typed, and asks about what is missing', asy
   await expect(sheet).toContainText('Where does it happen?');
 
   await button(sheet, 'Add words').click();
-  await page
-    .getByRole('textbox', { name: 'Page 1 text' })
-    .fill('Pip and Mia had a kite on the beach.');
+  await pageText(page).fill('Pip and Mia had a kite on the beach.');
   await button(page, 'Illustrate').click();
   await expect(sheet).toContainText('beach');
   await expect(sheet).not.toContainText(/Mia|Where does it happen/);
@@ -74,7 +73,7 @@ test('a child can keep writing, and hears how the picture ended', async ({ page,
   await button(sheet, 'Generate').click();
   await expect(sheet.getByRole('progressbar', { name: 'Painting your picture…' })).toBeVisible();
   await button(sheet, 'Keep writing').click();
-  await page.getByRole('textbox', { name: 'Page 1 text' }).fill('Still writing');
+  await pageText(page).fill('Still writing');
 
   await stack.server.stop('SIGKILL');
   await stack.server.start();

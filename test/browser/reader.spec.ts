@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { addChild, befriend, newChild } from '@storytelling/dev/families/family';
 import { writeStory } from '@storytelling/dev/families/story';
 import { test } from '../support/browser';
+import { pageText } from '../support/editor';
 import { sizes } from '../support/sizes';
 import { button, openAsChild, openAsParent } from '../support/tablet';
 import { giveVoices } from '../support/voices';
@@ -120,7 +121,7 @@ test('the voice lights each word, pauses, turns the pages, and stops when the ch
   await button(page, 'Next').click();
   await voice.isSaying('It flew away.');
   await button(page, 'Edit').click();
-  await expect(page.getByRole('textbox', { name: 'Page 1 text' })).toBeVisible();
+  await expect(pageText(page)).toBeVisible();
   await expect.poll(voice.saying).toBeUndefined();
 });
 
@@ -174,7 +175,7 @@ test('letter size, spacing and page colour belong to one child, in the reader an
   await expect(leaf(page, 'Cover')).toHaveCSS('background-color', 'rgb(200, 240, 218)');
 
   await button(page, 'Edit').click();
-  const words = page.getByRole('textbox', { name: 'Page 1 text' });
+  const words = pageText(page);
   await expect(words).toHaveCSS('line-height', '91px');
   await page.reload();
   await expect(words).toHaveCSS('font-size', '38px');

@@ -25,6 +25,7 @@ await runCommand(async () => {
     Prettier: 'prettier --check --log-level warn .',
     rustfmt: () => cargo('fmt', '--check'),
     'import rules': 'depcruise api/src app/src art/src cli/src dev/src painter/src',
+    'unused code and packages': 'knip --no-progress',
     'api/ matches the server': apiIsFresh,
   });
   await inTurn({

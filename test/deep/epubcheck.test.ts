@@ -1,14 +1,14 @@
 // The e-books against the W3C's own checker (Debian: apt-get install epubcheck).
-import { mkdtemp, realpath, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { realpath, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { execa } from 'execa';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import which from 'which';
 import { composeBook } from '../../app/src/features/book/book';
 import { epubOf } from '../../app/src/features/book/epub';
 import { suppliesFor } from '../support/book-supplies';
 import { asServed, sampleBooks } from '../support/sample-books';
+import { scratchFolder } from '../support/scratch-folder';
 
 const epubcheck = which.sync('epubcheck', { nothrow: true });
 if (!epubcheck) console.warn('Skipped: epubcheck is not installed.');
@@ -16,8 +16,7 @@ if (!epubcheck) console.warn('Skipped: epubcheck is not installed.');
 test.skipIf(!epubcheck).each(['english', 'arabic', 'awkward'])(
   'epubcheck has no warning for the %s book',
   async (name) => {
-    const folder = await mkdtemp(join(tmpdir(), 'storytelling-'));
-    onTestFinished(() => rm(folder, { recursive: true }));
+    const folder = await scratchFolder();
     const file = join(folder, 'book.epub');
     const story = asServed(sampleBooks[name]);
     await writeFile(file, epubOf(composeBook(story, suppliesFor(story)), new Date()));

@@ -1,5 +1,4 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { built } from '@storytelling/dev/checkout';
 import { ok } from '@storytelling/dev/families/caller';
@@ -8,6 +7,7 @@ import { writeStory } from '@storytelling/dev/families/story';
 import { execa } from 'execa';
 import { expect, onTestFinished, test } from 'vitest';
 import { refusal, sync } from '../server/story-calls';
+import { scratchFolder } from '../support/scratch-folder';
 import { startTestStack } from '../support/stack';
 
 const megabytes = 16;
@@ -16,7 +16,7 @@ test('a full disk gives a clear error, loses nothing, and recovers without a res
   skip,
 }) => {
   skip((await execa({ reject: false })`unshare -Urm true`).failed, 'needs Linux user namespaces');
-  const folder = await mkdtemp(join(tmpdir(), 'full-disk-'));
+  const folder = await scratchFolder();
   const [disk, serverBinary] = [join(folder, 'disk'), join(folder, 'server')];
   await mkdir(disk);
   // The small disk exists only in the server's own mount namespace, and goes with it.
@@ -26,7 +26,7 @@ test('a full disk gives a clear error, loses nothing, and recovers without a res
     serverBinary,
     settings: { DATA_DIR: disk, SERVER: built.serverBinary },
   });
-  onTestFinished(() => stack.stop().then(() => rm(folder, { recursive: true })));
+  onTestFinished(stack.stop);
 
   const story = await writeStory(await newChild(stack), { title: 'Edit 0' });
   const filler = `/proc/${stack.server.pid}/root${disk}/filler`;

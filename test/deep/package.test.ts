@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import { root } from '@storytelling/dev/checkout';
 import { newChild } from '@storytelling/dev/families/family';
 import { writeStory } from '@storytelling/dev/families/story';
+import { answers } from '@storytelling/dev/stack/answers';
 import { freePorts } from '@storytelling/dev/stack/ports';
 import { execa } from 'execa';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { answers } from '../support/answers';
 import { startTestStack } from '../support/stack';
 
 const HOUR = 3_600_000;
@@ -48,8 +48,9 @@ describe.each(Object.keys(sources))('installed from %s', (source) => {
     const demo = storytelling('demo', { PORT: String(ports.server), PAINTER: 'art' });
     await expect.poll(() => answers(`${url}/health`)).toBe(true);
 
-    for (const page of [url, `${standInsUrl}/style.css`, `${standInsUrl}/fonts/body.ttf`]) {
-      expect(await answers(page), page).toBe(true);
+    expect(await answers(url)).toBe(true);
+    for (const path of ['/', '/inbox', '/style.css', '/fonts/body.ttf']) {
+      expect(await answers(standInsUrl + path), path).toBe(true);
     }
     const story = await writeStory(await newChild({ url, standInsUrl }));
     expect(await story.illustrate()).toMatchObject({ status: 'ready' });

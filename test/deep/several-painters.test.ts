@@ -1,11 +1,11 @@
 // Real painter processes sharing the work of one server, each with an image service of its own.
 import { ok } from '@storytelling/dev/families/caller';
 import { newChild } from '@storytelling/dev/families/family';
-import { writeStory } from '@storytelling/dev/families/story';
+import { finishedPicture, writeStory } from '@storytelling/dev/families/story';
 import { startImageApi } from '@storytelling/dev/image-apis/stand-in';
 import { expect, onTestFinished, test } from 'vitest';
 import { painterProcess, SECRET } from '../painter/painter';
-import { ended, generate } from '../server/pictures';
+import { generate } from '../server/pictures';
 import { startTestStack } from '../support/stack';
 
 test('three painters share a book, and one killed in mid-picture loses nothing', async () => {
@@ -21,7 +21,7 @@ test('three painters share a book, and one killed in mid-picture loses nothing',
   await expect.poll(() => services.every(({ received }) => received.length > 0)).toBe(true);
   painters[0].kill();
 
-  const pictures = await Promise.all(started.map(({ id }) => ended(story.author, id)));
+  const pictures = await Promise.all(started.map(({ id }) => finishedPicture(story.author, id)));
   expect(pictures).toMatchObject(Array(9).fill({ status: 'ready', source: 'ai' }));
   expect((await story.draft()).imagesUsed).toBe(9);
 });

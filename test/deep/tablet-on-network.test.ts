@@ -1,10 +1,9 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readdir } from 'node:fs/promises';
 import { root } from '@storytelling/dev/checkout';
 import { execa } from 'execa';
 import { expect, onTestFinished, test } from 'vitest';
 import which from 'which';
+import { scratchFolder } from '../support/scratch-folder';
 
 const hosts = {
   computer: { name: `story-pc-${process.pid}`, address: '192.0.2.1' },
@@ -39,7 +38,7 @@ test(
       'Network namespaces need root and iproute2.',
     );
     await connectHosts();
-    const dataDir = await mkdtemp(join(tmpdir(), 'storytelling-tablet-'));
+    const dataDir = await scratchFolder();
     const demo = on(hosts.computer, ['npm', 'run', 'tablet'], {
       env: { PORT: '8080', DATA_DIR: dataDir },
       reject: false,
@@ -47,7 +46,6 @@ test(
     onTestFinished(async () => {
       demo.kill();
       await demo;
-      await rm(dataDir, { recursive: true });
     });
     let printed = '';
     demo.stdout.on('data', (text) => (printed += text));

@@ -1,6 +1,6 @@
 // Runs on the tablet's side of the cable: uses the product in a browser, then tries the computer's other ports.
 import { chromium } from '@playwright/test';
-import { answers } from '../support/answers';
+import { answers } from '@storytelling/dev/stack/answers';
 import { launchOptions } from '../support/chromium';
 import { firstStory } from '../support/first-story';
 import { sizes } from '../support/sizes';

@@ -1,10 +1,8 @@
 // A stand-in for the model hub, serving one model's files.
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
+import { scratchFolder } from '../support/scratch-folder';
 
 export async function hubWith(files) {
   const hub = { asked: [], cutShort: '', open: Promise.resolve(), settings: {} };
@@ -20,11 +18,8 @@ export async function hubWith(files) {
     else response.end(bytes);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const MODEL_DIR = await mkdtemp(join(tmpdir(), 'storytelling-models-'));
-  onTestFinished(() => {
-    server.close().closeAllConnections();
-    return rm(MODEL_DIR, { recursive: true });
-  });
+  const MODEL_DIR = await scratchFolder();
+  onTestFinished(() => server.close().closeAllConnections());
   const HF_ENDPOINT = `http://127.0.0.1:${server.address().port}`;
   hub.settings = {
     PAINTER: 'local',

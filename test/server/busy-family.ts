@@ -22,7 +22,7 @@ function answered<Body>(call: () => Promise<Reply<Body>>) {
   return vi.waitFor(call, { timeout: 60_000, interval: 20 });
 }
 
-export class BusyFamily {
+class BusyFamily {
   readonly stories = new Map<Story, Acknowledged>();
   readonly deleted: Story[] = [];
   writes = 0;

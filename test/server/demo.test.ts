@@ -1,15 +1,14 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { root } from '@storytelling/dev/checkout';
 import { signInEveryone } from '@storytelling/dev/demo/seed';
 import { demoStories } from '@storytelling/dev/demo/stories';
 import { Caller, ok } from '@storytelling/dev/families/caller';
+import { answers } from '@storytelling/dev/stack/answers';
 import { freePorts } from '@storytelling/dev/stack/ports';
 import { execa } from 'execa';
 import { expect, onTestFinished, test } from 'vitest';
-import { answers } from '../support/answers';
+import { scratchFolder } from '../support/scratch-folder';
 
 test(
   'npm start finishes the demo after a kill and a failing painter, and stops on SIGTERM',
@@ -19,16 +18,17 @@ test(
     const [url, standInsUrl] = [ports.server, ports.standIns].map(
       (port) => `http://127.0.0.1:${port}`,
     );
-    const dataDir = await mkdtemp(join(tmpdir(), 'storytelling-demo-'));
-    onTestFinished(() => rm(dataDir, { recursive: true }));
+    const dataDir = await scratchFolder();
     const env = { PORT: String(ports.server), DATA_DIR: dataDir, PAINTER: 'art' };
-    const npmStart = () =>
-      execa('npm', ['start'], { cwd: root, env, detached: true, reject: false });
+    function npmStart() {
+      const demo = execa('npm', ['start'], { cwd: root, env, detached: true, reject: false });
+      onTestFinished(() => void demo.kill());
+      return demo;
+    }
     const until = (holds) => expect.poll(holds, { timeout: 200_000 }).toBe(true);
     const seeded = (step) => until(() => existsSync(join(dataDir, 'demo-steps', step)));
 
     const first = npmStart();
-    onTestFinished(() => void first.kill());
     await until(() => answers(`${url}/health`));
     await ok(new Caller(standInsUrl).post('/control/painter', { mode: 'fail' }));
     await seeded('comments');
@@ -42,7 +42,6 @@ test(
     await until(async () => !(await answers(`${url}/health`)));
 
     const last = npmStart();
-    onTestFinished(() => void last.kill());
     await seeded('everything');
     const named = await signInEveryone({ url, standInsUrl });
     for (const { author, manuscript } of demoStories) {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { ok } from '@storytelling/dev/families/caller';
 import { addChild, newChild } from '@storytelling/dev/families/family';
-import { writeStory } from '@storytelling/dev/families/story';
+import { finishedPicture, writeStory } from '@storytelling/dev/families/story';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { stackForFile } from '../support/server';
-import { ended, generate, promptOf, useSlots } from './pictures';
+import { generate, promptOf, useSlots } from './pictures';
 
 const stack = await stackForFile();
 beforeEach(() => stack.setPainter('ok'));
@@ -59,7 +59,7 @@ describe('admission', () => {
     const replies = await Promise.all(Array.from({ length: 10 }, () => generate(story)));
     expect(codes(replies)).toEqual([202, ...Array(9).fill('illustration_limit')]);
 
-    await ended(story.author, replies.find(({ status }) => status === 202).body.id);
+    await finishedPicture(story.author, replies.find(({ status }) => status === 202).body.id);
     expect((await story.draft()).imagesUsed).toBe(9);
     expect((await promptOf(story)).obstacle).toBe('illustration_limit');
   });
@@ -73,7 +73,7 @@ describe('admission', () => {
     expect(codes(await Promise.all([generate(story, { id }), generate(story, { id })]))).toEqual([
       202, 202,
     ]);
-    await ended(story.author, id);
+    await finishedPicture(story.author, id);
 
     expect((await generate(story, { id })).body).toMatchObject({ id, status: 'ready' });
     expect((await story.draft()).imagesUsed).toBe(1);

@@ -2,12 +2,12 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { ok } from '@storytelling/dev/families/caller';
 import { befriend, newChild } from '@storytelling/dev/families/family';
-import { writeStory } from '@storytelling/dev/families/story';
+import { finishedPicture, writeStory } from '@storytelling/dev/families/story';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
 import { stackForFile } from '../support/server';
-import { ended, filesOf, generate, promptOf } from './pictures';
+import { filesOf, generate, promptOf } from './pictures';
 
 const stack = await stackForFile();
 beforeEach(() => stack.setPainter('ok'));
@@ -23,7 +23,11 @@ async function restartWith(settings) {
 }
 
 async function expectFailure(story, id, failure = 'error') {
-  expect(await ended(story.author, id)).toMatchObject({ status: 'failed', failure, url: null });
+  expect(await finishedPicture(story.author, id)).toMatchObject({
+    status: 'failed',
+    failure,
+    url: null,
+  });
   expect((await story.draft()).imagesUsed).toBe(0);
   await expect.poll(() => filesOf(stack, story)).toEqual([]);
 }

@@ -4,19 +4,11 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ok } from '@storytelling/dev/families/caller';
-import pWaitFor from 'p-wait-for';
 
 /** Taps Generate without waiting for the picture. */
 export function generate(story, more = {}) {
   const wish = { id: randomUUID(), pageId: story.pageIds[0], style: 'cartoon', ...more };
   return story.author.post(`${story.path}/illustrations`, wish);
-}
-
-export function ended(child, id) {
-  return pWaitFor(async () => {
-    const picture = await ok(child.get(`/illustrations/${id}`));
-    return picture.status !== 'generating' && pWaitFor.resolveWith(picture);
-  });
 }
 
 export const promptOf = (story) =>

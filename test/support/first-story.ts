@@ -1,13 +1,12 @@
 // A new family's whole first visit, by taps alone: from signing in to an approved, illustrated story.
 import type { Page } from '@playwright/test';
-import { button, enterPin } from './tablet';
+import { button, enterPin, field } from './tablet';
 
 const pin = '2468';
 
 export async function firstStory(page: Page) {
   const tap = (name: string | RegExp) => button(page, name).click();
-  const type = (name: string, text: string) =>
-    page.getByRole('textbox', { name, exact: true }).fill(text);
+  const type = (name: string, text: string) => field(page, name).fill(text);
 
   await page.goto('/');
   await tap('Sign in with Google');

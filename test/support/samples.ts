@@ -3,16 +3,12 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { root } from '@storytelling/dev/checkout';
 
-export function samplePath(name: string) {
-  const path = join(root, '..', 'shared', name);
-  if (existsSync(path)) return path;
-  console.warn(`Skipped: ../shared/${name} is not beside this checkout.`);
-  return undefined;
-}
-
 export function sampleLines(name: string) {
-  const path = samplePath(join('data', name));
-  if (!path) return undefined;
+  const path = join(root, '..', 'shared', 'data', name);
+  if (!existsSync(path)) {
+    console.warn(`Skipped: ../shared/data/${name} is not beside this checkout.`);
+    return undefined;
+  }
   return readFileSync(path, 'utf8')
     .trim()
     .split('\n')

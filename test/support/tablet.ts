@@ -25,9 +25,8 @@ export function openAsChild(page: Page, child: Child, path = 'stories') {
 }
 
 export async function enterPin(page: Page, { pin }: Pick<Family, 'pin'>) {
-  const field = page.getByRole('textbox', { name: 'PIN', exact: true });
-  await field.fill(pin);
-  await expect(field).toBeHidden();
+  await field(page, 'PIN').fill(pin);
+  await expect(field(page, 'PIN')).toBeHidden();
 }
 
 /** Opens the Parent Dashboard, or the parent's screen at `path`, through the PIN. */
@@ -39,3 +38,5 @@ export async function openAsParent(page: Page, family: Family, path = 'parent') 
 /** A string must be the button's whole name. */
 export const button = (page: Pick<Page, 'getByRole'>, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });

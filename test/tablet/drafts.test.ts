@@ -3,11 +3,11 @@ import { addChild, newChild, signIn, Child } from '@storytelling/dev/families/fa
 import { Story, writeStory } from '@storytelling/dev/families/story';
 import { describe, expect, test } from 'vitest';
 import { putBack } from '../../app/src/features/editor/saved-words/put-back';
+import { savedValues } from '../server/story-calls';
 import { stackForFile } from '../support/server';
 import {
   FIRST_WORDS,
   newStory,
-  savedWords,
   tabletWith,
   textOnServer,
   type TabletWithStory,
@@ -59,7 +59,7 @@ describe('syncing', () => {
     await syncing;
     expect(tablet.text()).toBe('Once upon a time');
     await tablet.story.sync();
-    expect([await textOnServer(story), await savedWords(story)]).toEqual(['Once upon a time', []]);
+    expect([await textOnServer(story), await savedValues(story)]).toEqual(['Once upon a time', []]);
   });
 
   test('with clocks a year apart the later arrival wins, and Put back swaps the two texts', async () => {
@@ -70,14 +70,14 @@ describe('syncing', () => {
     behind.type('From this year');
     await ahead.story.sync();
     await behind.story.sync();
-    expect([await textOnServer(story), await savedWords(story)]).toEqual([
+    expect([await textOnServer(story), await savedValues(story)]).toEqual([
       'From this year',
       ['From next year'],
     ]);
 
     putBack(behind.story, `page/${story.pageIds[0]}`, 'From next year');
     await behind.story.sync();
-    expect([await textOnServer(story), await savedWords(story)]).toEqual([
+    expect([await textOnServer(story), await savedValues(story)]).toEqual([
       'From next year',
       ['From this year'],
     ]);
@@ -90,7 +90,7 @@ describe('syncing', () => {
       tablet.type(text);
       expect(await tablet.story.sync()).toBe(true);
     }
-    expect([await textOnServer(story), await savedWords(story)]).toEqual([
+    expect([await textOnServer(story), await savedValues(story)]).toEqual([
       'A dragon \ufffd and a 🦊',
       [],
     ]);
@@ -129,7 +129,7 @@ describe('syncing', () => {
       'Not sent yet',
       'An older ending',
     ]);
-    expect(await savedWords(copy)).toEqual(['Nor this']);
+    expect(await savedValues(copy)).toEqual(['Nor this']);
     expect(writing.story.draft).toBeUndefined();
   });
 });

@@ -2,8 +2,9 @@ import { ok } from '@storytelling/dev/families/caller';
 import { describe, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import type { Socket } from '../../app/src/data/device';
+import { savedValues } from '../server/story-calls';
 import { stackForFile } from '../support/server';
-import { newStory, savedWords, tabletWith, textOnServer } from './tablet-with-story';
+import { newStory, tabletWith, textOnServer } from './tablet-with-story';
 import { silentSocket } from './test-tablet';
 
 const stack = await stackForFile();
@@ -35,7 +36,7 @@ describe('the connection', () => {
 
     await tablet.clock.advance(1_000);
     await expect.poll(() => tablet.text()).toBe('Changed since');
-    expect(await savedWords(story)).toEqual([]);
+    expect(await savedValues(story)).toEqual([]);
   });
 
   test.each([

@@ -1,8 +1,9 @@
 import { ok } from '@storytelling/dev/families/caller';
 import { writeStory } from '@storytelling/dev/families/story';
 import { expect, test } from 'vitest';
+import { savedValues } from '../server/story-calls';
 import { stackForFile } from '../support/server';
-import { FIRST_WORDS, newStory, savedWords, tabletWith, textOnServer } from './tablet-with-story';
+import { FIRST_WORDS, newStory, tabletWith, textOnServer } from './tablet-with-story';
 
 const stack = await stackForFile();
 
@@ -34,12 +35,12 @@ test('after a restore, tablets bring back what was written since, once', async (
   await stack.server.start();
   await Promise.all([busy.family.catchUp(), idle.family.catchUp()]);
 
-  expect([(await young.draft()).cells, await savedWords(young)]).toEqual([cells, []]);
+  expect([(await young.draft()).cells, await savedValues(young)]).toEqual([cells, []]);
   expect([await textOnServer(old, 0), await textOnServer(old, 1)]).toEqual([
     FIRST_WORDS,
     'Typed while the server was down',
   ]);
-  expect((await savedWords(old)).filter((words) => words !== 'The end.')).toEqual([
+  expect((await savedValues(old)).filter((words) => words !== 'The end.')).toEqual([
     drawing,
     'Rewritten since',
   ]);

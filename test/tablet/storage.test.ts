@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { withPagesAfter } from '../../app/src/features/editor/page-edits';
+import { savedValues } from '../server/story-calls';
 import { stackForFile } from '../support/server';
-import { FIRST_WORDS, newStory, savedWords, tabletWith, textOnServer } from './tablet-with-story';
+import { FIRST_WORDS, newStory, tabletWith, textOnServer } from './tablet-with-story';
 
 const stack = await stackForFile();
 
@@ -166,7 +167,7 @@ describe('when storage is full', () => {
     await tablet.story.sync();
     await tablet.launch();
     await tablet.family.catchUp();
-    expect([tablet.text(), await textOnServer(story), await savedWords(story)]).toEqual([
+    expect([tablet.text(), await textOnServer(story), await savedValues(story)]).toEqual([
       'Newer',
       'Newer',
       [],
@@ -203,7 +204,7 @@ describe('two offline tabs', () => {
     expect([
       await textOnServer(story, 0),
       await textOnServer(story, 1),
-      await savedWords(story),
+      await savedValues(story),
     ]).toEqual(['From the left', 'From the right', []]);
   });
 
@@ -212,7 +213,7 @@ describe('two offline tabs', () => {
     left.type('From the left');
     right.type('From the right');
     await reopenOnline();
-    expect([await textOnServer(story), await savedWords(story)]).toEqual([
+    expect([await textOnServer(story), await savedValues(story)]).toEqual([
       'From the right',
       ['From the left'],
     ]);

@@ -1,5 +1,4 @@
 // The start of most tablet tests: a story on the server, and a tablet that has fetched it.
-import { ok } from '@storytelling/dev/families/caller';
 import { newChild } from '@storytelling/dev/families/family';
 import { writeStory, type Story } from '@storytelling/dev/families/story';
 import type { Addresses } from '@storytelling/dev/stack/stack';
@@ -66,9 +65,4 @@ export async function tabletWith(story: Story, surroundings?: Surroundings) {
 
 export async function textOnServer(story: Story, page = 0) {
   return (await story.draft()).cells[cellKey.page(story.pageIds[page] ?? '')];
-}
-
-export async function savedWords({ author, path }: Story) {
-  const { items } = await ok(author.get<{ items: { value: unknown }[] }>(`${path}/saved`));
-  return items.map((item) => item.value);
 }

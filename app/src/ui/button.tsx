@@ -47,7 +47,7 @@ const tones = {
   quiet: flat('soft'),
 };
 
-export type ButtonTone = keyof typeof tones;
+type ButtonTone = keyof typeof tones;
 
 const sizes = {
   small: { tablet: TARGET, phone: TARGET, padding: space.lg, icon: 22, text: 'small' },

@@ -21,7 +21,7 @@ import {
 import { ROLE_BY_WORD, type Gender, type Role } from './roles';
 
 // prettier-ignore
-export const USUAL_FUR: Record<Creature, Skin> = {
+const USUAL_FUR: Record<Creature, Skin> = {
   fox: 'orange', dragon: 'green', rabbit: 'white', bear: 'brown', cat: 'grey', dog: 'golden',
   unicorn: 'white', robot: 'blue', lion: 'golden', monkey: 'brown', dinosaur: 'green', mouse: 'grey',
   elephant: 'grey', panda: 'white', tiger: 'orange', frog: 'green', pig: 'pink', wolf: 'grey',

@@ -1,8 +1,8 @@
 // The vocabulary of a character's look. Stories store these ids, so never rename one.
 
-export const PEOPLE = ['child', 'grown_up', 'grandparent', 'baby'] as const;
+const PEOPLE = ['child', 'grown_up', 'grandparent', 'baby'] as const;
 // prettier-ignore
-export const CREATURES = [
+const CREATURES = [
   'fox', 'dragon', 'rabbit', 'bear', 'cat', 'dog', 'unicorn', 'robot', 'lion', 'monkey', 'dinosaur',
   'mouse', 'elephant', 'panda', 'tiger', 'frog', 'pig', 'wolf', 'bird', 'owl', 'penguin', 'alien',
   'monster',
@@ -60,7 +60,7 @@ export interface Look {
 }
 
 /** A look as a story holds it, which a newer app may have written with ids unknown here. */
-export type StoredLook = { [Part in Exclude<keyof Look, 'extras'>]?: string | null } & {
+type StoredLook = { [Part in Exclude<keyof Look, 'extras'>]?: string | null } & {
   extras?: readonly string[] | null;
 };
 

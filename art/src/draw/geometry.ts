@@ -33,7 +33,7 @@ export const arch = (x: number, y: number, width: number, height: number): strin
 export const peak = (x: number, y: number, width: number, height: number): string =>
   path`M${x - width / 2} ${y}L${x} ${y - height}L${x + width / 2} ${y}Z`;
 
-export const polygon = (points: readonly Point[]): string =>
+const polygon = (points: readonly Point[]): string =>
   `M${points.map(([x, y]) => path`${x} ${y}`).join('L')}Z`;
 
 /** The point at `degrees` clockwise from the top of an oval. */
@@ -74,7 +74,7 @@ export function leaf(x: number, y: number, length: number, degrees: number, fat 
 /** A start, the point that the curve bends towards, and an end. */
 export type Curve = readonly [Point, Point, Point];
 
-export function along([start, bend, end]: Curve, share: number): Point {
+function along([start, bend, end]: Curve, share: number): Point {
   const at = (axis: 0 | 1): number =>
     (1 - share) ** 2 * start[axis] + 2 * share * (1 - share) * bend[axis] + share ** 2 * end[axis];
   return [at(0), at(1)];

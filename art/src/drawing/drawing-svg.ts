@@ -34,7 +34,7 @@ export function cutoutArt(cutout: Cutout, { characters, stickers }: Scrapbook): 
   return character ? unwrapped(puppetSvg(character), CUTOUT_SIDE) : '';
 }
 
-export const cutoutKey = (cutout: Cutout): string =>
+const cutoutKey = (cutout: Cutout): string =>
   cutout.type === 'sticker' ? cutout.name : cutout.characterId;
 
 export function drawingSvg(drawing: Drawing, scrapbook: Scrapbook): string {

@@ -31,8 +31,8 @@ export interface Anatomy {
 
 export const INNER_EAR = '#ffb3c1';
 export const HORN = '#f7c557';
-export const BODY = 'M-22-2Q0-10 22-2Q44 30 43 60Q41 94 0 94Q-41 94-43 60Q-44 30-22-2Z';
-export const TUMMY = oval(5, 54, 26, 33);
+const BODY = 'M-22-2Q0-10 22-2Q44 30 43 60Q41 94 0 94Q-41 94-43 60Q-44 30-22-2Z';
+const TUMMY = oval(5, 54, 26, 33);
 
 export const MUZZLE = patch(oval(0, 26, 25, 20), CREAM);
 export const WHISKERS = paired(line('M44 14l22-5M44 22l21 4', INK, 1.8, 0.55));

@@ -34,7 +34,7 @@ await runCommand(async () => {
     platform: 'node',
     target: 'node20',
     format: 'esm',
-    // Native code, models and fonts are installed with the package instead.
+    // Native code, and whatever is found by name at run time, is installed with the package instead.
     external: Object.keys(manifest.dependencies),
     // Bundled CommonJS libraries still call require().
     banner: {

@@ -57,13 +57,7 @@ export class Story {
     await ok(
       this.author.post(`${this.path}/illustrations`, { id, pageId: this.pageIds[page], style }),
     );
-    return pWaitFor(
-      async () => {
-        const picture = await ok(this.author.get<Picture>(`/illustrations/${id}`));
-        return picture.status !== 'generating' && pWaitFor.resolveWith({ ...picture, id });
-      },
-      { interval: 50 },
-    );
+    return finishedPicture(this.author, id);
   }
 
   /** Paints a picture and, if it came out, attaches it to its page. */
@@ -103,6 +97,17 @@ export class Story {
     await ok(parent.post(`${this.path}/decision`, { submissionId, ...decision }));
     return this;
   }
+}
+
+/** Waits until a picture is ready or has failed. */
+export function finishedPicture(author: Child, id: string): Promise<Picture> {
+  return pWaitFor(
+    async () => {
+      const picture = await ok(author.get<Picture>(`/illustrations/${id}`));
+      return picture.status !== 'generating' && pWaitFor.resolveWith({ ...picture, id });
+    },
+    { interval: 50 },
+  );
 }
 
 function changesTo(cells: Cells, shown: Cells): Cells {

@@ -8,7 +8,7 @@ import sharp from 'sharp';
 import { DIALECTS, type Fault, type Received } from './dialects';
 
 /** What happens to one request. `flagged` and `no_verdict` are for the moderation route. */
-export type Turn =
+type Turn =
   | 'ok'
   | 'refusal'
   | 'quota_gone'

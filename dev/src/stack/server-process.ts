@@ -3,6 +3,7 @@ import { appendFileSync, readFileSync } from 'node:fs';
 import { execa, type ResultPromise } from 'execa';
 import pWaitFor from 'p-wait-for';
 import { Curable } from '../curable';
+import { answers } from './answers';
 
 export type Settings = Record<string, string>;
 
@@ -33,7 +34,7 @@ export class ServerProcess {
     running.all.on('data', (lines: Buffer) => appendFileSync(this.logFile, lines));
     let ended = false;
     void running.then(() => (ended = true));
-    await pWaitFor(async () => ended || (await this.healthy()), { interval: 20 });
+    await pWaitFor(() => ended || answers(`${this.url}/health`), { interval: 20 });
     if (ended) {
       const lastWords = readFileSync(this.logFile, 'utf8').split('\n').slice(-20).join('\n');
       throw new Curable(`The server (${this.binary}) did not start.\n${lastWords}`);
@@ -52,12 +53,5 @@ export class ServerProcess {
   /** Runs another of the server's commands, such as `backup`, with the same settings. */
   async command(...args: string[]): Promise<string> {
     return (await execa(this.binary, args, { env: this.settings })).stdout;
-  }
-
-  private healthy(): Promise<boolean> {
-    return fetch(`${this.url}/health`).then(
-      ({ ok }) => ok,
-      () => false,
-    );
   }
 }

@@ -52,7 +52,6 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     smtpPort: ports.smtp,
     dataDir,
     serverUrl: url,
-    publicHost: host,
     consoleUrl,
     controlPainter: painter.control,
     demoFamilies,

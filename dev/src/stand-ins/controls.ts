@@ -12,11 +12,13 @@ const painterControl = z.object({
   delayMs: z.number().min(0).optional(),
 });
 
+export type PainterControl = z.infer<typeof painterControl>;
+
 const subscriptionControl = z.object({ accountId: z.uuid(), state: purchaseState });
 
 export type ControlOptions = {
   consoleUrl: string;
-  controlPainter: (control: z.infer<typeof painterControl>) => unknown;
+  controlPainter: (control: PainterControl) => unknown;
 };
 
 export function controlRoutes(

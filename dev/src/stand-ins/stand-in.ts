@@ -5,10 +5,8 @@ import type { Outages } from './outages';
 export type Surroundings = {
   /** Where stand-ins keep their keys and records. */
   dir: string;
-  /** The stand-ins' address, as the server reaches it. */
+  /** The stand-ins' address, for the server and for browsers. */
   url: string;
-  /** The same, as a browser or a tablet reaches it. */
-  publicUrl: string;
   serverUrl: string;
   outages: Outages;
 };

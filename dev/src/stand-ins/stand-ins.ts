@@ -24,19 +24,16 @@ type Options = ControlOptions & {
   smtpPort: number;
   dataDir: string;
   serverUrl: string;
-  /** The name or address by which a browser or tablet reaches this computer. */
-  publicHost: string;
   demoFamilies: readonly DemoFamily[];
 };
 
 type StandIns = { settings: Record<string, string>; stop: () => Promise<void> };
 
 export async function startStandIns(options: Options): Promise<StandIns> {
-  const { host, port, smtpPort, dataDir, serverUrl, publicHost, demoFamilies } = options;
+  const { host, port, smtpPort, dataDir, serverUrl, demoFamilies } = options;
   const surroundings: Surroundings = {
     dir: resolve(dataDir, 'stand-ins'),
-    url: `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${port}`,
-    publicUrl: `http://${publicHost}:${port}`,
+    url: `http://${host}:${port}`,
     serverUrl,
     outages: new Outages(),
   };

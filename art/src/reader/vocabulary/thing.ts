@@ -2,7 +2,7 @@
 import type { Place } from '../../scenery/places';
 
 /** Where a thing goes: in a hand, on the ground, far behind, in the air, on or in the water. */
-export type Habitat = 'hand' | 'ground' | 'distance' | 'air' | 'afloat' | 'water';
+type Habitat = 'hand' | 'ground' | 'distance' | 'air' | 'afloat' | 'water';
 
 export interface Thing {
   name: string;

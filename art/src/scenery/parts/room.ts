@@ -8,7 +8,7 @@ import { strip, type Conditions } from '../setting';
 import { skyColors } from '../sky';
 import { WOOD } from './buildings';
 
-export const FLOOR = 560;
+const FLOOR = 560;
 export const PAINTWORK = '#fff8ec';
 
 const grid = (draw: (x: number, y: number) => string): string =>

@@ -10,7 +10,7 @@ export const imageOf = (pixels: Pixels): Sharp =>
   sharp(pixels, { raw: { width: WIDTH, height: HEIGHT, channels: 3 } });
 
 /** A value from about -1 to 1 for each pixel. */
-export type Noise = Float32Array;
+type Noise = Float32Array;
 
 /** Smooth noise, summed from layers of blobs of the given width, height and weight. */
 async function noise(

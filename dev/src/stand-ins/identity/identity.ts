@@ -30,7 +30,7 @@ export async function identityStandIn(
   surroundings: Surroundings,
   parents: Parents,
 ): Promise<StandIn & { issuers: Record<Provider, Issuer> }> {
-  const { dir, url, publicUrl, serverUrl, outages } = surroundings;
+  const { dir, url, serverUrl, outages } = surroundings;
   const clientKeyFile = join(dir, 'apple-sign-in.p8');
   const [googleKey, appleKey, clientKey] = await Promise.all([
     storedKey(join(dir, 'google-issuer.pem'), 'RS256'),
@@ -80,7 +80,7 @@ export async function identityStandIn(
       c.json({ live: grants.liveTokens(c.req.query('sub') ?? '') }),
     );
 
-  const browserHosts = new Set(['localhost', '127.0.0.1', new URL(publicUrl).hostname]);
+  const browserHosts = new Set(['localhost', '127.0.0.1', new URL(url).hostname]);
   const settings = {
     GOOGLE_CLIENT_IDS: PROVIDERS.google.webClientId,
     GOOGLE_DISCOVERY_URL: `${url}/google/.well-known/openid-configuration`,

@@ -15,7 +15,7 @@ const answer = z.object({
 });
 
 export function openIdConnectRoutes(
-  { url, publicUrl }: Surroundings,
+  { url }: Surroundings,
   issuer: Issuer,
   parents: Parents,
   grantCode?: (sub: string, clientId: string) => string,
@@ -34,7 +34,7 @@ export function openIdConnectRoutes(
     .get('/.well-known/openid-configuration', (c) =>
       c.json({
         issuer: PROVIDERS[provider].issuer,
-        authorization_endpoint: `${publicUrl}/${provider}/authorize`,
+        authorization_endpoint: `${url}/${provider}/authorize`,
         token_endpoint: `${url}/${provider}/auth/token`,
         revocation_endpoint: `${url}/${provider}/auth/revoke`,
         jwks_uri: `${url}/${provider}/keys`,

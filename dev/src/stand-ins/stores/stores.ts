@@ -34,7 +34,7 @@ export async function storesStandIn(
     ...apple.settings,
     ...google.settings,
     PREMIUM_PRODUCT_IDS: PRODUCT_ID,
-    WEB_CHECKOUT_URL: `${surroundings.publicUrl}/checkout`,
+    WEB_CHECKOUT_URL: `${surroundings.url}/checkout`,
   };
   return { routes, settings, purchases };
 }

@@ -1,6 +1,7 @@
 /** Whether an address answers with success. Nothing listening counts as no. */
-export const answers = (url: string) =>
-  fetch(url).then(
+export function answers(url: string): Promise<boolean> {
+  return fetch(url).then(
     ({ ok }) => ok,
     () => false,
   );
+}
