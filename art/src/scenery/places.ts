@@ -7,7 +7,7 @@ export const OUTDOORS = [
   'pool', 'sweetland', 'blockland',
 ] as const;
 /** Places with a light of their own, which no time of day or weather reaches. */
-export const ELSEWHERE = ['space', 'underwater', 'cave', 'spaceship'] as const;
+const ELSEWHERE = ['space', 'underwater', 'cave', 'spaceship'] as const;
 // prettier-ignore
 export const INDOORS = [
   'bedroom', 'home', 'kitchen', 'bathroom', 'classroom', 'library', 'shop', 'hospital', 'castle_hall',

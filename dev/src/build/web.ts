@@ -10,7 +10,13 @@ const stampFile = join(built.webDir, '.sources');
 
 async function sourcesHash(): Promise<string> {
   const files = await glob(
-    ['package-lock.json', 'app/*.*', 'app/public/**', '{api,app,art}/src/**', 'dev/src/build/**'],
+    [
+      'package-lock.json',
+      'app/*.*',
+      'app/public/**',
+      '{api,app,art}/src/**',
+      'dev/src/{build,bundled-art}/**',
+    ],
     { cwd: root, ignore: ['**/*.test.*', '**/*.tsbuildinfo', '**/generated/**'] },
   );
   const hash = createHash('sha256');
