@@ -77,7 +77,7 @@ class BusyFamily {
     const keys = ['title', ...story.pageIds.map((id) => `page/${id}`)];
     for (const key of [
       ...keys,
-      ...Array.from({ length: 20 }, () => keys[randomInt(keys.length)]!),
+      ...Array.from({ length: 20 }, () => keys[randomInt(keys.length)]),
     ]) {
       const now = `Words number ${++this.writes % 1000} of many more`;
       const batch = { batchId: randomUUID(), create: !cells.title };
@@ -110,7 +110,7 @@ class BusyFamily {
       (await unlock(family.device, family.pin)).post(`${story.path}/decision`, approval),
     );
     await ok(answered(() => this.reader.put(`${story.path}/like`)));
-    Object.assign(this.stories.get(story)!, { status: 'approved', likeCount: 1 });
+    Object.assign(this.stories.get(story), { status: 'approved', likeCount: 1 });
   }
 
   private async delete(story: Story) {
@@ -130,7 +130,7 @@ export async function underLoad(
   const working = Promise.all(families.map((family) => family.workUntil(rest.signal)));
   const progress = (writes: number) => {
     const goals = families.map((family) => family.writes + writes);
-    const reached = () => families.every((family, n) => family.writes >= goals[n]!);
+    const reached = () => families.every((family, n) => family.writes >= goals[n]);
     return vi.waitUntil(reached, { timeout: 60_000, interval: 5 });
   };
   await Promise.all([working, meanwhile(progress).finally(() => rest.abort())]);
