@@ -12,7 +12,6 @@ const usage = `Usage: storytelling <command>
   doctor    Try each configured service
   backup    Back up the database and the pictures, also while serving
   restore   Put a backup in place
-  compact   Clear the last traces of deleted words from a large database
   staff     Add, remove or list moderators
 
 Settings are environment variables. \`storytelling serve --help\` lists the server's.`;
@@ -30,9 +29,7 @@ if (['demo', 'painter'].includes(command) && !wantsHelp) {
   await import(pathToFileURL(packaged(`${command}.js`)).href);
 } else if (['serve', 'doctor'].includes(command) && !wantsHelp && !process.env.PAINTER_URLS) {
   process.exitCode = await runServerWithPainter(args);
-} else if (
-  ['serve', 'doctor', 'backup', 'restore', 'compact', 'staff', '--version'].includes(command)
-) {
+} else if (['serve', 'doctor', 'backup', 'restore', 'staff', '--version'].includes(command)) {
   process.exitCode = await runServer(args).exitCode;
 } else {
   console.log(usage);

@@ -3,9 +3,13 @@
 -- One row. A restore changes the epoch, which tells tablets to offer their copies again.
 CREATE TABLE server (
   id INTEGER PRIMARY KEY CHECK (id = 1),
-  epoch BLOB NOT NULL,
-  -- Words have been deleted since the file was last rebuilt.
-  words_erased INTEGER NOT NULL DEFAULT 0
+  epoch BLOB NOT NULL
+) STRICT;
+
+-- Empty, except while a row of zeros is being written over free pages.
+CREATE TABLE wiping (
+  id INTEGER PRIMARY KEY,
+  zeros BLOB NOT NULL
 ) STRICT;
 
 -- A trigger can enqueue too: INSERT INTO jobs (kind, payload).

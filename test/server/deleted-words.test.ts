@@ -4,7 +4,7 @@ import { ok } from '@storytelling/dev/families/caller';
 import { newChild } from '@storytelling/dev/families/family';
 import { writeStory } from '@storytelling/dev/families/story';
 import { expect, test } from 'vitest';
-import { databaseIn, inDatabase } from '../support/database';
+import { databaseIn } from '../support/database';
 import { stackForFile } from '../support/server';
 
 const stack = await stackForFile();
@@ -32,32 +32,15 @@ test('deleted stories leave no words in the database files, however their rows h
   expect(onDisk('kept words')).toBe(true);
 });
 
-/** Leaves words in a page's spare room, as SQLite does now and then. */
-function leaveTrace(words: string) {
-  inDatabase(database, (db) =>
-    db.exec(`PRAGMA secure_delete = OFF;
-      INSERT INTO staff (id, email) VALUES (x'00', '${words}');
-      DELETE FROM staff WHERE id = x'00';`),
-  );
-  expect(onDisk(words)).toBe(true);
-}
-
 test.runIf(process.env.DEEP)('a server that never has a quiet second clears them too', async () => {
   const child = await newChild(stack);
-  const [typedIn, deleted] = [await writeStory(child), await writeStory(child)];
-  leaveTrace('words in a busy file');
+  const typedIn = await writeStory(child);
+  const deleted = await writeStory(child, { pages: ['words in a busy file'] });
+  expect(onDisk('words in a busy file')).toBe(true);
   await ok(child.delete(deleted.path));
   const afterTyping = async () => {
     await typedIn.edit({ title: randomUUID() });
     return onDisk('words in a busy file');
   };
   await expect.poll(afterTyping, { timeout: 90_000, interval: 100 }).toBe(false);
-});
-
-test('`compact` clears them from a stopped server, and refuses a running one', async () => {
-  await expect(stack.server.command('compact')).rejects.toThrow('in use by a running server');
-  await stack.server.stop();
-  leaveTrace('words in a large file');
-  await stack.server.command('compact');
-  expect(onDisk('words in a large file')).toBe(false);
 });

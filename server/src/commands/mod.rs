@@ -1,7 +1,6 @@
 //! The command line.
 
 mod backup;
-mod compact;
 mod doctor;
 mod safe_settings;
 pub mod serve;
@@ -39,8 +38,6 @@ enum Command {
     Backup(Box<backup::Backup>),
     /// Put a backup in place, while the server is stopped.
     Restore(Box<backup::Restore>),
-    /// Clear the last traces of deleted words from the database, while the server is stopped.
-    Compact(compact::Compact),
     /// Say who may open the moderator console.
     Staff(staff::Staff),
     /// Print the OpenAPI document.
@@ -79,7 +76,6 @@ impl Command {
             Self::Doctor(settings) => doctor::run(*settings, given).await?,
             Self::Backup(backup) => backup.run().await?,
             Self::Restore(restore) => restore.run().await?,
-            Self::Compact(folder) => compact::run(folder)?,
             Self::Staff(change) => staff::run(change)?,
             Self::Openapi => println!("{:#}", features::registry().document.to_json()),
         }

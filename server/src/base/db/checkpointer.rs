@@ -9,7 +9,7 @@ use std::{
 
 use parking_lot::Mutex;
 
-use super::{Sql, compaction::Compaction};
+use super::Sql;
 use crate::base::error::Result;
 
 const TICK: Duration = Duration::from_millis(250);
@@ -39,8 +39,7 @@ impl Checkpointer {
         let checkpointer = Arc::new(Self { sql: Mutex::new(sql), log: Mutex::default() });
         let while_open = Arc::downgrade(&checkpointer);
         thread::Builder::new().name("checkpointer".into()).spawn(move || {
-            let mut compaction = Compaction::default();
-            while let Some(outcome) = while_open.upgrade().map(|it| it.tick(&mut compaction)) {
+            while let Some(outcome) = while_open.upgrade().map(|it| it.tick()) {
                 if let Err(error) = &outcome {
                     tracing::error!(%error, "a checkpoint failed");
                 }
@@ -65,31 +64,18 @@ impl Checkpointer {
         Ok(emptied)
     }
 
-    fn tick(&self, compaction: &mut Compaction) -> Result<()> {
+    fn tick(&self) -> Result<()> {
         let Some(Written { first, last }) = *self.log.lock() else { return Ok(()) };
         // This does nearly all of the copying beside the writer, so the pauses below are short.
         let pages = self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)")?;
         if last.elapsed() > QUIET_AFTER || first.elapsed() > EMPTY_AT_LEAST_EVERY {
             self.catch_up()?;
-            self.clear_traces(compaction)?;
+            self.empty_log()?;
         } else if pages > Some(LONG_LOG_PAGES) {
             self.catch_up()?;
             // A writer that never rests never finds the log fully copied, and so never rewinds it.
             let _writer_paused = self.log.lock();
             self.checkpoint("PRAGMA wal_checkpoint(RESTART)")?;
-        }
-        Ok(())
-    }
-
-    fn clear_traces(&self, compaction: &mut Compaction) -> Result<()> {
-        let mut log = self.log.lock();
-        // Once the database has been closed, its file must not change.
-        if log.is_some() {
-            let compacted = compaction.run_if_needed(&self.sql.lock());
-            let emptied = self.checkpoint("PRAGMA wal_checkpoint(TRUNCATE)")?.is_some();
-            if compacted? && emptied {
-                *log = None;
-            }
         }
         Ok(())
     }

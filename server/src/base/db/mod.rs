@@ -1,7 +1,7 @@
 //! SQLite: one writer that commits in groups, a pool of readers, and a checkpointer.
 
 mod checkpointer;
-mod compaction;
+mod erasing;
 pub mod migrations;
 #[cfg(test)]
 mod query_plans;

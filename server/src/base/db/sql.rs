@@ -16,7 +16,6 @@ impl Sql {
         connection.execute_batch(
             "PRAGMA synchronous = FULL;
              PRAGMA foreign_keys = ON;
-             PRAGMA secure_delete = ON;
              PRAGMA temp_store = MEMORY;
              PRAGMA cache_size = -16000;
              PRAGMA wal_autocheckpoint = 0;",

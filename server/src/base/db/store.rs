@@ -8,6 +8,7 @@ use std::{
 use anyhow::Context;
 use rusqlite::Connection;
 
+use super::erasing;
 use crate::base::secrets::make_private_dir;
 
 /// Gives connections to one SQLite database. Every route runs the same SQL on any store.
@@ -45,6 +46,6 @@ impl DiskStore {
 
 impl Store for DiskStore {
     fn connect(&self) -> rusqlite::Result<Connection> {
-        Connection::open(&self.file)
+        erasing::connect(&self.file)
     }
 }

@@ -15,7 +15,7 @@ use anyhow::{Context, anyhow};
 use rusqlite::hooks::Action;
 use tokio::sync::{mpsc, oneshot, watch};
 
-use super::{Sql, Tx, checkpointer::Checkpointer, tx::Effect};
+use super::{Sql, Tx, checkpointer::Checkpointer, erasing::wipe_free_pages, tx::Effect};
 use crate::base::{error::Result, rooms::Rooms};
 
 const QUEUE_LENGTH: usize = 4096;
@@ -119,12 +119,16 @@ fn commit_or_undo(
         step("BEGIN IMMEDIATE")?;
         for request in group.iter_mut() {
             let tx = Tx::new(sql, rooms);
+            let changes_before = sql.connection().total_changes();
             step("SAVEPOINT request")?;
             if catch_unwind(AssertUnwindSafe(|| request.run(&tx))).unwrap_or(false) {
                 effects.extend(tx.into_effects());
             } else {
                 // This fails if SQLite has undone the whole group, as it may on a disk error.
                 step("ROLLBACK TO request")?;
+                if sql.connection().total_changes() != changes_before {
+                    wipe_free_pages(sql.connection())?;
+                }
             }
             step("RELEASE request")?;
         }

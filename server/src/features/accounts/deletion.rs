@@ -18,7 +18,6 @@ impl Lasting for AccountDeleted {
 
     fn apply(&self, tx: &Tx) -> Result<()> {
         tx.run("DELETE FROM accounts WHERE id = ?", [self.account])?;
-        tx.note_words_erased()?;
         tx.leave_tombstone(self.account, self.account)
     }
 }

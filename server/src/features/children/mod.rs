@@ -180,7 +180,6 @@ impl Lasting for ChildDeleted {
 
     fn apply(&self, tx: &Tx) -> Result<()> {
         tx.run("DELETE FROM children WHERE id = ?", [self.child])?;
-        tx.note_words_erased()?;
         tx.leave_tombstone(self.child, self.account)
     }
 }

@@ -141,8 +141,7 @@ impl Lasting for Removed {
     fn apply(&self, tx: &Tx) -> Result<()> {
         let erase =
             "UPDATE comments SET status = 'removed', text = '', waits_for = NULL WHERE id = ?";
-        tx.run(erase, [self.0])?;
-        tx.note_words_erased()
+        tx.run(erase, [self.0]).map(drop)
     }
 }
 

@@ -70,9 +70,7 @@ pub async fn show(app: App) -> Response {
             "child's profile, or delete the account, which also withdraws your consent. You can "
             a href="/delete-account" { "delete the account without the app" } " too. Deleted words and "
             "pictures are erased from our live storage within a minute, and from our backups within 28 days. "
-            "Now and then a few deleted words stay in an unused corner of our database file, which neither "
-            "the app nor our moderators can read, until we next rebuild that file. We keep only a random id, "
-            "so that your tablets know to erase their copies."
+            "We keep only a random id, so that your tablets know to erase their copies."
         }
         (contact(&app.operator))
     };

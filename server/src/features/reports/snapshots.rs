@@ -143,9 +143,7 @@ pub async fn forget_old(app: App) -> Result<()> {
     app.write(|tx| {
         let limit = [tx.now() - KEPT];
         let forget = "UPDATE snapshots SET content = NULL WHERE content NOT NULL AND taken_at < ?";
-        if tx.run(forget, limit)? > 0 {
-            tx.note_words_erased()?;
-        }
+        tx.run(forget, limit)?;
         tx.run("DELETE FROM snapshot_pictures WHERE taken_at < ?", limit).map(drop)
     })
     .await

@@ -47,7 +47,6 @@ impl Lasting for StoryDeleted {
 
     fn apply(&self, tx: &Tx) -> Result<()> {
         tx.run("DELETE FROM stories WHERE id = ? AND child_id = ?", [self.story, self.child])?;
-        tx.note_words_erased()?;
         tx.leave_tombstone(self.story, self.child)?;
         tx.publish(self.account, Event::StoryChanged, self.story);
         free_plan::pass_on_free_place(tx, self.account, self.child)

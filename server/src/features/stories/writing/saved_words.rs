@@ -141,7 +141,7 @@ impl Lasting for ThrownAway {
         tx.run(
             "DELETE FROM saved_words WHERE story_seq = (SELECT seq FROM stories WHERE id = ?) AND id = ?",
             (self.story, self.saved),
-)?;
-        tx.note_words_erased()
+        )
+        .map(drop)
     }
 }
