@@ -7,6 +7,9 @@ import { runCommand } from '@storytelling/dev/curable';
 import { ensureChromium } from '../support/chromium';
 import { conclude, inTurn, sideBySide } from './steps';
 
+// Rust's own tests share the server's compiled dependencies, and need no optimising themselves.
+const quickToCompile = ['--config', 'profile.release.package.storytelling-server.opt-level=0'];
+
 async function apiIsFresh() {
   for (const { path, text } of await generateApiFiles()) {
     if ((await readFile(path, 'utf8')) !== text)
@@ -29,7 +32,8 @@ await runCommand(async () => {
     'api/ matches the server': apiIsFresh,
   });
   await inTurn({
-    'Rust tests': () => cargo('test', '--quiet', '--release'),
+    'Rust tests': () =>
+      cargo('test', '--quiet', '--release', '--lib', '--examples', ...quickToCompile),
     'logic and server tests': 'vitest run',
     'screens on iOS and Android': 'npm test --silent --workspace app',
     'browser tests': 'playwright test',

@@ -18,7 +18,9 @@ await tablet.story.sync();
 tablet.type('كان هناك تنين صغير يحب القمر 🌙', 1);
 await tablet.story.store();
 
-const fresh = tablet.drafts.story(tablet.drafts.create({ title: 'On the train', genre: 'funny', theme: 'family' }));
+const fresh = tablet.drafts.story(
+  tablet.drafts.create({ title: 'On the train', genre: 'funny', theme: 'family' }),
+);
 fresh.edit({
   [`page/${fresh.draft?.pages[0]?.id}`]: 'The train went into a very long tunnel.',
   [`char/${crypto.randomUUID()}`]: { name: 'Pip', age: 7, emotion: 'brave' },
@@ -40,4 +42,7 @@ const release = {
 };
 const { version } = await ok(stack.nobody.get<{ version: string }>('/health'));
 await stack.stop();
-await writeFile(new URL(`tablet-storage-${version}.json`, import.meta.url), JSON.stringify(release));
+await writeFile(
+  new URL(`tablet-storage-${version}.json`, import.meta.url),
+  JSON.stringify(release),
+);

@@ -7,13 +7,17 @@ import { Disk } from '../tablet/disk';
 import { TestTablet } from '../tablet/test-tablet';
 
 const stack = await stackForFile();
-const releases = (await readdir(import.meta.dirname)).filter((name) => /^tablet-storage-.+\.json$/.test(name));
+const releases = (await readdir(import.meta.dirname)).filter((name) =>
+  /^tablet-storage-.+\.json$/.test(name),
+);
 
 test.for(releases)('%s opens whole, and its unsent words still reach the server', async (name) => {
   const text = await readFile(join(import.meta.dirname, name), 'utf8');
   const child = await newChild(stack);
   const { accountId, childId } = JSON.parse(text);
-  const release = JSON.parse(text.replaceAll(accountId, child.family.accountId).replaceAll(childId, child.id));
+  const release = JSON.parse(
+    text.replaceAll(accountId, child.family.accountId).replaceAll(childId, child.id),
+  );
 
   const storiesOn = async (tablet: TestTablet) => {
     await tablet.launch();
