@@ -72,7 +72,6 @@ test('unsent words of a deleted story are offered as a new one', async ({
 
 test('full storage shows a lasting warning, keeps the text, and recovers', async ({
   page,
-  context,
   stack,
 }) => {
   await editOffline(page, stack);

@@ -24,7 +24,7 @@ export async function startTestStack(options: Partial<StackOptions> = {}) {
       ok(standIns.post('/control/painter', { mode, delayMs })),
     /** Makes a stand-in `fail` or `hang`, and returns the function that brings it back. */
     async outage(service: string, mode: string) {
-      const set = (mode: string) => ok<void>(standIns.post('/control/outage', { service, mode }));
+      const set = (mode: string) => ok(standIns.post('/control/outage', { service, mode }));
       await set(mode);
       return () => set('ok');
     },

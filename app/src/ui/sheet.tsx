@@ -1,7 +1,15 @@
 // A panel that rises over the screen. Render it to open it, as a route or inside a screen.
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../text/t';
 import { useAudience } from './audience';
@@ -99,13 +107,15 @@ export const LockedContext = createContext(false);
 
 export function Sheet(props: SheetProps): ReactNode {
   const isLocked = use(LockedContext);
+  // A browser puts a question beside the sheet. On a device it is inside, and would be hidden too.
+  const isCovered = useIsAsking() && Platform.OS === 'web';
   return (
     <Modal
       transparent
       statusBarTranslucent
       visible={useIsFocused() && !isLocked}
       aria-label={props.title}
-      aria-hidden={useIsAsking()}
+      aria-hidden={isCovered}
       supportedOrientations={ANY_ORIENTATION}
       onRequestClose={props.onClose}
     >
