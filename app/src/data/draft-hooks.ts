@@ -3,6 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import equal from 'fast-deep-equal';
 import { useState } from 'react';
 import { useStore, type ExtractState } from 'zustand';
+import type { LiveText } from '../platform/live-input-types';
 import type { Draft } from './drafts/draft';
 import type { DraftStore } from './drafts/draft-store';
 import { useServerAction } from './server-hooks';
@@ -35,6 +36,16 @@ export function useDraftPart<Part>(id: string, pick: (draft: Draft) => Part): Pa
 /** Renders again at every keystroke, so the editor's own parts use `useDraftPart`. */
 export function useDraft(id: string): Draft | undefined {
   return useDraftPart(id, (draft) => draft);
+}
+
+/** A page's words for a text box to follow. Their changes do not render the caller. */
+export function usePageText(storyId: string, pageId: string): LiveText {
+  const drafts = useDrafts();
+  return {
+    read: () => drafts.draft(storyId)?.pages.find(({ id }) => id === pageId)?.text ?? '',
+    subscribe: drafts.changes.subscribe,
+    hold: drafts.holdChanges,
+  };
 }
 
 export function useDeleteStory(): UseMutationResult<void, Error, string> {

@@ -26,7 +26,8 @@ const count = (text: string, letters: RegExp): number => text.match(letters)?.le
 
 /** Nothing for a text mostly in Latin letters, which too many languages share. */
 export function languageByScript(text: string): string | undefined {
+  const language = Object.entries(TELLTALES).find(([, letters]) => letters.test(text))?.[0];
+  if (!language) return undefined;
   const letters = count(text, /\p{L}/gu);
-  if (letters < FEWEST_LETTERS || 2 * count(text, /[a-z]/gi) >= letters) return undefined;
-  return Object.entries(TELLTALES).find(([, letters]) => letters.test(text))?.[0];
+  return letters >= FEWEST_LETTERS && 2 * count(text, /[a-z]/gi) < letters ? language : undefined;
 }

@@ -1,7 +1,8 @@
 // Shows a child's drawing, and draws it again only when it has really changed.
+import { useIsFocused } from '@react-navigation/native';
 import type { Drawing } from '@storytelling/art/drawing/drawing';
 import { drawingSvg, type Scrapbook } from '@storytelling/art/drawing/drawing-svg';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { stickers } from '../../generated/stickers';
 import { SvgView } from './svg-view';
 
@@ -11,7 +12,10 @@ export interface DrawingViewProps {
 }
 
 function Picture({ drawing, characters }: DrawingViewProps): ReactNode {
-  return <SvgView svg={drawingSvg(drawing, { characters, stickers })} width="100%" height="100%" />;
+  // The editor and the shelf lie under the easel, and would draw it all again after every line.
+  const [seen, setSeen] = useState(drawing);
+  if (useIsFocused() && seen !== drawing) setSeen(drawing);
+  return <SvgView svg={drawingSvg(seen, { characters, stickers })} width="100%" height="100%" />;
 }
 
 // The editor hands over an equal but new cast at every keystroke.

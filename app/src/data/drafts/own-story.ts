@@ -22,8 +22,8 @@ const TYPING_PAUSE_MS = 700;
 const AUTOSAVE_MS = 5_000;
 
 export class OwnStory {
-  /** Parts that a change leaves alone keep their identity, so screens need not draw them again. */
-  draft: Draft | undefined;
+  private lastDraft: Draft | undefined;
+  private isDraftOutdated = false;
   private readonly stored: StoredStory;
   private readonly server: StorySync;
   private readonly history = new EditHistory();
@@ -40,15 +40,23 @@ export class OwnStory {
       onSettled: listener.onSettled,
       onRecovered: () => void this.server.send(),
       onChange: () => {
-        const { canUndo, canRedo } = this.history;
-        const progress = { stored: this.stored.isStored, canUndo, canRedo };
-        const draft = exists(this.record) ? draftOf(id, this.record, progress) : undefined;
-        const before = this.draft;
-        this.draft = replaceEqualDeep(before, draft);
-        if (this.draft !== before) listener.onChange();
+        this.isDraftOutdated = true;
+        listener.onChange();
       },
     });
     this.server = new StorySync(this.stored, context);
+  }
+
+  /** Parts that a change leaves alone keep their identity, so screens need not draw them again. */
+  get draft(): Draft | undefined {
+    if (this.isDraftOutdated) {
+      const { canUndo, canRedo } = this.history;
+      const progress = { stored: this.stored.isStored, canUndo, canRedo };
+      const draft = exists(this.record) ? draftOf(this.id, this.record, progress) : undefined;
+      this.lastDraft = replaceEqualDeep(this.lastDraft, draft);
+      this.isDraftOutdated = false;
+    }
+    return this.lastDraft;
   }
 
   get record(): StoryRecord {

@@ -1,5 +1,5 @@
 // The one way by which words get onto a page, typed, pasted or spoken. Nothing is ever cut short.
-import { useDrafts } from '../../../data/draft-hooks';
+import { useDrafts, usePageText } from '../../../data/draft-hooks';
 import { cellKey, type CellValues } from '../../../data/drafts/cells';
 import { newId } from '../../../platform/ids';
 import { INTERFACE_LANGUAGE } from '../../../text/languages';
@@ -17,6 +17,7 @@ export type PageWriter = (text: string, shown?: string) => boolean;
 
 export function usePageWriter(storyId: string, pageId: string): PageWriter {
   const drafts = useDrafts();
+  const { read } = usePageText(storyId, pageId);
   const key = cellKey.page(pageId);
   const words = t.editor.writing;
 
@@ -44,7 +45,7 @@ export function usePageWriter(storyId: string, pageId: string): PageWriter {
   };
 
   return (text, shown) => {
-    const was = shown ?? drafts.draft(storyId)?.pages.find(({ id }) => id === pageId)?.text ?? '';
+    const was = shown ?? read();
     const length = lengthOf(text);
     if (length <= PAGE_LENGTH) put(text, was);
     else if (length - lengthOf(was) > 1) void offerNewPages(text, was);

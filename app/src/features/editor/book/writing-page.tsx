@@ -1,9 +1,10 @@
 // The writing side of a page: the ruled text box, undo and redo, the counter and the writing tools.
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { Animated, Keyboard, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useDraftPart, useDrafts } from '../../../data/draft-hooks';
+import { useState, type ReactNode } from 'react';
+import { Animated, Keyboard, StyleSheet, View } from 'react-native';
+import { useDraftPart, useDrafts, usePageText } from '../../../data/draft-hooks';
 import { parseCellKey } from '../../../data/drafts/cells';
 import { useReadingPreferences } from '../../../data/reading-hooks';
+import { LiveInput } from '../../../platform/live-input';
 import { scrollOffsetOf } from '../../../platform/text-scroll';
 import { directionOf, INTERFACE_LANGUAGE } from '../../../text/languages';
 import { lengthOf } from '../../../text/length';
@@ -20,30 +21,12 @@ import { PageSettingsButton } from '../tools/page-settings-button';
 import { useWritingHelp } from '../tools/use-writing-help';
 import { WritingTools } from '../tools/writing-tools';
 import { RuledLines } from './ruled-lines';
-import { usePageWriter, type PageWriter } from './use-page-writer';
+import { usePageWriter } from './use-page-writer';
 
 /** The half line shows that there is more to scroll to. */
 const LEAST_LINES = 3.5;
 
 type PageAddress = Pick<OpenPage, 'storyId' | 'pageId'>;
-
-function TextBox({
-  storyId,
-  pageId,
-  write,
-  ...input
-}: PageAddress & TextInputProps & { write: PageWriter }): ReactNode {
-  const text = usePagePart(storyId, pageId, (page) => page.text) ?? '';
-  // Keys can come faster than renders, and the store can hear from another tablet between the two.
-  const shown = useRef(text);
-  useLayoutEffect(() => {
-    shown.current = text;
-  }, [text]);
-  const type = (next: string): void => {
-    if (write(next, shown.current)) shown.current = next;
-  };
-  return <TextInput {...input} value={text} onChangeText={type} />;
-}
 
 function Counter({ storyId, pageId }: PageAddress): ReactNode {
   const used = usePagePart(storyId, pageId, (page) => lengthOf(page.text)) ?? 0;
@@ -103,6 +86,7 @@ export function WritingPage({
   onHelpShown,
 }: WritingPageProps): ReactNode {
   const drafts = useDrafts();
+  const text = usePageText(storyId, pageId);
   const write = usePageWriter(storyId, pageId);
   const language = useDraftPart(storyId, (draft) => draft.language) ?? INTERFACE_LANGUAGE;
   const [scrolled] = useState(() => new Animated.Value(0));
@@ -125,10 +109,9 @@ export function WritingPage({
         {help.marked ? (
           <MarkedPage {...help.marked} language={language} letters={letters} scrolled={scrolled} />
         ) : (
-          <TextBox
-            storyId={storyId}
-            pageId={pageId}
-            write={write}
+          <LiveInput
+            text={text}
+            onType={write}
             multiline
             aria-label={label(number)}
             readOnly={!editable}
@@ -174,6 +157,8 @@ const styles = StyleSheet.create({
   sheet: { flexGrow: 1 },
   input: {
     position: 'absolute',
+    top: 0,
+    left: 0,
     width: '100%',
     height: '100%',
     padding: 0,

@@ -1,7 +1,7 @@
 // The help that is open on a page: the voice, the owl or spelling, one at a time.
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useDraftPart, useDrafts } from '../../../data/draft-hooks';
+import { useDraftPart, useDrafts, usePageText } from '../../../data/draft-hooks';
 import { useChildPreference } from '../../../data/preference-hooks';
 import { primaryLanguage } from '../../../text/languages';
 import { withWords } from '../../../text/dictated';
@@ -43,8 +43,7 @@ export function useWritingHelp(
   const text = usePagePart(storyId, pageId, (page) => (isMarking ? page.text : '')) ?? '';
   const spelling = useSpelling(checking ? { text, names } : undefined, write);
 
-  const textNow = (): string =>
-    drafts.draft(storyId)?.pages.find(({ id }) => id === pageId)?.text ?? '';
+  const textNow = usePageText(storyId, pageId).read;
   const close = (): void => {
     speech.stop();
     setChecking(false);
