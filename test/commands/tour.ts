@@ -41,6 +41,8 @@ async function walk(
       if (!wanted.test(file)) continue;
       await page.goto(`/app/${path}`);
       if (child && path.startsWith('parent')) await enterPin(page, child.family);
+      await page.getByRole('heading').first().waitFor();
+      if (!page.url().includes(path.split('?')[0])) faults.push(`${file} shows ${page.url()}`);
       await arrive?.(page);
       await writeFile(join(folder, file), await settledScreenshot(page));
       const found = Object.entries(await inspect());

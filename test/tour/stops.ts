@@ -29,18 +29,17 @@ export const signedOutStops: Stop[] = [
 export const emptyStops = (): Stop[] => [
   { name: 'my-stories', path: 'stories' },
   { name: 'friends', path: 'friends' },
+  { name: 'new-story', path: 'stories/new' },
   { name: 'premium-prompt', path: 'premium' },
   { name: 'dashboard', path: 'parent' },
   { name: 'add-child', path: 'parent/add-child' },
   { name: 'subscription', path: 'parent?tab=subscription' },
-  { name: 'new-story', path: 'stories/new' },
   { name: 'pin', path: 'family', arrive: tap(/^Parent/) },
   { name: 'pin-reset', path: 'reset-pin' },
   { name: 'account-settings', path: 'parent/settings' },
 ];
 
 export const familyStops = (world: World): Stop[] => [
-  { name: 'profile-picker', path: 'family' },
   { name: 'my-stories', path: 'stories' },
   { name: 'story-editor', path: `write/${world.draftId}`, arrive: tap('Ask me a question') },
   { name: 'story-waiting', path: `write/${world.waitingId}` },
@@ -64,6 +63,8 @@ export const familyStops = (world: World): Stop[] => [
   { name: 'explore', path: 'explore' },
   { name: 'friends', path: 'friends' },
   { name: 'friend-profile', path: `friends/${world.friendId}` },
+  // From here on no child is picked.
+  { name: 'profile-picker', path: 'family' },
   { name: 'dashboard', path: 'parent' },
   { name: 'friend-requests', path: 'parent?tab=friendRequests' },
   { name: 'waiting-comments', path: 'parent?tab=comments' },
