@@ -12,7 +12,10 @@ mod tests;
 mod tx;
 mod writer;
 
-use std::sync::Arc;
+use std::{
+    sync::Arc,
+    thread::{self, ThreadId},
+};
 
 use parking_lot::Mutex;
 use tokio::sync::watch;
@@ -27,7 +30,8 @@ use super::{error::Result, rooms::Rooms};
 
 pub struct Database {
     store: Box<dyn Store>,
-    idle_readers: Mutex<Vec<Sql>>,
+    /// Each with the thread that last used it.
+    idle_readers: Mutex<Vec<(ThreadId, Box<Sql>)>>,
     writer: Writer,
     checkpointer: Arc<Checkpointer>,
     /// Signalled after each commit that added a job.
@@ -51,12 +55,12 @@ impl Database {
     }
 
     pub fn read<T>(&self, read: impl FnOnce(&Sql) -> Result<T>) -> Result<T> {
-        let idle = self.idle_readers.lock().pop();
-        let reader = idle.map_or_else(|| self.new_reader(), Ok)?;
+        let thread = thread::current().id();
+        let reader = self.idle_reader(thread).map_or_else(|| self.new_reader(), Ok)?;
         reader.run("BEGIN", [])?;
         let result = read(&reader);
         reader.run("ROLLBACK", [])?;
-        self.idle_readers.lock().push(reader);
+        self.idle_readers.lock().push((thread, reader));
         result
     }
 
@@ -73,9 +77,16 @@ impl Database {
         self.checkpointer.empty_log()
     }
 
-    fn new_reader(&self) -> Result<Sql> {
+    /// Prefers the one that `thread` had last, whose statements are still in its core's cache.
+    fn idle_reader(&self, thread: ThreadId) -> Option<Box<Sql>> {
+        let mut idle = self.idle_readers.lock();
+        let own = idle.iter().rposition(|(user, _)| *user == thread);
+        own.map(|at| idle.swap_remove(at)).or_else(|| idle.pop()).map(|(_, reader)| reader)
+    }
+
+    fn new_reader(&self) -> Result<Box<Sql>> {
         let reader = Sql::connect(&*self.store)?;
         reader.connection().pragma_update(None, "query_only", true)?;
-        Ok(reader)
+        Ok(Box::new(reader))
     }
 }

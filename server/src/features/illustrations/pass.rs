@@ -17,7 +17,8 @@ impl Passes {
     }
 
     pub fn issue(&self, viewer: Uuid, story: Uuid, picture: Uuid, now: Time) -> String {
-        let period = (now.seconds() / PERIOD_SECONDS).to_be_bytes();
+        // With a period of four bytes, what is signed fits one block of SHA-256.
+        let period = ((now.seconds() / PERIOD_SECONDS) as u32).to_be_bytes();
         let signed = [viewer.as_ref(), story.as_ref(), picture.as_ref(), &period[..]].concat();
         let signature = hmac::sign(&self.0, &signed);
         BASE64.encode([viewer.as_ref(), &signature.as_ref()[..SIGNATURE_BYTES]].concat())
