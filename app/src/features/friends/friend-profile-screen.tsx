@@ -45,7 +45,7 @@ export function FriendProfileScreen({ route }: ScreenProps<'FriendProfile'>): Re
   const heading = (
     <View style={styles.heading}>
       <Avatar child={friend} size={isPhone ? 44 : 64} />
-      <Text variant={isPhone ? 'heading' : 'title'} level={1} numberOfLines={2} style={styles.name}>
+      <Text variant={isPhone ? 'small' : 'title'} level={1} numberOfLines={2} style={styles.name}>
         {words.storiesOf(friend.nickname)}
       </Text>
     </View>

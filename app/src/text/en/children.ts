@@ -48,7 +48,7 @@ export const children = {
   },
   safety: 'Friends and safety',
   promise:
-    'No comment reaches your child until you have said yes to its writer or to its words. Friend requests can, and so can stories that another parent approved and our filter checked. You can switch each off here.',
+    'No comment reaches your child’s stories until you have said yes to its writer or its words. Friend requests can reach your child, and so can others’ stories and their comments, once filtered and approved by their parents. You can switch each off here.',
   requests: 'Friend requests',
   requestChoices: {
     open: {
@@ -68,7 +68,7 @@ export const children = {
       description: 'Read stories that other families share with everyone.',
     },
     picturesOn: {
-      label: 'AI pictures',
+      label: 'Painted pictures',
       description: 'Have a page’s picture painted from its words.',
     },
   },
