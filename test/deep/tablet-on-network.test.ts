@@ -6,8 +6,8 @@ import which from 'which';
 import { scratchFolder } from '../support/scratch-folder';
 
 const hosts = {
-  computer: { name: `story-pc-${process.pid}`, address: '192.0.2.1' },
-  tablet: { name: `story-tab-${process.pid}`, address: '192.0.2.2' },
+  computer: { name: `story-pc-${process.pid}`, address: '192.168.77.1' },
+  tablet: { name: `story-tab-${process.pid}`, address: '192.168.77.2' },
 };
 
 const ip = (line) => execa('ip', line.split(' '));
@@ -40,7 +40,7 @@ test(
     await connectHosts();
     const dataDir = await scratchFolder();
     const demo = on(hosts.computer, ['npm', 'run', 'tablet'], {
-      env: { PORT: '8080', DATA_DIR: dataDir },
+      env: { PORT: '8080', DATA_DIR: dataDir, NODE_ENV: undefined },
       reject: false,
     });
     onTestFinished(async () => {
@@ -48,8 +48,9 @@ test(
       await demo;
     });
     let printed = '';
-    demo.stdout.on('data', (text) => (printed += text));
-    await expect.poll(() => printed, { timeout: 300_000 }).toContain('WARNING');
+    for (const stream of [demo.stdout, demo.stderr]) stream.on('data', (text) => (printed += text));
+    await expect.poll(() => printed, { timeout: 300_000 }).toContain('Waiting on http');
+    expect(printed).toContain('WARNING');
     expect(printed).toContain(`exp://${hosts.computer.address}:8086`);
     expect(await readdir(dataDir)).toEqual(['tablet']);
 
