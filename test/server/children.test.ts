@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ok } from '@storytelling/dev/families/caller';
 import { addChild, newChild, newFamily } from '@storytelling/dev/families/family';
 import { expect, test } from 'vitest';
@@ -79,4 +80,27 @@ test('a suggested handle can be used as it is', async () => {
   for (let added = 0; added < 5; added++)
     await addChild(family, await ok(family.parent.get('/handle-suggestion')));
   expect(await childrenOf(family.device)).toHaveLength(5);
+});
+
+test('a child who is deleted amid their own requests is refused from the next one on', async () => {
+  const family = await newFamily(stack);
+  for (let round = 0; round < 10; round++) {
+    const child = await addChild(family);
+    const busy = Promise.all(Array.from({ length: 20 }, () => child.get('/drafts')));
+    await ok(family.parent.delete(`/children/${child.id}`));
+    expect((await child.get('/drafts')).body.code).toBe('child_deleted');
+    await busy;
+    expect((await child.get('/drafts')).body.code).toBe('child_deleted');
+  }
+});
+
+test("a profile's id can be given once, unless it is another's or was deleted", async () => {
+  const [family, stranger, id] = [await newFamily(stack), await newChild(stack), randomUUID()];
+  const add = (id, nickname = 'Mia') =>
+    family.parent.post('/children', { ...profile, handle: 'lost_otter', id, nickname });
+  expect((await add(stranger.id)).status).toBe(404);
+  expect(await ok(add(id))).toMatchObject({ id, nickname: 'Mia' });
+  expect(await ok(add(id, 'Theo'))).toMatchObject({ id, nickname: 'Mia' });
+  await ok(family.parent.delete(`/children/${id}`));
+  expect((await add(id)).status).toBe(404);
 });

@@ -216,6 +216,7 @@ test('a parent sees their devices and signs one out', async () => {
   ]);
 
   expect((await other.parent.delete(`/account/devices/${items[0].id}`)).status).toBe(404);
+  for (const used of [token, renewed.token]) await ok(new Caller(stack.url, used).get('/children'));
   await ok(family.parent.delete(`/account/devices/${items[0].id}`));
   for (const old of [token, renewed.token]) {
     expect((await new Caller(stack.url, old).get('/children')).status).toBe(401);

@@ -129,6 +129,20 @@ test('a repeated batch changes nothing and answers with the present story', asyn
   expect(await ok(sync(story, { [page]: [first, 'older'] }, { batchId }))).toEqual(newer);
 });
 
+test('no batch takes effect twice, however many have followed it, even with an id of zeros', async () => {
+  const { story, page } = await onePage();
+  const ids = Array.from({ length: 20 }, () => randomUUID());
+  ids[3] = '00000000-0000-0000-0000-000000000000';
+  const send = (at) =>
+    ok(sync(story, { [page]: [ids[at - 1] ?? first, ids[at]] }, { batchId: ids[at] }));
+  for (const at of ids.keys()) {
+    const latest = await send(at);
+    expect(latest.story.cells[page]).toBe(ids[at]);
+    const repeats = await Promise.all(ids.slice(0, at + 1).map((_, earlier) => send(earlier)));
+    expect(repeats).toEqual(repeats.map(() => latest));
+  }
+});
+
 test('past 20 pages or 8 characters the rest is saved, and a deletion in the batch makes room', async () => {
   const pages = Array.from({ length: 21 }, (_, n) => `page ${n + 1}`);
   const story = await writeStory(child, { pages, characters: Array(9).fill(pip) });

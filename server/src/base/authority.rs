@@ -14,8 +14,9 @@ use super::{
     db::Sql,
     error::{Error, Refusal, Result},
     http::openapi::{Describe, Operation},
+    known_callers::{Credentials, Moment},
     limits::Limit,
-    sessions::Bearer,
+    sessions::{Bearer, TokenKind},
     time::{MINUTE, Time},
 };
 
@@ -45,7 +46,7 @@ impl Device {
 
     /// For a caller that stays connected: refuses once it is signed out or its account is deleted.
     pub fn check_again(self, base: &Base) -> Result<()> {
-        base.read(|db| self.has_child(db, None)).map(drop)
+        base.read(|db| self.standing(db, None)).map(drop)
     }
 
     pub fn account(self) -> Uuid {
@@ -56,22 +57,22 @@ impl Device {
         self.session
     }
 
-    /// Checks the session as well, in the same statement, because every request pays for this.
-    fn has_child(self, db: &Sql, child: Option<Uuid>) -> Result<bool> {
-        let has_child = db.maybe(
-            "SELECT EXISTS (SELECT 1 FROM children WHERE id = ? AND account_id = sessions.account_id)
+    /// When the session expires, and whether its account has this child.
+    fn standing(self, db: &Sql, child: Option<Uuid>) -> Result<(Time, bool)> {
+        let standing = db.maybe(
+            "SELECT expires_at, EXISTS (SELECT 1 FROM children WHERE id = ? AND account_id = sessions.account_id)
              FROM sessions WHERE id = ? AND expires_at > ?",
             (child, self.session, Time::now()),
-            |row| row.get(0),
+            |row| row.try_into(),
         )?;
-        match has_child {
-            Some(false)
+        match standing {
+            Some((_, false))
                 if let Some(child) = child
                     && db.was_deleted(child, self.account)? =>
             {
                 Err(CHILD_DELETED.into())
             }
-            Some(has_child) => Ok(has_child),
+            Some(standing) => Ok(standing),
             None if db.was_deleted(self.account, self.account)? => Err(ACCOUNT_DELETED.into()),
             None => Err(BAD_TOKEN.into()),
         }
@@ -123,12 +124,29 @@ struct Caller {
 }
 
 fn identify(base: &Base, token: &str, child: Option<Uuid>) -> Result<Caller> {
-    let Bearer { account, session, is_parent } =
+    let caller = recall_or_check(base, token, child)?;
+    base.limit(&ACCOUNT_REQUESTS, caller.device.account)?;
+    Ok(caller)
+}
+
+fn recall_or_check(base: &Base, token: &str, named: Option<Uuid>) -> Result<Caller> {
+    let credentials = Credentials::new(token, named);
+    let now = Moment { time: Time::now(), revocations: base.db.signals.revocations() };
+    if let Some(device) = base.known_callers.recall(&credentials, now) {
+        return Ok(Caller { device, is_parent: false, child: named });
+    }
+    let Bearer { account, session, kind } =
         base.sessions.bearer(token, Instant::now()).ok_or(BAD_TOKEN)?;
     let device = Device { account, session };
-    let has_child = base.read(|db| device.has_child(db, child))?;
-    base.limit(&ACCOUNT_REQUESTS, account)?;
-    Ok(Caller { device, is_parent, child: child.filter(|_| has_child) })
+    let (session_expiry, has_child) = base.read(|db| device.standing(db, named))?;
+    let child = named.filter(|_| has_child);
+    // A parent token is checked each time, since each use keeps it from lapsing.
+    if let TokenKind::Session { expiry } = kind
+        && child == named
+    {
+        base.known_callers.remember(credentials, device, now, expiry.min(session_expiry));
+    }
+    Ok(Caller { device, is_parent: kind == TokenKind::Parent, child })
 }
 
 fn token(parts: &Parts) -> Result<&str> {

@@ -49,7 +49,7 @@ pub(super) async fn work_through<S: State, J: Job, F: Future<Output = Result<()>
     run: impl Fn(S, J) -> F,
 ) {
     let base = state.as_ref();
-    let mut new_jobs = base.db.new_jobs.subscribe();
+    let mut new_jobs = base.db.signals.new_jobs();
     let mut running = FuturesUnordered::new();
     let mut taken = HashSet::new();
     while !base.stopping.is_cancelled() {

@@ -7,6 +7,7 @@ pub mod filter;
 pub mod http;
 pub mod jobs;
 pub mod journal;
+mod known_callers;
 pub mod limits;
 pub mod list;
 pub mod registry;
@@ -29,6 +30,7 @@ use self::{
     db::{Database, Sql, Store, Tx},
     error::Result,
     journal::Journal,
+    known_callers::KnownCallers,
     limits::Limiters,
     rooms::Rooms,
     secrets::Secrets,
@@ -47,6 +49,7 @@ pub struct Base {
     pub stopping: CancellationToken,
     db: Arc<Database>,
     journal: Arc<Journal>,
+    known_callers: KnownCallers,
     limiters: Limiters,
     tasks: TaskTracker,
 }
@@ -68,6 +71,7 @@ impl Base {
             sessions: Sessions::new(&secrets)?,
             journal: Arc::new(Journal::beside(&settings.folders.backup_dir())),
             stopping: CancellationToken::new(),
+            known_callers: KnownCallers::default(),
             limiters: Limiters::default(),
             tasks: TaskTracker::new(),
             settings,

@@ -23,7 +23,13 @@ const PARENT_PREFIX: &str = "parent_";
 pub(super) struct Bearer {
     pub account: Uuid,
     pub session: Uuid,
-    pub is_parent: bool,
+    pub kind: TokenKind,
+}
+
+#[derive(Clone, Copy, PartialEq)]
+pub(super) enum TokenKind {
+    Session { expiry: Time },
+    Parent,
 }
 
 #[derive(Serialize, Deserialize)]
@@ -77,8 +83,11 @@ impl Sessions {
     pub fn unlock(&self, device: Device) -> String {
         let token =
             PARENT_PREFIX.to_owned() + &BASE64_URL_SAFE_NO_PAD.encode(rand::random::<[u8; 32]>());
-        let bearer =
-            Bearer { account: device.account(), session: device.session(), is_parent: true };
+        let bearer = Bearer {
+            account: device.account(),
+            session: device.session(),
+            kind: TokenKind::Parent,
+        };
         let now = Instant::now();
         let mut parents = self.parents.lock();
         if parents.len() == parents.capacity() {
@@ -107,9 +116,10 @@ impl Sessions {
             *lapses = now + PARENT_IDLE;
             return Some(*bearer);
         }
-        let Claims { sub, sid, .. } =
+        let Claims { sub, sid, exp } =
             jsonwebtoken::decode(token, &self.checking_key, &self.validation).ok()?.claims;
-        Some(Bearer { account: sub, session: sid, is_parent: false })
+        let expiry = Time::from_millis(exp.saturating_mul(1000));
+        Some(Bearer { account: sub, session: sid, kind: TokenKind::Session { expiry } })
     }
 
     fn sign(&self, account: Uuid, session: Uuid, expiry: Time) -> Result<String> {
@@ -141,7 +151,10 @@ mod tests {
         let (ours, theirs, id) = (sessions(), sessions(), Uuid::new_v4());
         let fresh = ours.sign(id, id, Time::now() + DAY).unwrap();
         let expired = ours.sign(id, id, Time::now() - DAY).unwrap();
-        assert!(ours.bearer(&fresh, Instant::now()).is_some_and(|bearer| !bearer.is_parent));
+        assert!(
+            ours.bearer(&fresh, Instant::now())
+                .is_some_and(|bearer| bearer.kind != TokenKind::Parent)
+        );
         assert!(ours.bearer(&expired, Instant::now()).is_none());
         assert!(theirs.bearer(&fresh, Instant::now()).is_none());
     }

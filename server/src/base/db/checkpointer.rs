@@ -9,10 +9,11 @@ use std::{
 
 use parking_lot::Mutex;
 
-use super::Sql;
+use super::{Sql, file_sync::sync_file};
 use crate::base::error::Result;
 
-const TICK: Duration = Duration::from_millis(250);
+/// Short, so that a commit never waits for the disk behind many copied pages.
+const TICK: Duration = Duration::from_millis(50);
 /// The writer is paused while the log is reset, so a long reader is not waited for.
 const READER_PATIENCE: Duration = Duration::from_millis(5);
 /// About 32 MB.
@@ -67,7 +68,7 @@ impl Checkpointer {
     fn tick(&self) -> Result<()> {
         let Some(Written { first, last }) = *self.log.lock() else { return Ok(()) };
         // This does nearly all of the copying beside the writer, so the pauses below are short.
-        let pages = self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)")?;
+        let pages = self.copy_beside_writer()?;
         if last.elapsed() > QUIET_AFTER || first.elapsed() > EMPTY_AT_LEAST_EVERY {
             self.catch_up()?;
             self.empty_log()?;
@@ -82,7 +83,15 @@ impl Checkpointer {
 
     /// Each pass copies what was written during the last, so less is left for the writer's pause.
     fn catch_up(&self) -> Result<()> {
-        (0..2).try_for_each(|_| self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)").map(drop))
+        (0..2).try_for_each(|_| self.copy_beside_writer().map(drop))
+    }
+
+    /// SQLite syncs the file only once a checkpoint reaches the log's end, which under load is
+    /// during the writer's pause.
+    fn copy_beside_writer(&self) -> Result<Option<i64>> {
+        let pages = self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)")?;
+        sync_file(self.sql.lock().connection())?;
+        Ok(pages)
     }
 
     /// The log's length in pages, or nothing if another connection was in the way.

@@ -11,6 +11,8 @@ const STEPS: &[M] = &[
     M::up(include_str!("../../../migrations/04_stories.sql")),
     M::up(include_str!("../../../migrations/05_illustrations.sql")),
     M::up(include_str!("../../../migrations/06_sharing.sql")),
+    M::up(include_str!("../../../migrations/07_revocations.sql")),
+    M::up(include_str!("../../../migrations/08_one_page_saves.sql")),
 ];
 
 pub fn refuse_if_newer(connection: &Connection) -> Result<()> {

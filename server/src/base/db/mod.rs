@@ -2,9 +2,11 @@
 
 mod checkpointer;
 mod erasing;
+mod file_sync;
 pub mod migrations;
 #[cfg(test)]
 mod query_plans;
+mod signals;
 mod sql;
 mod store;
 #[cfg(test)]
@@ -18,10 +20,10 @@ use std::{
 };
 
 use parking_lot::Mutex;
-use tokio::sync::watch;
 
 use self::{checkpointer::Checkpointer, writer::Writer};
 pub use self::{
+    signals::Signals,
     sql::Sql,
     store::{DiskStore, Store},
     tx::Tx,
@@ -34,23 +36,22 @@ pub struct Database {
     idle_readers: Mutex<Vec<(ThreadId, Box<Sql>)>>,
     writer: Writer,
     checkpointer: Arc<Checkpointer>,
-    /// Signalled after each commit that added a job.
-    pub new_jobs: watch::Sender<()>,
+    pub signals: Arc<Signals>,
 }
 
 impl Database {
     pub fn open(store: impl Store, rooms: Arc<Rooms>) -> Result<Self> {
         migrations::bring_up_to_date(&mut store.connect()?)?;
-        let new_jobs = watch::Sender::new(());
         let checkpointer = Checkpointer::start(Sql::connect(&store)?)?;
-        let writer =
-            Writer::start(Sql::connect(&store)?, checkpointer.clone(), rooms, new_jobs.clone())?;
+        let writing = Sql::connect(&store)?;
+        let signals = Signals::of_writer(&writing)?;
+        let writer = Writer::start(writing, checkpointer.clone(), rooms, signals.clone())?;
         Ok(Self {
             store: Box::new(store),
             idle_readers: Mutex::default(),
             writer,
             checkpointer,
-            new_jobs,
+            signals,
         })
     }
 

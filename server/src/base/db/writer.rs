@@ -3,19 +3,15 @@
 
 use std::{
     panic::{AssertUnwindSafe, catch_unwind},
-    sync::{
-        Arc,
-        atomic::{AtomicBool, Ordering::Relaxed},
-    },
+    sync::Arc,
     thread,
     time::Instant,
 };
 
 use anyhow::{Context, anyhow};
-use rusqlite::hooks::Action;
-use tokio::sync::{mpsc, oneshot, watch};
+use tokio::sync::{mpsc, oneshot};
 
-use super::{Sql, Tx, checkpointer::Checkpointer, erasing::wipe_free_pages, tx::Effect};
+use super::{Signals, Sql, Tx, checkpointer::Checkpointer, erasing::wipe_free_pages, tx::Effect};
 use crate::base::{error::Result, rooms::Rooms};
 
 const QUEUE_LENGTH: usize = 4096;
@@ -58,9 +54,8 @@ impl Writer {
         sql: Sql,
         checkpointer: Arc<Checkpointer>,
         rooms: Arc<Rooms>,
-        new_jobs: watch::Sender<()>,
+        signals: Arc<Signals>,
     ) -> Result<Self> {
-        let added_job = watch_for_jobs(&sql)?;
         let (sender, mut queue) = mpsc::channel::<Box<dyn Request>>(QUEUE_LENGTH);
         let runtime = tokio::runtime::Handle::current();
         thread::Builder::new().name("writer".into()).spawn(move || {
@@ -75,10 +70,8 @@ impl Writer {
                 sizes.record(group.len() as f64);
                 durations.record(started.elapsed());
 
+                signals.send();
                 let committed = committed.map(run_effects).map_err(Arc::new);
-                if added_job.swap(false, Relaxed) {
-                    new_jobs.send_replace(());
-                }
                 group.drain(..).for_each(|request| request.reply(committed.clone()));
             }
         })?;
@@ -94,18 +87,6 @@ impl Writer {
         self.0.send(request).await.ok();
         outcome.await.context("the writer has stopped")?
     }
-}
-
-/// A hook sees the jobs that triggers add, too.
-fn watch_for_jobs(sql: &Sql) -> Result<Arc<AtomicBool>> {
-    let added_job = Arc::new(AtomicBool::new(false));
-    let flag = added_job.clone();
-    sql.connection().update_hook(Some(move |action, _: &str, table: &str, _| {
-        if action == Action::SQLITE_INSERT && table == "jobs" {
-            flag.store(true, Relaxed);
-        }
-    }))?;
-    Ok(added_job)
 }
 
 fn commit_or_undo(

@@ -11,9 +11,13 @@ use crate::base::error::Error;
 
 /// Holds a page of Explore or a usual story without growing.
 pub const USUAL_REPLY_BYTES: usize = 16 * 1024;
+const USUAL_HEADERS: usize = 8;
 
 pub fn json_response(body: Vec<u8>) -> Response {
-    ([(CONTENT_TYPE, HeaderValue::from_static("application/json"))], body).into_response()
+    let mut response = Response::new(body.into());
+    response.headers_mut().reserve(USUAL_HEADERS);
+    response.headers_mut().insert(CONTENT_TYPE, HeaderValue::from_static("application/json"));
+    response
 }
 
 impl<T: Serialize> IntoResponse for Json<T> {

@@ -48,12 +48,7 @@ async fn unlock(
 }
 
 async fn check(app: App, account: Uuid, pin: Pin) -> Result<()> {
-    let counted = app.write(move |tx| {
-        let counted = count_try(tx, account)?;
-        app.limit(&HASHES, account)?;
-        Ok(counted)
-    });
-    let Try { hash, is_last } = counted.await?;
+    let Try { hash, is_last } = app.write(move |tx| count_try(app, tx, account)).await?;
     if pin_hash::matches(app, pin, hash).await? {
         app.write(move |tx| forgive_tries(tx, account)).await
     } else if is_last {
@@ -70,7 +65,7 @@ struct Try {
 }
 
 /// A try counts as wrong until it is shown to be right, so guesses sent at once get five, too.
-fn count_try(tx: &Tx, account: Uuid) -> Result<Try> {
+fn count_try(app: App, tx: &Tx, account: Uuid) -> Result<Try> {
     let (hash, tries, locked_until): (Option<String>, u32, Time) = tx.one(
         "SELECT pin_hash, pin_tries + 1, pin_locked_until FROM accounts WHERE id = ?",
         [account],
@@ -80,6 +75,7 @@ fn count_try(tx: &Tx, account: Uuid) -> Result<Try> {
     if locked_until > tx.now() {
         return Err(PIN_LOCKED.retry_after(locked_until.since(tx.now())).into());
     }
+    app.limit(&HASHES, account)?;
     let is_last = tries >= TRIES;
     let (tries, locked_until) = if is_last { (0, tx.now() + LOCK) } else { (tries, locked_until) };
     tx.run(

@@ -132,7 +132,6 @@ async fn confirm(
     };
     let identity = request.identity(app, client).await.map_err(not_proved)?;
     app.write(move |tx| {
-        Nonce::redeem(tx, &identity.nonce)?.ok_or(SIGN_IN_FAILED)?;
         let same = tx.exists(
             "SELECT 1 FROM accounts WHERE id = ? AND provider = ? AND auth_user_id = ?",
             (device.account(), request.provider, identity.subject),
@@ -140,6 +139,7 @@ async fn confirm(
         if !same {
             return Err(DIFFERENT_ACCOUNT.into());
         }
+        Nonce::redeem(tx, &identity.nonce)?.ok_or(SIGN_IN_FAILED)?;
         tx.run(
             "UPDATE devices SET confirmed_at = ? WHERE session_id = ?",
             (tx.now(), device.session()),

@@ -9,7 +9,11 @@ use self::{
     details::{AvatarKind, BirthYear, Nickname},
     switches::{FriendRequestRule, Switches},
 };
-use super::{prelude::*, stories::Color};
+use super::{
+    prelude::*,
+    reports::{ReportTarget, id_is_taken},
+    stories::Color,
+};
 
 const MOST_CHILDREN: i32 = 5;
 const CHILD_LIMIT: Refusal = Refusal::conflict("child_limit", "Maximum of 5 child profiles.");
@@ -81,6 +85,8 @@ async fn list(app: App, device: Device) -> Result<List<ChildProfile>> {
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct NewChild {
+    /// Only for a profile that a restore lost, so that tablets can send its stories again.
+    id: Option<Uuid>,
     nickname: Nickname,
     handle: Handle,
     birth_year: BirthYear,
@@ -91,8 +97,11 @@ struct NewChild {
 
 async fn add(app: App, parent: Parent, Json(child): Json<NewChild>) -> Result<Json<ChildProfile>> {
     details::check(app, Some(&child.nickname), Some(&child.handle), Some(child.birth_year))?;
-    let (id, account) = (Uuid::new_v4(), parent.account());
+    let (id, account) = (child.id.unwrap_or_else(Uuid::new_v4), parent.account());
     app.write(move |tx| {
+        if id_is_taken(tx, ReportTarget::Profile, id)? {
+            return finish_saving(tx, parent, parent.child(tx, id)?.id(), None);
+        }
         if *count(tx, parent)? >= MOST_CHILDREN {
             return Err(CHILD_LIMIT.into());
         }

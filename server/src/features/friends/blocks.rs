@@ -140,13 +140,14 @@ async fn block_as_parent(
 
 fn unblock(tx: &Tx, child: Child, id: Uuid, by_parent: bool) -> Result<NoContent> {
     let parents_own: bool = tx.value(
-        "DELETE FROM blocks WHERE id = ?1 AND account_id = ?2 AND coalesce(child_id, ?3) = ?3
-         RETURNING by_parent OR child_id IS NULL",
+        "SELECT by_parent OR child_id IS NULL FROM blocks
+         WHERE id = ?1 AND account_id = ?2 AND coalesce(child_id, ?3) = ?3",
         [id, child.account(), child.id()],
     )?;
     if parents_own && !by_parent {
         return Err(PARENTS_BLOCK.into());
     }
+    tx.run("DELETE FROM blocks WHERE id = ?", [id])?;
     tx.publish(child.account(), Event::SharingChanged, child.id());
     Ok(NoContent)
 }

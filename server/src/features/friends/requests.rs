@@ -118,9 +118,10 @@ async fn accept(app: App, child: Child, Path(id): Path<Uuid>) -> Result<NoConten
             return Ok(NoContent);
         };
         let Request { from, to, .. } = request;
+        check_room(tx, from)?;
+        check_room(tx, to)?;
         for (one, other, account) in [(from, to, request.from_account), (to, from, child.account())]
         {
-            check_room(tx, one)?;
             let friendship = (one, other, tx.now());
             tx.run(
                 "INSERT INTO friendships (child_id, friend_id, since) VALUES (?, ?, ?)",

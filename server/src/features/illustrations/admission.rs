@@ -90,14 +90,15 @@ async fn generate(
             return Illustration::load(app, tx, &own.readable, id);
         }
         require_slot(app, tx, child, &own)?;
+        let join_queue = |_| app.illustrations.queue.join(child.account()).ok_or(BUSY);
+        let place = order.as_ref().map(join_queue).transpose()?;
         tx.run(
             "INSERT INTO illustrations (id, story_id, page_id, style, status, sent, created_at)
              VALUES (?, ?, ?, ?, 'generating', ?, ?)",
             (id, story, page_id, style, order.as_ref().map(|order| &order.prompt), tx.now()),
         )?;
         hold_slot(tx, child, story, id)?;
-        if let Some(order) = order {
-            let place = app.illustrations.queue.join(child.account()).ok_or(BUSY)?;
+        if let Some((order, place)) = order.zip(place) {
             tx.after_commit(move || drop(app.spawn(painting::paint(app, story, id, order, place))));
         } else {
             painting::finish(tx, id, Err(PictureFailure::Unsafe), None)?;

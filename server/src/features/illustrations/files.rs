@@ -1,4 +1,4 @@
-//! A picture's files: their signed URLs, serving them, and removing them.
+//! A picture's files: serving them, and removing them.
 
 use axum::http::header::{CACHE_CONTROL, CONTENT_TYPE};
 
@@ -15,41 +15,6 @@ pub fn register(r: &mut Registry) {
     r.get("/pictures/{storyId}/{id}/thumbnail.webp", thumbnail, "A picture's thumbnail")
         .produces(200, "image/webp");
     r.job(remove);
-}
-
-/// The URLs need no header and last five to ten minutes. Their paths never change: cache by path.
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct Picture {
-    pub id: Uuid,
-    pub url: String,
-    pub thumbnail_url: String,
-}
-
-impl Picture {
-    /// As `Serialize` would, without its search for characters to escape: these texts have none.
-    pub fn write_json(&self, json: &mut String) {
-        json.extend([r#"{"id":""#, self.id.hyphenated().encode_lower(&mut Uuid::encode_buffer())]);
-        json.extend([
-            r#"","url":""#,
-            &self.url,
-            r#"","thumbnailUrl":""#,
-            &self.thumbnail_url,
-            r#""}"#,
-        ]);
-    }
-}
-
-/// One HMAC and no SQL, since lists call it for every cover.
-pub fn picture(app: App, readable: &Readable, id: Uuid) -> Picture {
-    let (origin, story) = (&app.settings.public_url, readable.story());
-    let pass = app.illustrations.passes.issue(readable.viewer(), story, id, Time::now());
-    let [story_text, id_text] = &mut [Uuid::encode_buffer(); 2];
-    let folder = &*story.hyphenated().encode_lower(story_text);
-    let name = &*id.hyphenated().encode_lower(id_text);
-    let link =
-        |file| [origin, "/pictures/", folder, "/", name, "/", file, "?pass=", &pass].concat();
-    Picture { id, url: link("page.webp"), thumbnail_url: link("thumbnail.webp") }
 }
 
 #[derive(Deserialize, ToSchema)]

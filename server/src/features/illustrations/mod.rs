@@ -3,6 +3,7 @@
 mod admission;
 mod cleaner;
 mod files;
+mod links;
 mod names;
 mod painting;
 mod pass;
@@ -13,7 +14,10 @@ mod renditions;
 
 use std::time::Duration;
 
-pub use self::files::{Picture, RemovePicture, picture};
+pub use self::{
+    files::RemovePicture,
+    links::{Picture, picture, write_picture},
+};
 use self::{pass::Passes, queue::PaintingQueue};
 use super::prelude::*;
 pub use crate::outside::images::PictureSource;
@@ -50,7 +54,7 @@ pub struct Illustrations {
 impl Illustrations {
     pub fn new(settings: &Settings, base: &Base, outside: &Outside) -> Self {
         Self {
-            passes: Passes::new(&base.secrets.key("picture passes")),
+            passes: Passes::new(base.secrets.key("picture passes")),
             queue: PaintingQueue::new(outside.images.slots()),
             daily_cap: base.scaled(settings.pictures_per_day),
             time_limit: SECOND * settings.paint_seconds,

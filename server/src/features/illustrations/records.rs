@@ -1,9 +1,6 @@
 //! The record of each picture: the child's look at one, discarding it, and the parent's list.
 
-use super::{
-    PictureFailure, PictureSource, PictureStatus,
-    files::{RemovePicture, picture},
-};
+use super::{PictureFailure, PictureSource, PictureStatus, RemovePicture, picture};
 use crate::{
     features::{
         prelude::*,

@@ -7,6 +7,7 @@ mod free_plan;
 mod own_story;
 mod readable;
 mod reading;
+mod seen_requests;
 mod writing;
 
 pub use self::{
@@ -19,7 +20,7 @@ pub use self::{
     },
     free_plan::make_room_for_all,
     own_story::{OwnStory, touch},
-    readable::Readable,
+    readable::{Readable, Sight},
     reading::{
         cards::StoryCard,
         explore_page::{shared_with_everyone, store_faces},

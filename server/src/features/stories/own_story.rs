@@ -1,6 +1,6 @@
 //! A story in the hands of its author or their parent, who alone may change it.
 
-use super::{Readable, StoryStatus, Visibility};
+use super::{Readable, StoryStatus, Visibility, seen_requests::RecentRequests};
 use crate::features::prelude::*;
 
 const STORY_DELETED: Refusal = Refusal::gone("story_deleted", "This story was deleted.");
@@ -16,6 +16,7 @@ pub struct OwnStory {
     pub images_used: u32,
     pub saved_count: u32,
     pub updated_at: Time,
+    pub(super) recent_requests: RecentRequests,
 }
 
 impl OwnStory {
@@ -32,8 +33,8 @@ impl OwnStory {
     pub(super) fn find(db: &Sql, child: Child, id: Uuid) -> Result<Option<Self>> {
         let story = db.maybe(
             "SELECT child_id, seq, id, child_id, account_id, version, status, visibility,
-               submission_id, decline_note, over_limit, images_used, saved_count, updated_at
-             FROM stories WHERE child_id = ? AND id = ?",
+               submission_id, decline_note, over_limit, images_used, saved_count, updated_at, recent_requests
+             FROM stories CROSS JOIN story_cells ON story_seq = seq WHERE child_id = ? AND id = ?",
             (child.id(), id),
             |row| {
                 Ok(Self {
@@ -47,6 +48,7 @@ impl OwnStory {
                     images_used: row.get(11)?,
                     saved_count: row.get(12)?,
                     updated_at: row.get(13)?,
+                    recent_requests: row.get(14)?,
                 })
             },
         )?;
@@ -59,18 +61,13 @@ impl OwnStory {
     pub(super) fn seq(&self) -> i64 {
         self.readable.seq()
     }
-
-    /// Notes a batch's or a submit's id, and says whether this is the first time it has come.
-    pub(super) fn first_sight_of(&self, tx: &Tx, request: Uuid) -> Result<bool> {
-        let note = "INSERT OR IGNORE INTO story_requests (story_seq, request_id) VALUES (?, ?)";
-        Ok(tx.run(note, (self.seq(), request))? > 0)
-    }
 }
 
 /// Tells the family's tablets that their copy of the story is out of date.
 pub fn touch(tx: &Tx, account: Uuid, story: Uuid) -> Result<()> {
     tx.run(
-        "UPDATE stories SET version = version + 1, updated_at = ? WHERE id = ?",
+        "UPDATE story_cells SET version = version + 1, updated_at = ?
+         WHERE story_seq = (SELECT seq FROM stories WHERE id = ?)",
         (tx.now(), story),
     )?;
     tx.publish(account, Event::StoryChanged, story);

@@ -30,6 +30,10 @@ impl Readable {
         Ok(Self { viewer, seq, story, author, author_account })
     }
 
+    pub fn sight(&self) -> Sight {
+        Sight { viewer: self.viewer, story: self.story }
+    }
+
     pub fn viewer(&self) -> Uuid {
         self.viewer
     }
@@ -48,5 +52,27 @@ impl Readable {
 
     pub(super) fn seq(&self) -> i64 {
         self.seq
+    }
+}
+
+/// As much of a `Readable` as signing a picture takes, for a list that reads no more of each row.
+#[derive(Clone, Copy)]
+pub struct Sight {
+    viewer: Uuid,
+    story: Uuid,
+}
+
+impl Sight {
+    /// From a row of `readable_stories` for this viewer, which begins with the story's id.
+    pub(super) fn from_view(viewer: Child, row: &Row) -> rusqlite::Result<Self> {
+        Ok(Self { viewer: viewer.id(), story: row.get(0)? })
+    }
+
+    pub fn viewer(self) -> Uuid {
+        self.viewer
+    }
+
+    pub fn story(self) -> Uuid {
+        self.story
     }
 }

@@ -61,7 +61,7 @@ impl Review {
         let Screening { flags, freehand } = Screening::of(app, &content);
         Ok(Self {
             submission_id,
-            story: Story::new(app, db, &story.readable, content)?,
+            story: Story::load(app, db, story.readable.author(), story.readable.story())?,
             flags,
             has_freehand: freehand,
             changes: changes_since_approval(db, story, &cells)?,
@@ -88,8 +88,9 @@ fn changes_since_approval(
 pub async fn waiting(app: App, parent: Parent) -> Result<List<FamilyStoryCard>> {
     app.read(|db| {
         db.all(
-            "SELECT card.* FROM children child
+            "SELECT card.*, updated_at FROM children child
              CROSS JOIN story_cards card ON viewer_id = child.id AND child_id = child.id
+             CROSS JOIN story_cells ON story_seq = seq
              WHERE child.account_id = ? AND status = 'pending' ORDER BY submitted_at",
             [parent.account()],
             |row| FamilyStoryCard::from_view(app, row),

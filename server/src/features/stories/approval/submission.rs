@@ -31,13 +31,14 @@ pub async fn submit(
 ) -> Result<Json<DraftReply>> {
     app.write(move |tx| {
         let story = OwnStory::of_child(tx, child, id)?;
-        if story.first_sight_of(tx, request.request_id)? {
+        if !story.has_seen(tx, request.request_id)? {
             match story.status {
                 StoryStatus::Draft => send(tx, child, &story)?,
                 // Another tablet has sent these same words.
                 StoryStatus::Pending => {}
                 StoryStatus::Approved => return Err(ALREADY_APPROVED.into()),
             }
+            story.note_seen(tx, request.request_id)?;
         }
         DraftReply::load(app, tx, child, id).map(Json)
     })

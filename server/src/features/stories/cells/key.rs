@@ -2,12 +2,12 @@
 
 use std::str::FromStr;
 
-use serde::{Deserializer, de};
+use serde::{Deserializer, Serializer, de};
+use uuid::fmt::Hyphenated;
 
 use crate::features::prelude::*;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize)]
-#[serde(into = "String")]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
 pub enum Key {
     Title,
     Genre,
@@ -40,22 +40,36 @@ impl FromStr for Key {
     }
 }
 
+impl Key {
+    /// Lends the key as text. Each save writes all of a story's keys twice, so nothing is allocated.
+    pub(super) fn spelled<T>(self, take: impl FnOnce(&str) -> T) -> T {
+        let (kind, id) = match self {
+            Self::Title => return take("title"),
+            Self::Genre => return take("genre"),
+            Self::Theme => return take("theme"),
+            Self::Language => return take("language"),
+            Self::Order => return take("order"),
+            Self::Page(id) => ("page/", id),
+            Self::Image(id) => ("image/", id),
+            Self::Character(id) => ("char/", id),
+            Self::Drawing(id) => ("drawing/", id),
+        };
+        let text = &mut [0; 64][..kind.len() + Hyphenated::LENGTH];
+        text[..kind.len()].copy_from_slice(kind.as_bytes());
+        id.hyphenated().encode_lower(&mut text[kind.len()..]);
+        take(str::from_utf8(text).expect("a key is ASCII"))
+    }
+}
+
 impl From<Key> for String {
     fn from(key: Key) -> Self {
-        let with_id = |kind: &str, id: Uuid| {
-            [kind, id.hyphenated().encode_lower(&mut Uuid::encode_buffer())].concat()
-        };
-        match key {
-            Key::Title => "title".into(),
-            Key::Genre => "genre".into(),
-            Key::Theme => "theme".into(),
-            Key::Language => "language".into(),
-            Key::Order => "order".into(),
-            Key::Page(id) => with_id("page/", id),
-            Key::Image(id) => with_id("image/", id),
-            Key::Character(id) => with_id("char/", id),
-            Key::Drawing(id) => with_id("drawing/", id),
-        }
+        key.spelled(str::to_owned)
+    }
+}
+
+impl Serialize for Key {
+    fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
+        self.spelled(|text| serializer.serialize_str(text))
     }
 }
 

@@ -7,7 +7,7 @@ mod drawing_outline;
 mod key;
 pub mod values;
 
-use std::collections::BTreeMap;
+use std::{collections::BTreeMap, sync::Arc};
 
 use rusqlite::types::{FromSql, FromSqlError, FromSqlResult, ValueRef};
 use serde::de::DeserializeOwned;
@@ -23,14 +23,17 @@ use super::Readable;
 use crate::features::prelude::*;
 
 const DEFAULT_LANGUAGE: &str = "en";
+const USUAL_STORED_BYTES: usize = 8 * 1024;
+/// SQLite overwrites a row in place while its size stays the same, so stored words grow in steps.
+const STORED_STEP_BYTES: usize = 128;
 
 /// A value as compact JSON with sorted fields, so it is compared and sent on without being parsed.
 #[derive(Clone, Debug, Serialize, Deserialize)]
-pub struct Cell(Box<RawValue>);
+pub struct Cell(Arc<RawValue>);
 
 impl Cell {
     pub fn new(value: &Value) -> Self {
-        Self(serde_json::value::to_raw_value(value).expect("any Value can be written"))
+        Self(serde_json::value::to_raw_value(value).expect("any Value can be written").into())
     }
 
     pub fn json(&self) -> &str {
@@ -131,9 +134,7 @@ impl Cells {
     }
 
     pub fn store(&self, tx: &Tx, story: &Readable, changed: &[Key]) -> Result<()> {
-        let words: BTreeMap<_, _> =
-            self.0.iter().filter(|(key, _)| !matches!(key, Key::Drawing(_))).collect();
-        let row = (serde_json::to_string(&words)?, story.seq());
+        let row = (self.words_as_stored(), story.seq());
         tx.run("UPDATE story_cells SET cells = ? WHERE story_seq = ?", row)?;
         for key in changed {
             let Key::Drawing(page) = key else { continue };
@@ -152,6 +153,19 @@ impl Cells {
             self.store_cover(tx, story)?;
         }
         Ok(())
+    }
+
+    /// A JSON object of all but the drawings. Keys need no escaping, and cells are JSON already.
+    fn words_as_stored(&self) -> String {
+        let mut json = String::with_capacity(USUAL_STORED_BYTES) + "{";
+        let words = self.0.iter().filter(|(key, _)| !matches!(key, Key::Drawing(_)));
+        for (at, (key, cell)) in words.enumerate() {
+            let opening = if at == 0 { "\"" } else { ",\"" };
+            key.spelled(|key| json.extend([opening, key, "\":", cell.json()]));
+        }
+        json.push('}');
+        let spare = json.len().next_multiple_of(STORED_STEP_BYTES) - json.len();
+        json + &" ".repeat(spare)
     }
 
     fn store_cover(&self, tx: &Tx, story: &Readable) -> Result<()> {

@@ -111,7 +111,8 @@ pub async fn for_parent(
 ) -> Result<List<FamilyStoryCard>> {
     app.read(|db| {
         db.all(
-            "SELECT * FROM story_cards WHERE viewer_id = ?1 AND child_id = ?1 ORDER BY updated_at DESC",
+            "SELECT card.*, updated_at FROM story_cards card CROSS JOIN story_cells ON story_seq = seq
+             WHERE viewer_id = ?1 AND child_id = ?1 ORDER BY updated_at DESC",
             [parent.child(db, id)?.id()],
             |row| FamilyStoryCard::from_view(app, row),
         )

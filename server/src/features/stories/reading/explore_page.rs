@@ -7,7 +7,7 @@ use crate::{
     features::{
         illustrations,
         prelude::*,
-        stories::{Genre, Readable},
+        stories::{Genre, Sight},
     },
 };
 
@@ -37,34 +37,40 @@ pub fn shared_with_everyone(
     after: Option<Cursor>,
 ) -> Result<WrittenList<StoryCard>> {
     let sql = if genre.is_some() {
-        "SELECT viewer_id, seq, id, child_id, account_id, approved_at, like_count, cover_id, face
+        "SELECT id, approved_at, like_count, cover_id, face
          FROM readable_stories
          WHERE viewer_id = ? AND status = 'approved' AND visibility = 'everyone' AND genre = ?
            AND (approved_at, id) < (?, ?) AND NOT hidden AND NOT held
          ORDER BY approved_at DESC, id DESC LIMIT ?"
     } else {
-        "SELECT viewer_id, seq, id, child_id, account_id, approved_at, like_count, cover_id, face
+        "SELECT id, approved_at, like_count, cover_id, face
          FROM readable_stories
          WHERE viewer_id = ? AND status = 'approved' AND visibility = 'everyone' AND ? IS NULL
            AND (approved_at, id) < (?, ?) AND NOT hidden AND NOT held
          ORDER BY approved_at DESC, id DESC LIMIT ?"
     };
     let after = after.unwrap_or(Cursor::NEWEST);
-    let mut page = WrittenList::of_size(PAGE);
+    let (mut page, now) = (WrittenList::of_size(PAGE), Time::now());
     db.all(sql, (viewer.id(), genre, after.at, after.id, PAGE as u32 + 1), |row| {
-        let story = Readable::from_view(row)?;
-        let place = Cursor { at: row.get(5)?, id: story.story() };
-        page.next_item(place).map_or(Ok(()), |json| write_card(app, &story, row, json))
+        let story = Sight::from_view(viewer, row)?;
+        let place = Cursor { at: row.get(1)?, id: story.story() };
+        page.next_item(place).map_or(Ok(()), |json| write_card(app, story, row, now, json))
     })?;
     Ok(page)
 }
 
-fn write_card(app: App, story: &Readable, row: &Row, json: &mut String) -> rusqlite::Result<()> {
-    json.extend([r#"{"likeCount":"#, &row.get::<_, u32>(6)?.to_string(), r#","cover":"#]);
-    match row.get(7)? {
-        Some(cover) => illustrations::picture(app, story, cover).write_json(json),
+fn write_card(
+    app: App,
+    story: Sight,
+    row: &Row,
+    now: Time,
+    json: &mut String,
+) -> rusqlite::Result<()> {
+    json.extend([r#"{"likeCount":"#, &row.get::<_, u32>(2)?.to_string(), r#","cover":"#]);
+    match row.get(3)? {
+        Some(cover) => illustrations::write_picture(app, story, cover, now, json),
         None => json.push_str("null"),
     }
-    json.extend([",", row.get_ref(8)?.as_str()?.trim_start_matches('{')]);
+    json.extend([",", row.get_ref(4)?.as_str()?.trim_start_matches('{')]);
     Ok(())
 }

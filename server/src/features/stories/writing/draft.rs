@@ -137,7 +137,8 @@ struct DraftVersion {
 pub async fn list(app: App, child: Child) -> Result<Json<DraftList>> {
     app.read(|db| {
         let items = db.all(
-            "SELECT id, version, over_limit FROM stories WHERE child_id = ?",
+            "SELECT id, version, over_limit FROM stories CROSS JOIN story_cells ON story_seq = seq
+             WHERE child_id = ?",
             [child.id()],
             |row| {
                 Ok(DraftVersion { id: row.get(0)?, version: row.get(1)?, over_limit: row.get(2)? })

@@ -14,22 +14,35 @@ const FULL: Refusal = Refusal::conflict(
     "This family's stories have filled their room. Delete an old story.",
 );
 
-/// Says whether the cells now take more room. Triggers count saved words and approved cells.
-pub fn count(tx: &Tx, story: &OwnStory, before: &Cells, after: &Cells) -> Result<bool> {
-    let growth = room_for(after) - room_for(before);
+/// Triggers count saved words and approved cells.
+pub fn growth(before: &Cells, after: &Cells) -> i64 {
+    room_for(after) - room_for(before)
+}
+
+pub fn count(tx: &Tx, story: &OwnStory, growth: i64) -> Result<()> {
     if growth != 0 {
         let grow = "UPDATE stories SET cell_bytes = cell_bytes + ? WHERE seq = ?";
         tx.run(grow, (growth, story.seq()))?;
     }
-    Ok(growth > 0)
+    Ok(())
 }
 
-pub fn refuse_if_overfull(app: App, db: &Sql, story: &OwnStory) -> Result<()> {
-    let is_overfull = db.exists(
-        "SELECT 1 FROM accounts WHERE id = ? AND story_bytes > ? * 1024",
-        (story.readable.author_account(), app.scaled(MOST_KIB)),
+/// The batch that fills the room is still taken, so a refusal has nothing to undo.
+pub fn refuse_if_full(app: App, db: &Sql, account: Uuid) -> Result<()> {
+    refuse_from(app, db, account, MOST_KIB)
+}
+
+/// Reopening takes a story from its readers, which a full room must not stop.
+pub fn refuse_if_twice_full(app: App, db: &Sql, account: Uuid) -> Result<()> {
+    refuse_from(app, db, account, 2 * MOST_KIB)
+}
+
+fn refuse_from(app: App, db: &Sql, account: Uuid, kib: u32) -> Result<()> {
+    let is_full = db.exists(
+        "SELECT 1 FROM accounts WHERE id = ? AND story_bytes >= ? * 1024",
+        (account, app.scaled(kib)),
     )?;
-    if is_overfull { Err(FULL.into()) } else { Ok(()) }
+    if is_full { Err(FULL.into()) } else { Ok(()) }
 }
 
 fn room_for(cells: &Cells) -> i64 {

@@ -25,7 +25,12 @@ pub struct Edit {
 pub type SetAside = Vec<(Key, Cell)>;
 
 pub fn merge(cells: &mut Cells, mut edits: Vec<Edit>, open: bool) -> SetAside {
-    let old_order = cells.order();
+    let old_order = cells.0.get(&Key::Order).cloned();
+    // Typing replaces the values of a story that was whole, which leaves nothing to repair.
+    let only_replaces = |edit: &Edit| {
+        edit.key != Key::Order && edit.now.is_some() && cells.0.contains_key(&edit.key)
+    };
+    let stays_whole = old_order.is_some() && edits.iter().all(only_replaces);
     let new_order =
         edits.iter().find(|edit| edit.key == Key::Order).and_then(|edit| edit.now.as_ref());
     let new_order = new_order.map(page_ids).unwrap_or_default();
@@ -49,7 +54,9 @@ pub fn merge(cells: &mut Cells, mut edits: Vec<Edit>, open: bool) -> SetAside {
         };
         aside.extend(loser.map(|value| (key, value)));
     }
-    repair(cells, old_order, &mut aside);
+    if !stays_whole {
+        repair(cells, old_order.as_ref().map(page_ids).unwrap_or_default(), &mut aside);
+    }
     aside
 }
 

@@ -1,5 +1,6 @@
 //! The server's side of the Story Editor: drafts, sync and saved words.
 
+mod batch;
 pub(super) mod draft;
 mod family_room;
 mod merge;

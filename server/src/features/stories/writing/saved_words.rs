@@ -18,30 +18,45 @@ const MOST_SAVED_KIB: u32 = 8 * 1024;
 const FULL: Refusal =
     Refusal::conflict("saved_words_full", "This story has too many saved words. Throw some away.");
 
-/// Saves the values that are a child's own work, identical ones once. Says whether any was new.
-pub fn save(app: App, tx: &Tx, story: &OwnStory, values: &[(String, Cell)]) -> Result<bool> {
-    let mut added = 0;
+/// Those of the values that are a child's own work, and are not saved yet.
+pub fn unsaved(
+    db: &Sql,
+    story: &OwnStory,
+    values: &[(String, Cell)],
+) -> Result<Vec<(String, Cell)>> {
+    let mut unsaved = Vec::new();
     for (key, value) in values.iter().filter(|(key, value)| is_own_work(key, value)) {
-        added += tx.run(
-            "INSERT OR IGNORE INTO saved_words (id, story_seq, key, digest, saved_at, value)
-             VALUES (?, ?, ?, ?, ?, ?)",
-            (
-                Uuid::new_v4(),
-                story.seq(),
-                key,
-                fingerprint(key, value).as_ref(),
-                tx.now(),
-                value.json(),
-            ),
-        )?;
+        let is_saved = "SELECT 1 FROM saved_words WHERE story_seq = ? AND digest = ?";
+        if !db.exists(is_saved, (story.seq(), fingerprint(key, value).as_ref()))? {
+            unsaved.push((key.clone(), value.clone()));
+        }
     }
-    let is_overfull = || {
-        tx.exists(
-            "SELECT 1 FROM stories WHERE seq = ? AND (saved_count > ? OR saved_bytes > ? * 1024)",
-            (story.seq(), app.scaled(MOST_SAVED), app.scaled(MOST_SAVED_KIB)),
-        )
-    };
-    if added > 0 && is_overfull()? { Err(FULL.into()) } else { Ok(added > 0) }
+    Ok(unsaved)
+}
+
+/// The batch that fills the list is still taken, so a refusal has nothing to undo.
+pub fn refuse_if_full(app: App, db: &Sql, story: &OwnStory) -> Result<()> {
+    let is_full = db.exists(
+        "SELECT 1 FROM stories WHERE seq = ? AND (saved_count >= ? OR saved_bytes >= ? * 1024)",
+        (story.seq(), app.scaled(MOST_SAVED), app.scaled(MOST_SAVED_KIB)),
+    )?;
+    if is_full { Err(FULL.into()) } else { Ok(()) }
+}
+
+pub fn save(tx: &Tx, story: &OwnStory, key: &str, value: &Cell) -> Result<()> {
+    tx.run(
+        "INSERT OR IGNORE INTO saved_words (id, story_seq, key, digest, saved_at, value)
+         VALUES (?, ?, ?, ?, ?, ?)",
+        (
+            Uuid::new_v4(),
+            story.seq(),
+            key,
+            fingerprint(key, value).as_ref(),
+            tx.now(),
+            value.json(),
+        ),
+    )
+    .map(drop)
 }
 
 /// Put back is an ordinary edit: saved words leave the list in the step that returns them to a cell.

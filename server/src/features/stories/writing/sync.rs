@@ -5,19 +5,18 @@ use std::collections::BTreeMap;
 use serde_json::Value;
 
 use super::{
+    batch::Batch,
     draft::{DraftReply, UnsignedDraft},
     family_room,
-    merge::{Edit, merge},
-    reopening::return_to_draft,
-    saved_words,
+    merge::Edit,
 };
 use crate::features::{
     prelude::*,
     reports::{ReportTarget, id_is_taken},
     stories::{
-        OwnStory, StoryStatus,
-        cells::{Cell, Cells, Key},
-        free_plan, touch,
+        OwnStory,
+        cells::{Cell, Key},
+        free_plan,
     },
 };
 
@@ -72,15 +71,6 @@ pub struct SyncReply {
     left_out: Vec<String>,
 }
 
-/// A request, checked as far as it can be before it reaches the writer.
-struct Batch {
-    id: Uuid,
-    reopen: Option<Uuid>,
-    edits: Vec<Edit>,
-    /// Rescued values, and those under a key that names no cell.
-    strays: Vec<(String, Cell)>,
-}
-
 impl From<SyncRequest> for Batch {
     fn from(request: SyncRequest) -> Self {
         let cell = |value: Value| (!value.is_null()).then(|| Cell::new(&value));
@@ -118,12 +108,9 @@ pub async fn sync(
             None if may_create => create(app, tx, child, id)?,
             None => return Err(NOT_FOUND.into()),
         };
-        let mut cells = Cells::load(tx, &story.readable)?;
-        let is_new = story.first_sight_of(tx, batch.id)?;
         let edited: Vec<Key> = batch.edits.iter().map(|edit| edit.key).collect();
-        let set_aside =
-            if is_new { apply(app, tx, &story, &mut cells, batch)? } else { Vec::new() };
         let was_level = known == Some(KnownCopy { epoch: app.epoch, version: story.version });
+        let (mut cells, set_aside) = batch.apply(app, tx, story)?;
         let is_known =
             |key: &Key| was_level && matches!(key, Key::Drawing(_)) && !edited.contains(key);
         let left_out =
@@ -147,71 +134,15 @@ fn create(app: App, tx: &Tx, child: Child, id: Uuid) -> Result<OwnStory> {
     if id_is_taken(tx, ReportTarget::Story, id)? {
         return Err(NOT_FOUND.into());
     }
+    family_room::refuse_if_full(app, tx, child.account())?;
     let seq: i64 = tx.value(
-        "INSERT INTO stories (id, child_id, account_id, over_limit, created_at, updated_at)
-         VALUES (?1, ?2, ?3, ?4, ?5, ?5) RETURNING seq",
+        "INSERT INTO stories (id, child_id, account_id, over_limit, created_at)
+         VALUES (?, ?, ?, ?, ?) RETURNING seq",
         (id, child.id(), child.account(), !free_plan::has_room(tx, child)?, tx.now()),
     )?;
-    tx.run("INSERT INTO story_cells (story_seq, cells) VALUES (?, '{}')", [seq])?;
+    tx.run(
+        "INSERT INTO story_cells (story_seq, updated_at, cells) VALUES (?, ?, '{}')",
+        (seq, tx.now()),
+    )?;
     OwnStory::of_child(tx, child, id)
-}
-
-/// Returns the keys of what was set aside.
-fn apply(
-    app: App,
-    tx: &Tx,
-    story: &OwnStory,
-    cells: &mut Cells,
-    mut batch: Batch,
-) -> Result<Vec<String>> {
-    let reopened = story.status == StoryStatus::Approved && batch.reopen == story.submission;
-    refuse_foreign_pictures(tx, story, &mut batch.edits)?;
-    let before = cells.clone();
-    let losers = merge(cells, batch.edits, story.status == StoryStatus::Draft || reopened);
-
-    let changed = cells.changed_since(&before);
-    if !changed.is_empty() {
-        cells.store(tx, &story.readable, &changed)?;
-        settle_attached_pictures(tx, cells, &changed)?;
-        if story.saved_count > 0 {
-            saved_words::drop_put_back(tx, story, cells, &changed)?;
-        }
-        if reopened {
-            return_to_draft(tx, story, &before)?;
-        }
-    }
-
-    let mut aside = batch.strays;
-    aside.retain(|(name, value)| {
-        !name.parse().is_ok_and(|key| value.same_in(key, cells.0.get(&key)))
-    });
-    aside.extend(losers.into_iter().map(|(key, value)| (key.into(), value)));
-    let saved = saved_words::save(app, tx, story, &aside)?;
-    if family_room::count(tx, story, &before, cells)? || saved || reopened {
-        family_room::refuse_if_overfull(app, tx, story)?;
-    }
-    if saved || !changed.is_empty() {
-        touch(tx, story.readable.author_account(), story.readable.story())?;
-    }
-    Ok(aside.into_iter().map(|(name, _)| name).collect())
-}
-
-fn refuse_foreign_pictures(db: &Sql, story: &OwnStory, edits: &mut [Edit]) -> Result<()> {
-    for edit in edits {
-        if let (Key::Image(_), Some(picture)) = (edit.key, &edit.now) {
-            edit.valid &= db.exists(
-                "SELECT 1 FROM illustrations WHERE id = ? AND story_id = ? AND status = 'ready'",
-                (picture.parse::<Uuid>(), story.readable.story()),
-            )?;
-        }
-    }
-    Ok(())
-}
-
-/// A picture that has been on a page is not offered again.
-fn settle_attached_pictures(tx: &Tx, cells: &Cells, changed: &[Key]) -> Result<()> {
-    for key in changed.iter().filter(|key| matches!(key, Key::Image(_))) {
-        tx.run("UPDATE illustrations SET undecided = 0 WHERE id = ?", [cells.get::<Uuid>(*key)])?;
-    }
-    Ok(())
 }
