@@ -7,6 +7,7 @@ import { serveToExpoGo } from '../build/expo';
 import { built, root } from '../checkout';
 import { Curable, runCommand } from '../curable';
 import { firstPort, runDemo } from '../demo/run-demo';
+import { chosenPorts } from '../stack/ports';
 
 function addressOnNetwork(): string {
   const found = Object.values(networkInterfaces())
@@ -32,6 +33,7 @@ mail. Use a network that you trust, and invented details only.
 await runCommand(async () => {
   const host = addressOnNetwork();
   const expoPort = firstPort() + 6;
+  await chosenPorts(firstPort(), host);
   await buildEverything();
   await runDemo({
     ...built,
