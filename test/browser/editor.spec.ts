@@ -167,3 +167,15 @@ test('a story typed in Arabic runs right to left without being told', async ({ p
   await expect(pageText(page)).toHaveCSS('direction', 'rtl');
   await expect.poll(async () => (await story.draft()).cells.language).toBe('ar');
 });
+
+test('a letter is stored even if the tab closes before it is painted', async ({ page, stack }) => {
+  const story = await writeStory(await newChild(stack), { pages: ['The en'] });
+  await openEditor(page, story);
+  await pageText(page).press('End');
+  await page.evaluate('window.requestAnimationFrame = () => 0');
+  await page.keyboard.type('d.');
+  await page.evaluate("dispatchEvent(new Event('pagehide'))");
+  await expect
+    .poll(async () => (await story.draft()).cells[`page/${story.pageIds[0]}`])
+    .toBe('The end.');
+});

@@ -62,3 +62,18 @@ test('a PIN that is accepted after the parent has left opens nothing', async ({ 
   await button(page, /^Parent/).click();
   await expect(pinPad(page)).toBeVisible();
 });
+
+test('a parent who is typing is not idle', async ({ page, stack }) => {
+  const child = await newChild(stack);
+  await (await writeStory(child)).submit();
+  await page.clock.install();
+  await openAsParent(page, child.family);
+  const note = page.getByRole('textbox', { name: 'A kind note for Mia' });
+  await note.focus();
+  for (const word of ['Add ', 'an ', 'ending']) {
+    await page.clock.fastForward('04:00');
+    await page.keyboard.type(word);
+  }
+  await expect(note).toHaveValue('Add an ending');
+  await idleUntilLocked(page);
+});

@@ -44,7 +44,6 @@ export function usePageText(storyId: string, pageId: string): LiveText {
   return {
     read: () => drafts.draft(storyId)?.pages.find(({ id }) => id === pageId)?.text ?? '',
     subscribe: drafts.changes.subscribe,
-    hold: drafts.holdChanges,
   };
 }
 

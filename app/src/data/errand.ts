@@ -12,7 +12,7 @@ interface ErrandOptions {
   /** While this is false nothing is tried: whoever makes it true runs the errand again. */
   when?: () => boolean;
   longestWaitMs?: number;
-  /** Hears the first failure of each streak. */
+  /** Hears the first failure of each streak, and each that differs from the one before. */
   onTrouble?: (error: unknown) => void;
 }
 
@@ -21,6 +21,7 @@ export class Errand {
   private following: Promise<boolean> | undefined;
   private cancelRetry: (() => void) | undefined;
   private failures = 0;
+  private lastTrouble = '';
   private stopped = false;
 
   constructor(
@@ -62,7 +63,8 @@ export class Errand {
       return true;
     } catch (error) {
       if (this.stopped) return false;
-      if (this.failures === 0) onTrouble?.(error);
+      if (this.failures === 0 || String(error) !== this.lastTrouble) onTrouble?.(error);
+      this.lastTrouble = String(error);
       const waitMs = backoffMs(this.failures++, longestWaitMs, this.device.random());
       this.cancelRetry = this.device.clock.after(waitMs, () => void this.run());
       return false;

@@ -33,6 +33,8 @@ export class FamilySpace {
   readonly actor: Actor;
   readonly storageHealth: StorageHealth;
   readonly state = createStore(() => ({ hasUnsentWork: false }));
+  /** The title of each child's latest story here, whether or not the server still knows them. */
+  readonly latestTitles = createStore<Record<string, string | undefined>>(() => ({}));
   private readonly folder: Folder;
   private readonly children = new Map<string, ChildSpace>();
   private readonly events: LiveEvents;
@@ -93,7 +95,10 @@ export class FamilySpace {
         isOnline: this.connection.isOnline,
       });
       this.children.set(id, space);
-      space.drafts.shelf.subscribe(() => this.countUnsentWork());
+      space.drafts.shelf.subscribe(({ stories }) => {
+        this.latestTitles.setState({ [id]: stories[0]?.title });
+        this.countUnsentWork();
+      });
       space.outbox.state.subscribe(() => this.countUnsentWork());
       void space.catchUp();
     }
@@ -124,6 +129,7 @@ export class FamilySpace {
   async eraseChild(id: string): Promise<void> {
     await this.children.get(id)?.erase();
     this.children.delete(id);
+    this.latestTitles.setState({ [id]: undefined });
     this.countUnsentWork();
   }
 

@@ -64,7 +64,7 @@ export function DataProvider({
   }, [tablet]);
 
   const noteTouch = (): boolean => {
-    tablet.state.getState().parent?.noteTouch();
+    tablet.noteActivity();
     return false;
   };
   return (

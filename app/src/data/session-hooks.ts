@@ -19,12 +19,14 @@ type SessionActions = Pick<
   | 'signOut'
   | 'unlockParent'
   | 'lockParent'
+  | 'noteActivity'
   | 'pickChild'
   | 'forgetChild'
   | 'forgetAccount'
 >;
 
 const nothingUnsent = createStore(() => ({ hasUnsentWork: false }));
+const noTitles = createStore<Record<string, string | undefined>>(() => ({}));
 
 export function useSession(): Session {
   return useTabletState(
@@ -48,6 +50,15 @@ export function useChildren(): ServerQuery<'/children'> {
 export function useCurrentChild(): Schemas['ChildProfile'] | undefined {
   const { childId } = useSession();
   return useChildren().data?.items.find((child) => child.id === childId);
+}
+
+/** Children with stories on this tablet, whose profiles a restore took from the server. */
+export function useLostChildren(): { id: string; title: string }[] {
+  const titles = useStore(useTabletState(({ family }) => family?.latestTitles ?? noTitles));
+  const known = useChildren().data?.items;
+  return Object.entries(titles).flatMap(([id, title]) =>
+    title !== undefined && known?.every((child) => child.id !== id) ? { id, title } : [],
+  );
 }
 
 export function useHasUnsentWork(): boolean {

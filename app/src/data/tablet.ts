@@ -121,6 +121,8 @@ export class Tablet {
     }
   };
 
+  readonly noteActivity = (): void => this.now.parent?.noteTouch();
+
   readonly lockParent = (): void => {
     const { parent } = this.now;
     if (!parent) return;

@@ -2,8 +2,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../data/session-hooks';
+import { useSession, useSessionActions } from '../data/session-hooks';
 import { PinPad } from '../features/pin/pin-pad';
+import { ActivityContext } from '../ui/activity';
 import { AudienceContext } from '../ui/audience';
 import { withdrawQuestion } from '../ui/confirm';
 import { useAppNavigation } from '../ui/routes';
@@ -30,13 +31,18 @@ export function ChildGate({ children }: { children: ReactNode }): ReactNode {
 export function ParentGate({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
   const { parentUnlocked } = useSession();
+  const { noteActivity } = useSessionActions();
   useOwnQuestions(isFocused && parentUnlocked);
   const [hasOpened, setHasOpened] = useState(parentUnlocked);
   if (parentUnlocked && !hasOpened) setHasOpened(true);
   return (
     <AudienceContext value="parent">
       <LockedContext value={!parentUnlocked}>
-        {hasOpened && <View style={parentUnlocked ? styles.open : styles.locked}>{children}</View>}
+        {hasOpened && (
+          <View style={parentUnlocked ? styles.open : styles.locked}>
+            <ActivityContext value={noteActivity}>{children}</ActivityContext>
+          </View>
+        )}
       </LockedContext>
       {!parentUnlocked && isFocused && <PinPad />}
     </AudienceContext>

@@ -19,6 +19,9 @@ const TELLTALES = {
   zh: /\p{sc=Han}/u,
 } satisfies Partial<Record<keyof typeof STORY_LANGUAGES, RegExp>>;
 
+/** Spares most keystrokes a search for each script. */
+const PAST_LATIN = /[\u0370-\uffff]/;
+
 /** Fewer may be a slip onto the wrong keyboard. */
 const FEWEST_LETTERS = 6;
 
@@ -26,6 +29,7 @@ const count = (text: string, letters: RegExp): number => text.match(letters)?.le
 
 /** Nothing for a text mostly in Latin letters, which too many languages share. */
 export function languageByScript(text: string): string | undefined {
+  if (!PAST_LATIN.test(text)) return undefined;
   const language = Object.entries(TELLTALES).find(([, letters]) => letters.test(text))?.[0];
   if (!language) return undefined;
   const letters = count(text, /\p{L}/gu);

@@ -10,17 +10,12 @@ interface AvatarProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Avatar({
-  child: { avatarColor, avatarKind },
-  size = 48,
-  style,
-}: AvatarProps): ReactNode {
-  return (
-    <SvgView
-      svg={avatarSvg({ avatarColor, avatarKind })}
-      width={size}
-      height={size}
-      style={style}
-    />
-  );
+/** A shelf shows the same few badges hundreds of times. */
+const badges: Record<string, string> = {};
+
+const badgeOf = (look: AvatarLook): string =>
+  (badges[`${look.avatarColor} ${look.avatarKind}`] ??= avatarSvg(look));
+
+export function Avatar({ child, size = 48, style }: AvatarProps): ReactNode {
+  return <SvgView svg={badgeOf(child)} width={size} height={size} style={style} />;
 }

@@ -1,5 +1,5 @@
 // A text field with its label, its counter and its error. It never cuts what was typed.
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { lengthOf } from '../text/length';
 import { t } from '../text/t';
+import { ActivityContext } from './activity';
 import { useAudience } from './audience';
 import type { IconName } from './icon';
 import { Label } from './label';
@@ -38,6 +39,7 @@ export interface FieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> 
 export function Field(props: FieldProps): ReactNode {
   const { label, hideLabel, icon, hint, error, max, trailing, style, inputStyle, ...input } = props;
   const [focused, setFocused] = useState(false);
+  const noteActivity = use(ActivityContext);
   const audience = useAudience();
   const look = looks[audience];
   const restingEdge = focused ? look.accent : color.edge;
@@ -59,6 +61,7 @@ export function Field(props: FieldProps): ReactNode {
           aria-invalid={Boolean(error)}
           placeholderTextColor={color.soft}
           cursorColor={look.accent}
+          onChange={noteActivity}
           {...input}
           onFocus={(event) => {
             setFocused(true);

@@ -1,6 +1,7 @@
 // A page that may be longer than its room. It follows a word, and shows when there is more.
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { paintHints } from '../platform/paint-hints';
 import { t } from '../text/t';
 import { Button } from './button';
 import { useReducedMotion } from './motion';
@@ -50,6 +51,7 @@ export function FollowingScroll({
         tabIndex={overflows ? 0 : -1}
         scrollEnabled={active}
         scrollEventThrottle={16}
+        style={paintHints.unlayered}
         contentContainerStyle={contentStyle}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setLength(height)}

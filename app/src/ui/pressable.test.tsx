@@ -16,6 +16,7 @@ test('a quick second tap counts on the same control or in another place, and not
   tap('one', 0);
   tap('one', 200);
   tap('other', 400);
+  tap('other', 450);
   expect(pressed).toEqual(['one', 'one']);
   tap('one', 1000);
   tap('other', 1100, 100);

@@ -11,9 +11,10 @@ import { isSecondTap } from '../platform/taps';
 let lastTapped: string | undefined;
 
 function isEcho(event: GestureResponderEvent, control: string): boolean {
-  const isAnother = control !== lastTapped;
-  lastTapped = control;
-  return isSecondTap(event) && isAnother;
+  const echoes = isSecondTap(event) && control !== lastTapped;
+  // An echo is not remembered, or a third tap would pass as a repeat of it.
+  if (!echoes) lastTapped = control;
+  return echoes;
 }
 
 export function Pressable({ onPress, ...props }: PressableProps): ReactNode {

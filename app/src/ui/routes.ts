@@ -31,7 +31,7 @@ export type Routes = {
   // Opening any of these shows the PIN pad first.
   ParentDashboard: { tab?: DashboardTab } | undefined;
   ApprovalReview: { storyId: string };
-  AddChild: undefined;
+  AddChild: { lostId: string } | undefined;
   EditChild: { childId: string };
   ChildOverview: { childId: string };
   ParentReader: { storyId: string };

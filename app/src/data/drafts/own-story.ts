@@ -1,7 +1,7 @@
 // What a child can do to one of their stories, and when the result is stored and sent.
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { ChildContext } from '../child-context';
-import { unwrap } from '../server/failure';
+import { refusalCode, unwrap } from '../server/failure';
 import type { Folder } from '../storage/folder';
 import { changesBetween, type CellValues, type Changes } from './cells';
 import { draftOf, type Draft } from './draft';
@@ -150,7 +150,12 @@ export class OwnStory {
   async remove(): Promise<void> {
     // A story that the server has not heard of yet could otherwise arrive after its deletion.
     if (!this.record.snapshot) await this.sync();
-    await this.context.api.DELETE('/stories/{id}', { params: { path: { id: this.id } } });
+    try {
+      await this.context.api.DELETE('/stories/{id}', { params: { path: { id: this.id } } });
+    } catch (error) {
+      // The server had no room to make it, so this is the only copy.
+      if (refusalCode(error) !== 'not_found' || this.record.snapshot) throw error;
+    }
     await this.discard();
   }
 

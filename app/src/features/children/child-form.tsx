@@ -64,10 +64,12 @@ function DeleteButton({
 interface ChildFormProps {
   /** Absent for a new child. */
   child?: Schemas['ChildProfile'];
+  /** The id that a lost profile had, so that its stories find it again. */
+  lostId?: string;
   initial: TypedDetails;
 }
 
-export function ChildForm({ child, initial }: ChildFormProps): ReactNode {
+export function ChildForm({ child, lostId, initial }: ChildFormProps): ReactNode {
   const { control, handleSubmit, setError, setValue, getValues, resetField } = useForm({
     resolver: resolverFor(ChildDetails),
     defaultValues: initial,
@@ -96,7 +98,7 @@ export function ChildForm({ child, initial }: ChildFormProps): ReactNode {
     (api, body: ValidDetails) =>
       child
         ? api.PATCH('/children/{id}', { params: { path: { id: child.id } }, body })
-        : api.POST('/children', { body }),
+        : api.POST('/children', { body: { ...body, id: lostId } }),
     {
       onSuccess: ({ nickname }) => finish(child ? words.saved : words.added(nickname)),
       onRefusal({ code, field }) {

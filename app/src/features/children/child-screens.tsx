@@ -11,11 +11,11 @@ import { EmptyState } from '../../ui/states';
 import { detailsOf, newDetails } from './child-details';
 import { ChildForm } from './child-form';
 
-export function AddChildScreen(): ReactNode {
+export function AddChildScreen({ route }: ScreenProps<'AddChild'>): ReactNode {
   const siblings = useChildren().data?.items ?? [];
   return (
     <Screen title={t.children.add} maxWidth={1180}>
-      <ChildForm initial={newDetails(siblings)} />
+      <ChildForm lostId={route.params?.lostId} initial={newDetails(siblings)} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { limits } from '@storytelling/api/limits';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { failureText } from '../../data/server-hooks';
-import { useChildren } from '../../data/session-hooks';
+import { useChildren, useLostChildren } from '../../data/session-hooks';
 import { refusalText } from '../../text/refusals';
 import { t } from '../../text/t';
 import { Avatar } from '../../ui/avatar';
@@ -17,6 +17,7 @@ import { EmptyState } from '../../ui/states';
 import { TabList } from '../../ui/tab-list';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { LostChildCard } from './lost-child-card';
 
 const words = t.children;
 const MOST_CHILDREN = limits.ChildCount.max;
@@ -60,6 +61,7 @@ export function ChildrenTab(): ReactNode {
   const navigation = useAppNavigation();
   const query = useChildren();
   const { data } = query;
+  const lostChildren = useLostChildren();
   const [wasRefused, setWasRefused] = useState(false);
   if (!data) return <LoadingOrError query={query} explain={failureText} />;
 
@@ -77,7 +79,10 @@ export function ChildrenTab(): ReactNode {
         <Button label={words.add} icon="ph:plus" tone="parent" size="small" onPress={add} />
       </View>
       {wasRefused && isFull && <Notice kind="error" text={refusalText('child_limit')} />}
-      {data.items.length === 0 && (
+      {lostChildren.map((lost) => (
+        <LostChildCard key={lost.id} {...lost} />
+      ))}
+      {data.items.length + lostChildren.length === 0 && (
         <EmptyState title={words.none} message={words.noneHint} icon="ph:users-three" />
       )}
       {data.items.map((child) => (

@@ -23,15 +23,13 @@ export function leafPose(place: number, { width, peek, side, reducedMotion }: Bi
   const scale = at < 0 && !swinging ? PEEKING_SCALE : 1 - tucked * (1 - PEEKING_SCALE);
   const aside = Math.sign(at) * side * tucked * (peek + (width * (1 - PEEKING_SCALE)) / 2);
   const spine = (-side * width) / 2;
+  const angle = swinging ? (-side * 90 * away) / SWING : 0;
+  // Depth gives a leaf a layer of its own, which only a moving one is worth.
+  const depth =
+    away > 0 && away < 1 ? [{ perspective: width * 6 }, { rotateY: `${angle}deg` }] : [];
   return {
-    opacity: Math.min(1, 2 - Math.abs(at)),
-    zIndex: swinging ? 30 : (at < 0 ? 10 : 20) - Math.abs(at) * 4,
-    transform: [
-      { translateX: aside + spine },
-      { perspective: width * 6 },
-      { rotateY: `${swinging ? (-side * 90 * away) / SWING : 0}deg` },
-      { translateX: -spine },
-      { scale },
-    ],
+    opacity: Math.abs(at) < 2 ? 1 : 0,
+    zIndex: swinging ? 30 : (at < 0 ? 10 : 20) - Math.ceil(Math.abs(at)) * 4,
+    transform: [{ translateX: aside + spine }, ...depth, { translateX: -spine }, { scale }],
   };
 }

@@ -45,9 +45,9 @@ export function useReading(story: ReadableStory): Reading {
     speaking,
     word,
     turnTo(at) {
-      if (at === index || at < 0 || at > last) return;
+      if (at < 0 || at > last) return;
       pausedAt.current = 0;
-      if (speaking) read(at);
+      if (speaking && at !== index) read(at);
       else setWanted(at);
     },
     play: () => (index === last ? read(0) : read(index, pausedAt.current)),

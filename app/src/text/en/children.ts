@@ -6,6 +6,12 @@ export const children = {
   count: (used: number, most: number): string => `${used} of ${most} child profiles`,
   none: 'No children yet',
   noneHint: 'Each child gets a house, a shelf and stories of their own.',
+  lost: {
+    title: 'A profile is missing',
+    message: (title: string): string =>
+      `Our server had to go back to a copy from before it was made. Its stories, such as “${title}”, are safe on this tablet, but their painted pictures are gone.`,
+    bringBack: 'Bring the profile back',
+  },
   summary: (handle: string, birthYear: number): string => `@${handle} · born ${birthYear}`,
   editShort: 'Edit',
   editChild: (nickname: string): string => `Edit ${nickname}`,

@@ -5,6 +5,7 @@ import { useDraftPart, useDrafts, usePageText } from '../../../data/draft-hooks'
 import { parseCellKey } from '../../../data/drafts/cells';
 import { useReadingPreferences } from '../../../data/reading-hooks';
 import { LiveInput } from '../../../platform/live-input';
+import { paintHints } from '../../../platform/paint-hints';
 import { scrollOffsetOf } from '../../../platform/text-scroll';
 import { directionOf, INTERFACE_LANGUAGE } from '../../../text/languages';
 import { lengthOf } from '../../../text/length';
@@ -31,9 +32,13 @@ type PageAddress = Pick<OpenPage, 'storyId' | 'pageId'>;
 function Counter({ storyId, pageId }: PageAddress): ReactNode {
   const used = usePagePart(storyId, pageId, (page) => lengthOf(page.text)) ?? 0;
   return (
-    <Text variant="hint" tone={used < PAGE_LENGTH ? 'soft' : 'berry'} style={styles.counter}>
-      {t.common.counter(used, PAGE_LENGTH)}
-    </Text>
+    <View style={styles.counter}>
+      <View style={[styles.counterFace, paintHints.selfContained]}>
+        <Text variant="hint" tone={used < PAGE_LENGTH ? 'soft' : 'berry'} style={styles.count}>
+          {t.common.counter(used, PAGE_LENGTH)}
+        </Text>
+      </View>
+    </View>
   );
 }
 
@@ -173,5 +178,8 @@ const styles = StyleSheet.create({
   docked: { marginBottom: space.sm },
   history: { paddingHorizontal: space.xs },
   faded: { opacity: 0.45 },
-  counter: { flex: 1, textAlign: 'right' },
+  counter: { flex: 1, alignSelf: 'stretch' },
+  // A browser lays a box out alone only if it is no flex item.
+  counterFace: { position: 'absolute', inset: 0, justifyContent: 'center' },
+  count: { textAlign: 'right' },
 });

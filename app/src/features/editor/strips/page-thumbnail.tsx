@@ -1,6 +1,7 @@
 // A page in miniature: its picture, or lines that stand for its words, and its number.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { paintHints } from '../../../platform/paint-hints';
 import { PagePicture } from '../../../ui/page-picture';
 import { Text } from '../../../ui/text';
 import { color, lip, radius, raised, space } from '../../../ui/tokens';
@@ -21,7 +22,7 @@ export function PageThumbnail({
     blank: text === '',
   }));
   return (
-    <View aria-hidden style={[styles.card, size]}>
+    <View aria-hidden style={[styles.card, size, !open && paintHints.skippedOffScreen]}>
       <View style={styles.face}>
         {page?.image || page?.drawing ? (
           <PagePicture
