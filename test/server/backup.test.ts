@@ -8,6 +8,7 @@ import { expect, test } from 'vitest';
 import { stackForFile } from '../support/server';
 import { filesOfPicture, pictureFiles, underLoad } from './busy-family';
 import { filesOf } from './pictures';
+import { ask, outcome, reportedBy, strangers } from './sharing/actions';
 import { refusal, savedValues, sync } from './story-calls';
 
 const stack = await stackForFile();
@@ -101,6 +102,23 @@ test('after a restore a tablet sees a new epoch and brings back what was written
 
   const png = (folder: string) => stat(join(folder, 'illustrations', older.id, `${kept.id}.png`));
   expect((await png(await backUp())).ino, 'backups share a picture').toBe((await png(backup)).ino);
+});
+
+test('a hidden profile that a restore lost comes back hidden', async () => {
+  const [{ family }, ...reporters] = await strangers(stack, 4);
+  const reader = await newChild(stack);
+  const backup = await backUp();
+  const lost = await addChild(family);
+  await (await writeStory(lost)).publish('everyone');
+  await reportedBy(reporters, 'profile', lost);
+  await restore(backup);
+
+  const { id, nickname, handle } = lost;
+  const parent = await unlock(family.device, family.pin);
+  await ok(
+    parent.post('/children', { id, nickname, handle, birthYear: 2019, avatarColor: '#FF9DB5' }),
+  );
+  expect(await outcome(ask(reader, lost))).toBe('404 not_found');
 });
 
 test('a discarded picture stays gone, unless the restored story has it on a page', async () => {

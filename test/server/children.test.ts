@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ok } from '@storytelling/dev/families/caller';
-import { addChild, newChild, newFamily } from '@storytelling/dev/families/family';
+import { addChild, newChild, newFamily, unlock } from '@storytelling/dev/families/family';
 import { expect, test } from 'vitest';
 import { stackForFile } from '../support/server';
 
@@ -94,13 +94,22 @@ test('a child who is deleted amid their own requests is refused from the next on
   }
 });
 
-test("a profile's id can be given once, unless it is another's or was deleted", async () => {
-  const [family, stranger, id] = [await newFamily(stack), await newChild(stack), randomUUID()];
-  const add = (id, nickname = 'Mia') =>
-    family.parent.post('/children', { ...profile, handle: 'lost_otter', id, nickname });
-  expect((await add(stranger.id)).status).toBe(404);
-  expect(await ok(add(id))).toMatchObject({ id, nickname: 'Mia' });
-  expect(await ok(add(id, 'Theo'))).toMatchObject({ id, nickname: 'Mia' });
-  await ok(family.parent.delete(`/children/${id}`));
-  expect((await add(id)).status).toBe(404);
+test("a profile's id can be given only by its own family, and not once it is deleted", async () => {
+  const [family, stranger] = [await newFamily(stack), await newFamily(stack)];
+  const backup = await stack.server.command('backup');
+  const { id } = await addChild(family);
+  await stack.server.stop();
+  await stack.server.command('restore', backup).finally(() => stack.server.start());
+  const [owner, other] = await Promise.all(
+    [family, stranger].map(({ device, pin }) => unlock(device, pin)),
+  );
+  const add = (parent, id, nickname = 'Mia') =>
+    parent.post('/children', { ...profile, handle: 'lost_otter', id, nickname });
+
+  expect((await add(other, id)).status).toBe(404);
+  expect((await add(owner, randomUUID())).status).toBe(404);
+  expect(await ok(add(owner, id))).toMatchObject({ id, nickname: 'Mia' });
+  expect(await ok(add(owner, id, 'Theo'))).toMatchObject({ id, nickname: 'Mia' });
+  await ok(owner.delete(`/children/${id}`));
+  expect((await add(owner, id)).status).toBe(404);
 });

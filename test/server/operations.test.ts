@@ -51,6 +51,11 @@ test('metrics are on their private port only', async () => {
   expect((await stack.nobody.get('/metrics')).status).toBe(404);
 });
 
+test('a made-up method adds no series to the metrics', async () => {
+  for (const path of ['/health', '/anything']) await fetch(stack.url + path, { method: 'PURGE' });
+  expect(await (await fetch(`${stack.metricsUrl}/metrics`)).text()).not.toContain('PURGE');
+});
+
 test('replies forbid caching, sniffing and framing, and the secret key is private', async () => {
   expect(Object.fromEntries((await stack.nobody.get('/health')).headers)).toMatchObject({
     'cache-control': 'no-store',

@@ -68,10 +68,16 @@ test('when saved words are full the whole batch is refused, until some are throw
   const story = await writeStory(child);
   const paste = (n: number) =>
     sync(story, { title: [null, `${n}`.repeat(1_000_000)], language: [null, `en-x${n}`] });
+  const page = `page/${story.pageIds[0]}`;
+  await ok(sync(story, {}, { rescue: { [page]: 'Lost words' } }));
   for (let n = 1; n <= 9; n++) await ok(paste(n));
   expect(await paste(0)).toMatchObject(refusal(409, 'saved_words_full'));
   expect((await story.draft()).cells.language).toBe('en-x9');
-  await ok(child.delete(`${story.path}/saved/${(await savedWords(story))[0]?.id}`));
+
+  const putBack = await ok(sync(story, { [page]: [null, 'Lost words'] }));
+  expect(putBack.story.cells[page]).toBe('Lost words');
+  const large = (await savedWords(story)).find(({ key }) => key === 'title');
+  await ok(child.delete(`${story.path}/saved/${large?.id}`));
   await ok(paste(0));
 });
 

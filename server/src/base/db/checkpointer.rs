@@ -8,6 +8,7 @@ use std::{
 };
 
 use parking_lot::Mutex;
+use rusqlite::ffi::SQLITE_IOERR_FSYNC;
 
 use super::{Sql, file_sync::sync_file};
 use crate::base::error::Result;
@@ -90,13 +91,24 @@ impl Checkpointer {
     /// during the writer's pause.
     fn copy_beside_writer(&self) -> Result<Option<i64>> {
         let pages = self.checkpoint("PRAGMA wal_checkpoint(PASSIVE)")?;
-        sync_file(self.sql.lock().connection())?;
+        sync_file(self.sql.lock().connection()).inspect_err(stop_if_unsynced)?;
         Ok(pages)
     }
 
     /// The log's length in pages, or nothing if another connection was in the way.
     fn checkpoint(&self, pragma: &'static str) -> Result<Option<i64>> {
-        let (busy, pages): (bool, i64) = self.sql.lock().one(pragma, [], |row| row.try_into())?;
+        let (busy, pages): (bool, i64) =
+            (self.sql.lock().connection().query_row(pragma, [], |row| row.try_into()))
+                .inspect_err(stop_if_unsynced)?;
         Ok((!busy).then_some(pages))
+    }
+}
+
+/// Linux reports a failed sync once. The next would pass, and the log be emptied of the only good
+/// copy. A new start copies the whole log again.
+fn stop_if_unsynced(error: &rusqlite::Error) {
+    if error.sqlite_error().is_some_and(|error| error.extended_code == SQLITE_IOERR_FSYNC) {
+        tracing::error!(%error, "the disk did not take the database's pages; stopping");
+        std::process::abort();
     }
 }

@@ -137,7 +137,9 @@ impl Visit {
 
     fn series(&self, status: StatusCode) -> Histogram {
         // A client can make up any method, and each would become a series.
-        let known = self.pattern.is_some() && !matches!(status.as_u16(), 405 | 429);
+        let is_usual =
+            matches!(self.method.as_str(), "GET" | "HEAD" | "POST" | "PUT" | "PATCH" | "DELETE");
+        let known = is_usual && self.pattern.is_some() && !matches!(status.as_u16(), 405 | 429);
         let route = if known { self.route() } else { "other".into() };
         let class = format!("{}xx", status.as_u16() / 100);
         metrics::histogram!("http_request_seconds", "route" => route, "status" => class)

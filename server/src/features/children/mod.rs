@@ -2,6 +2,7 @@
 
 mod details;
 mod handles;
+mod ids;
 mod switches;
 
 pub use self::details::Handle;
@@ -11,7 +12,7 @@ use self::{
 };
 use super::{
     prelude::*,
-    reports::{ReportTarget, id_is_taken},
+    reports::{ReportTarget, hide_as_cases_say, id_is_taken},
     stories::Color,
 };
 
@@ -97,7 +98,9 @@ struct NewChild {
 
 async fn add(app: App, parent: Parent, Json(child): Json<NewChild>) -> Result<Json<ChildProfile>> {
     details::check(app, Some(&child.nickname), Some(&child.handle), Some(child.birth_year))?;
-    let (id, account) = (child.id.unwrap_or_else(Uuid::new_v4), parent.account());
+    let account = parent.account();
+    let id = child.id.unwrap_or_else(|| ids::new_id(account));
+    ids::was_made_for(account, id).then_some(()).ok_or(NOT_FOUND)?;
     app.write(move |tx| {
         if id_is_taken(tx, ReportTarget::Profile, id)? {
             return finish_saving(tx, parent, parent.child(tx, id)?.id(), None);
@@ -111,6 +114,7 @@ async fn add(app: App, parent: Parent, Json(child): Json<NewChild>) -> Result<Js
              VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
             (id, account, child.nickname, child.handle, child.birth_year, child.avatar_color, child.avatar_kind, tx.now()),
         )?;
+        hide_as_cases_say(tx, ReportTarget::Profile, id)?;
         finish_saving(tx, parent, id, child.switches)
     })
     .await

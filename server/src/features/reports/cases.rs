@@ -21,23 +21,24 @@ impl Lasting for Case {
 
     fn apply(&self, tx: &Tx) -> Result<()> {
         self.save(tx)?;
-        let subject = self.target.subject;
-        let hidden = is_hidden(tx, subject)?;
-        let change = match self.target.kind {
-            ReportTarget::Story | ReportTarget::Picture => {
-                "UPDATE stories SET hidden = ? WHERE id = ?"
-            }
-            ReportTarget::Comment => "UPDATE comments SET hidden = ? WHERE id = ?",
-            ReportTarget::Profile if hidden => {
-                "INSERT OR IGNORE INTO hidden_children (child_id, cause)
-                 SELECT id, 'profile' FROM children WHERE id = ?2"
-            }
-            ReportTarget::Profile => {
-                "DELETE FROM hidden_children WHERE child_id = ?2 AND cause = 'profile'"
-            }
-        };
-        tx.run(change, (hidden, subject)).map(drop)
+        hide_as_cases_say(tx, self.target.kind, self.target.subject)
     }
+}
+
+pub fn hide_as_cases_say(tx: &Tx, kind: ReportTarget, subject: Uuid) -> Result<()> {
+    let hidden = is_hidden(tx, subject)?;
+    let change = match kind {
+        ReportTarget::Story | ReportTarget::Picture => "UPDATE stories SET hidden = ? WHERE id = ?",
+        ReportTarget::Comment => "UPDATE comments SET hidden = ? WHERE id = ?",
+        ReportTarget::Profile if hidden => {
+            "INSERT OR IGNORE INTO hidden_children (child_id, cause)
+                 SELECT id, 'profile' FROM children WHERE id = ?2"
+        }
+        ReportTarget::Profile => {
+            "DELETE FROM hidden_children WHERE child_id = ?2 AND cause = 'profile'"
+        }
+    };
+    tx.run(change, (hidden, subject)).map(drop)
 }
 
 /// Sets the holds of a story that is being shared, and queues it if it has any. A hidden story is

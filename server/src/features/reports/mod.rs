@@ -9,7 +9,7 @@ mod target_ids;
 
 use std::time::Duration;
 
-pub use cases::hold_story;
+pub use cases::{hide_as_cases_say, hold_story};
 pub use target_ids::id_is_taken;
 
 use self::{cases::Case, snapshots::Snapshot};

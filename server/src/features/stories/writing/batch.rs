@@ -72,15 +72,24 @@ struct Outcome {
 impl Outcome {
     fn check_room(&self, app: App, db: &Sql, story: &OwnStory) -> Result<()> {
         let (account, saves) = (story.readable.author_account(), !self.to_save.is_empty());
+        if self.reopens || saves && self.puts_back(db, story)? {
+            return family_room::refuse_if_twice_full(app, db, account);
+        }
         if saves {
             saved_words::refuse_if_full(app, db, story)?;
         }
-        if self.reopens {
-            family_room::refuse_if_twice_full(app, db, account)?;
-        } else if saves || self.growth > 0 {
+        if saves || self.growth > 0 {
             family_room::refuse_if_full(app, db, account)?;
         }
         Ok(())
+    }
+
+    fn puts_back(&self, db: &Sql, story: &OwnStory) -> Result<bool> {
+        let mut leaving = 0;
+        for (key, value) in self.changed.iter().filter_map(|key| self.cells.0.get_key_value(key)) {
+            leaving += usize::from(saved_words::is_saved(db, story, &String::from(*key), value)?);
+        }
+        Ok(leaving >= self.to_save.len())
     }
 
     fn store(&self, tx: &Tx, story: &OwnStory, before: &Cells) -> Result<()> {

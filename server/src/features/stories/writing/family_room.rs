@@ -32,7 +32,7 @@ pub fn refuse_if_full(app: App, db: &Sql, account: Uuid) -> Result<()> {
     refuse_from(app, db, account, MOST_KIB)
 }
 
-/// Reopening takes a story from its readers, which a full room must not stop.
+/// For what a full room must not stop: taking a story from its readers, or putting words back.
 pub fn refuse_if_twice_full(app: App, db: &Sql, account: Uuid) -> Result<()> {
     refuse_from(app, db, account, 2 * MOST_KIB)
 }

@@ -26,12 +26,16 @@ pub fn unsaved(
 ) -> Result<Vec<(String, Cell)>> {
     let mut unsaved = Vec::new();
     for (key, value) in values.iter().filter(|(key, value)| is_own_work(key, value)) {
-        let is_saved = "SELECT 1 FROM saved_words WHERE story_seq = ? AND digest = ?";
-        if !db.exists(is_saved, (story.seq(), fingerprint(key, value).as_ref()))? {
+        if !is_saved(db, story, key, value)? {
             unsaved.push((key.clone(), value.clone()));
         }
     }
     Ok(unsaved)
+}
+
+pub fn is_saved(db: &Sql, story: &OwnStory, key: &str, value: &Cell) -> Result<bool> {
+    let saved = "SELECT 1 FROM saved_words WHERE story_seq = ? AND digest = ?";
+    db.exists(saved, (story.seq(), fingerprint(key, value).as_ref()))
 }
 
 /// The batch that fills the list is still taken, so a refusal has nothing to undo.
