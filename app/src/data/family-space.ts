@@ -33,8 +33,8 @@ export class FamilySpace {
   readonly actor: Actor;
   readonly storageHealth: StorageHealth;
   readonly state = createStore(() => ({ hasUnsentWork: false }));
-  /** The title of each child's latest story here, whether or not the server still knows them. */
-  readonly latestTitles = createStore<Record<string, string | undefined>>(() => ({}));
+  /** The latest story's title, for each child with stories here whom the server has never heard of. */
+  readonly lostChildren = createStore<Record<string, string | undefined>>(() => ({}));
   private readonly folder: Folder;
   private readonly children = new Map<string, ChildSpace>();
   private readonly events: LiveEvents;
@@ -95,10 +95,7 @@ export class FamilySpace {
         isOnline: this.connection.isOnline,
       });
       this.children.set(id, space);
-      space.drafts.shelf.subscribe(({ stories }) => {
-        this.latestTitles.setState({ [id]: stories[0]?.title });
-        this.countUnsentWork();
-      });
+      space.drafts.shelf.subscribe(() => this.countUnsentWork());
       space.outbox.state.subscribe(() => this.countUnsentWork());
       void space.catchUp();
     }
@@ -129,7 +126,7 @@ export class FamilySpace {
   async eraseChild(id: string): Promise<void> {
     await this.children.get(id)?.erase();
     this.children.delete(id);
-    this.latestTitles.setState({ [id]: undefined });
+    this.lostChildren.setState({ [id]: undefined });
     this.countUnsentWork();
   }
 
@@ -155,6 +152,7 @@ export class FamilySpace {
       const { code } = failure.problem;
       if (code === 'account_deleted') this.session.onAccountDeleted();
       else if (code === 'child_deleted' && childId) this.session.onChildDeleted(childId);
+      else if (code === 'child_required' && childId) this.noteLost(childId);
       else if (code === 'unauthorized') this.session.onSignedOut();
     };
     return createClient(this.device, { token: () => this.token, childId, onOutcome });
@@ -175,6 +173,11 @@ export class FamilySpace {
         void (story ? drafts.refresh(story.id) : drafts.fetchNews());
       }
     }
+  }
+
+  private noteLost(childId: string): void {
+    const latest = this.children.get(childId)?.drafts.shelf.getState().stories[0];
+    this.lostChildren.setState({ [childId]: latest?.title });
   }
 
   private countUnsentWork(): void {

@@ -26,7 +26,7 @@ type SessionActions = Pick<
 >;
 
 const nothingUnsent = createStore(() => ({ hasUnsentWork: false }));
-const noTitles = createStore<Record<string, string | undefined>>(() => ({}));
+const nobodyLost = createStore<Record<string, string | undefined>>(() => ({}));
 
 export function useSession(): Session {
   return useTabletState(
@@ -54,7 +54,7 @@ export function useCurrentChild(): Schemas['ChildProfile'] | undefined {
 
 /** Children with stories on this tablet, whose profiles a restore took from the server. */
 export function useLostChildren(): { id: string; title: string }[] {
-  const titles = useStore(useTabletState(({ family }) => family?.latestTitles ?? noTitles));
+  const titles = useStore(useTabletState(({ family }) => family?.lostChildren ?? nobodyLost));
   const known = useChildren().data?.items;
   return Object.entries(titles).flatMap(([id, title]) =>
     title !== undefined && known?.every((child) => child.id !== id) ? { id, title } : [],

@@ -1,8 +1,2 @@
 // Styles that spare a browser work. A native view needs none of them.
-import type { ViewStyle } from 'react-native';
-
-export const paintHints: Record<'selfContained' | 'skippedOffScreen' | 'unlayered', ViewStyle> = {
-  selfContained: {},
-  skippedOffScreen: {},
-  unlayered: {},
-};
+export const paintHints = { selfContained: {}, skippedOffScreen: {}, unlayered: {} };

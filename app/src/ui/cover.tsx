@@ -76,7 +76,7 @@ export function Cover({
     children || (unit > 1 && <SvgDocument svg={coverSvg(story.genre, story.theme)} />);
   const book = (
     <>
-      {binding !== undefined && <Bitmap source={binding} />}
+      {binding !== undefined && <Bitmap key={binding} source={binding} />}
       {pictureUrl ? (
         <Picture url={pictureUrl} style={[styles.window, arch]} />
       ) : (

@@ -18,7 +18,7 @@ export function Picture({ url, label, style }: PictureProps): ReactNode {
   const uri = usePictureUri(url);
   return (
     <View {...spokenAs(label)} style={[styles.frame, style]}>
-      {uri !== undefined && <Bitmap source={uri} />}
+      {uri !== undefined && <Bitmap key={uri} source={uri} />}
     </View>
   );
 }

@@ -21,4 +21,6 @@ test('a quick second tap counts on the same control or in another place, and not
   tap('one', 1000);
   tap('other', 1100, 100);
   expect(pressed).toEqual(['one', 'one', 'one', 'other']);
+  for (const time of [1200, 1300, 1400, 1500]) tap('one', time, 100);
+  expect(pressed.slice(4)).toEqual(['one']);
 });

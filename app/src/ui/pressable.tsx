@@ -8,12 +8,14 @@ import {
 } from 'react-native';
 import { isSecondTap } from '../platform/taps';
 
-let lastTapped: string | undefined;
+/** A child who taps on and on must get through. */
+const MOST_ECHOES = 3;
+
+let last = { control: '', echoes: 0 };
 
 function isEcho(event: GestureResponderEvent, control: string): boolean {
-  const echoes = isSecondTap(event) && control !== lastTapped;
-  // An echo is not remembered, or a third tap would pass as a repeat of it.
-  if (!echoes) lastTapped = control;
+  const echoes = isSecondTap(event) && control !== last.control && last.echoes < MOST_ECHOES;
+  last = echoes ? { ...last, echoes: last.echoes + 1 } : { control, echoes: 0 };
   return echoes;
 }
 

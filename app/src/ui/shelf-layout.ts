@@ -50,3 +50,14 @@ export function arrange<Item>(
   }
   return places;
 }
+
+/**
+ * The `count` places from `from`, each in the turn of the one that it replaces. They are in their
+ * own order when `from` is `first`.
+ */
+export function placesInTurn(from: number, count: number, first: number): number[] {
+  return Array.from({ length: count }, (_, turn) => {
+    const place = first + turn;
+    return place + Math.ceil((from - place) / count) * count;
+  });
+}

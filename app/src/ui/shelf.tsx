@@ -1,15 +1,25 @@
-// Books in rows on wooden shelves. Only those near the screen are drawn, and scrolling adds them
-// one at a time: a FlatList adds whole rows, which takes an old tablet several frames each.
-import { memo, startTransition, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+// Books in rows on wooden shelves. Only those near the screen are drawn, and the views of a book
+// that leaves are given to the one that comes. A FlatList builds whole rows anew, which takes an old
+// tablet several frames each.
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './icon';
 import { useLayout } from './layout';
-import { arrange, PLANK, shelfSize, type ShelfSize } from './shelf-layout';
+import { arrange, placesInTurn, PLANK, shelfSize, type ShelfSize } from './shelf-layout';
 import { color, radius } from './tokens';
 
 /** Drawn above the screen, and as many below it. */
 const SPARE_ROWS = 2;
+const AT_REST_MS = 300;
 const ORNAMENTS: IconName[] = [
   'noto:potted-plant',
   'noto:teddy-bear',
@@ -18,7 +28,7 @@ const ORNAMENTS: IconName[] = [
 ];
 
 interface Rendering<Item> {
-  /** What stands on the shelf: a `Cover` of this width, as a rule. */
+  /** What stands on the shelf: a `Cover` of this width, as a rule. Key whatever has state. */
   renderItem: (item: Item, width: number) => ReactNode;
   /** What sits under it, on the shelf's edge. */
   renderLabel?: (item: Item) => ReactNode;
@@ -26,7 +36,6 @@ interface Rendering<Item> {
 
 interface ShelfProps<Item> extends Rendering<Item> {
   items: readonly Item[];
-  keyOf: (item: Item) => string;
   /** True for an item that must stand on the same shelf as the one after it. */
   keepsWithNext?: (item: Item) => boolean;
   /** Called again and again while the last item is near, so that a failed fetch is retried. */
@@ -95,7 +104,6 @@ export function Shelf<Item>({ empty, ...shelves }: ShelfProps<Item>): ReactNode 
 
 function Shelves<Item>({
   items,
-  keyOf,
   keepsWithNext,
   onEndReached,
   renderItem,
@@ -109,25 +117,33 @@ function Shelves<Item>({
   // A lone shelf would leave the wall bare.
   const rows = Math.max(2, Math.ceil(places.length / columns));
 
-  const [placesPassed, setPlacesPassed] = useState(0);
-  const from = Math.max(0, Math.min(placesPassed, places.length) - SPARE_ROWS * columns);
-  const to = Math.min(
-    rows * columns,
-    from + (Math.ceil(height / rowHeight) + 2 * SPARE_ROWS) * columns,
-  );
+  const [firstWanted, setFirstWanted] = useState(0);
+  const lastFirst = Math.max(0, places.length - SPARE_ROWS * columns);
+  const from = Math.min(firstWanted, lastFirst);
+  const stands = (Math.ceil(height / rowHeight) + 2 * SPARE_ROWS) * columns;
+  const to = Math.min(rows * columns, from + stands);
+  // Moving a view is nearly as slow as making one, so they return to reading order only at rest.
+  const [firstAtRest, setFirstAtRest] = useState(0);
   const isNearEnd = to >= places.length;
   const reachEnd = useEffectEvent(() => onEndReached?.());
   useEffect(() => {
     if (isNearEnd) reachEnd();
-  }, [isNearEnd, items.length, placesPassed]);
+  }, [isNearEnd, items.length, firstAtRest]);
+
+  const scrolling = useRef<{ first: number; rest?: ReturnType<typeof setTimeout> }>({ first: 0 });
+  const follow = (offset: number): void => {
+    const first = Math.max(0, Math.floor((offset / rowHeight - SPARE_ROWS) * columns));
+    // React would walk the tree even to find a state unchanged.
+    if (first === scrolling.current.first) return;
+    clearTimeout(scrolling.current.rest);
+    scrolling.current = { first, rest: setTimeout(() => setFirstAtRest(first), AT_REST_MS) };
+    startTransition(() => setFirstWanted(first));
+  };
 
   return (
     <ScrollView
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent: { contentOffset } }) => {
-        const passed = Math.floor((contentOffset.y / rowHeight) * columns);
-        startTransition(() => setPlacesPassed(passed));
-      }}
+      scrollEventThrottle={40}
+      onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
     >
       <View style={{ height: rows * rowHeight, marginHorizontal: margin, marginTop: margin }}>
         {range(Math.floor(from / columns), Math.ceil(to / columns)).map((row) => (
@@ -138,21 +154,19 @@ function Shelves<Item>({
             size={size}
           />
         ))}
-        {places
-          .slice(from, to)
-          .map(
-            (item, index) =>
-              item !== undefined && (
-                <Standing
-                  key={keyOf(item)}
-                  item={item}
-                  place={from + index}
-                  size={size}
-                  renderItem={renderItem}
-                  renderLabel={renderLabel}
-                />
-              ),
-          )}
+        {placesInTurn(from, stands, Math.min(firstAtRest, lastFirst)).map(
+          (place) =>
+            places[place] !== undefined && (
+              <Standing
+                key={place % stands}
+                item={places[place]}
+                place={place}
+                size={size}
+                renderItem={renderItem}
+                renderLabel={renderLabel}
+              />
+            ),
+        )}
       </View>
     </ScrollView>
   );

@@ -58,7 +58,6 @@ export function StoryShelf({ stories, onReturn, ...shelf }: StoryShelfProps): Re
     <Shelf
       {...shelf}
       items={stories}
-      keyOf={(story) => story.id}
       renderItem={(story, width) => <Book story={story} width={width} />}
       renderLabel={(story) => <Byline author={story.author} />}
     />

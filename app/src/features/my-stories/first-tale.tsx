@@ -13,7 +13,6 @@ export function FirstTale({ onBegin }: { onBegin: () => void }): ReactNode {
   return (
     <Shelf
       items={['book', 'owl']}
-      keyOf={String}
       renderItem={(item, width) =>
         item === 'book' ? (
           <Pressable

@@ -45,7 +45,12 @@ function Book({ story, width }: { story: Draft; width: number }): ReactNode {
       onPress={() => navigation.navigate(route, { storyId: story.id })}
     >
       {page && (
-        <PagePicture drawing={page.drawing} characters={story.characters} style={styles.drawing} />
+        <PagePicture
+          key={story.id}
+          drawing={page.drawing}
+          characters={story.characters}
+          style={styles.drawing}
+        />
       )}
     </Cover>
   );
@@ -98,11 +103,10 @@ export function MyStoriesScreen(): ReactNode {
       {stories.length > 0 && (
         <Shelf
           items={stories.flatMap(placesOf)}
-          keyOf={(place) => place.id}
           keepsWithNext={hasNote}
           renderItem={(place, width) =>
             'noteOn' in place ? (
-              <DeclineNote story={place.noteOn} width={width} />
+              <DeclineNote key={place.id} story={place.noteOn} width={width} />
             ) : (
               <Book story={place} width={width} />
             )
