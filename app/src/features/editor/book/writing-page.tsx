@@ -32,13 +32,9 @@ type PageAddress = Pick<OpenPage, 'storyId' | 'pageId'>;
 function Counter({ storyId, pageId }: PageAddress): ReactNode {
   const used = usePagePart(storyId, pageId, (page) => lengthOf(page.text)) ?? 0;
   return (
-    <View style={styles.counter}>
-      <View style={[styles.counterFace, paintHints.selfContained]}>
-        <Text variant="hint" tone={used < PAGE_LENGTH ? 'soft' : 'berry'} style={styles.count}>
-          {t.common.counter(used, PAGE_LENGTH)}
-        </Text>
-      </View>
-    </View>
+    <Text variant="hint" tone={used < PAGE_LENGTH ? 'soft' : 'berry'} style={styles.count}>
+      {t.common.counter(used, PAGE_LENGTH)}
+    </Text>
   );
 }
 
@@ -141,7 +137,11 @@ export function WritingPage({
         <View style={[styles.foot, typing && styles.docked]}>
           <UndoAndRedo storyId={storyId} onTurn={onTurn} />
           {!typing && <PageSettingsButton storyId={storyId} />}
-          <Counter storyId={storyId} pageId={pageId} />
+          <View style={styles.counter}>
+            <View style={[styles.counterFace, paintHints.selfContained]}>
+              <Counter storyId={storyId} pageId={pageId} />
+            </View>
+          </View>
           {typing && (
             <Button
               label={t.common.done}
