@@ -44,6 +44,7 @@ export function usePageText(storyId: string, pageId: string): LiveText {
   return {
     read: () => drafts.draft(storyId)?.pages.find(({ id }) => id === pageId)?.text ?? '',
     subscribe: drafts.changes.subscribe,
+    hold: drafts.holdChanges,
   };
 }
 

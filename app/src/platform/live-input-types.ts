@@ -4,6 +4,8 @@ import type { TextInputProps } from 'react-native';
 export interface LiveText {
   read: () => string;
   subscribe: (onChange: () => void) => () => void;
+  /** Tells no subscriber of changes until the returned function is called. */
+  hold: () => () => void;
 }
 
 export interface LiveInputProps extends TextInputProps {

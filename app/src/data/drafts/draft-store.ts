@@ -25,7 +25,7 @@ const changedAt = ({ editedAt, snapshot }: StoryRecord): number =>
   Math.max(editedAt ?? 0, snapshot ? Date.parse(snapshot.story.updatedAt) : 0);
 
 export class DraftStore {
-  /** Ticks at every change. */
+  /** Ticks at every change, or once for all that were made during a hold. */
   readonly changes = createStore(() => 0);
   /** Follows once a change has been stored, so that typing never redraws the shelf. */
   readonly shelf = createStore<Shelf>(() => ({ stories: [], loading: true, canCreate: true }));
@@ -35,6 +35,7 @@ export class DraftStore {
   private readonly loading: Errand;
   private readonly comparing: Errand;
   private readonly stopWatchingTabs: () => void;
+  private isHeld = false;
   private shelfHolds = 0;
   private closed = false;
 
@@ -56,7 +57,7 @@ export class DraftStore {
     let story = this.stories.get(id);
     if (!story) {
       story = new OwnStory(id, this.folder, this.context, {
-        onChange: () => this.changes.setState((count) => count + 1),
+        onChange: () => this.tick(),
         onSettled: () => this.arrangeShelf(),
       });
       this.stories.set(id, story);
@@ -66,6 +67,15 @@ export class DraftStore {
   }
 
   readonly draft = (id: string): Draft | undefined => this.stories.get(id)?.draft;
+
+  /** Stories go on changing, but screens hear of it only when the returned function is called. */
+  readonly holdChanges = (): (() => void) => {
+    this.isHeld = true;
+    return () => {
+      this.isHeld = false;
+      this.tick();
+    };
+  };
 
   readonly create = (details: Pick<Draft, 'title' | 'genre' | 'theme'>): string => {
     const { newId } = this.context.device;
@@ -126,6 +136,10 @@ export class DraftStore {
 
   async stopSaving(): Promise<void> {
     await Promise.all(this.all().map((story) => story.stopSaving()));
+  }
+
+  private tick(): void {
+    if (!this.isHeld) this.changes.setState((count) => count + 1);
   }
 
   private all(): OwnStory[] {
